@@ -1,0 +1,16 @@
+import { defineConfig } from '@playwright/test';
+
+import { getLaunchOptions } from './test/browser/chromium.ts';
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 15_000 },
+  use: { launchOptions: getLaunchOptions(), actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  projects: [
+    { name: 'journeys', testDir: 'test/journeys' },
+    { name: 'screens', testDir: 'test/screens' },
+  ],
+});
