@@ -1,0 +1,21 @@
+/** Divides two non-negative integers, rounding half up. */
+export function divideHalfUp(dividend: bigint, divisor: bigint): number {
+  return Number((dividend * 2n + divisor) / (divisor * 2n));
+}
+
+export function takeBasisPoints(amount: number, basisPoints: number): number {
+  return divideHalfUp(BigInt(amount) * BigInt(basisPoints), 10_000n);
+}
+
+/** Splits `amount` into a rounded share and the exact remainder. */
+export function splitByBasisPoints(
+  amount: number,
+  basisPoints: number
+): { share: number; remainder: number } {
+  const share = takeBasisPoints(amount, basisPoints);
+  return { share, remainder: amount - share };
+}
+
+export function calculateFee(amount: number, basisPoints: number, minimumFee: number): number {
+  return Math.max(takeBasisPoints(amount, basisPoints), minimumFee);
+}

@@ -1,0 +1,15 @@
+export { calculateFee, divideHalfUp, splitByBasisPoints, takeBasisPoints } from './arithmetic';
+export {
+  amountSchema,
+  CURRENCIES,
+  type Currency,
+  CURRENCY_DECIMALS,
+  CURRENCY_NAMES,
+  CURRENCY_SYMBOLS,
+  currencySchema,
+  MAX_AMOUNT,
+  type Money,
+  moneySchema,
+} from './currency';
+export { formatAmount, formatBasisPoints, formatDecimal, formatMoney } from './format';
+export { createTypedAmountSchema, parseAmount, parseDecimal, type ParsedNumber } from './parse';

@@ -1,0 +1,122 @@
+import type { LocalizedText } from '../language';
+import type { Currency } from '../money';
+
+/** An integer that operators can change. A currency `unit` means minor units. */
+export interface SettingDefinition {
+  group: 'remittances' | 'cash' | 'exchange' | 'market' | 'delivery' | 'ads';
+  label: LocalizedText;
+  unit: Currency | 'days' | 'hours' | 'minutes' | 'count' | 'basisPoints';
+  defaultValue: number;
+}
+
+export const SETTING_DEFINITIONS = {
+  minimumFeeUsd: {
+    group: 'remittances',
+    label: { en: 'Minimum fee in dollars', ar: 'أقل رسوم بالدولار' },
+    unit: 'USD',
+    defaultValue: 25,
+  },
+  minimumFeeSar: {
+    group: 'remittances',
+    label: { en: 'Minimum fee in Saudi riyals', ar: 'أقل رسوم بالريال السعودي' },
+    unit: 'SAR',
+    defaultValue: 100,
+  },
+  remittanceReminderDays: {
+    group: 'remittances',
+    label: {
+      en: 'Remind about an unclaimed remittance after',
+      ar: 'التذكير بالحوالة غير المستلمة بعد',
+    },
+    unit: 'days',
+    defaultValue: 7,
+  },
+  remittanceExpiryDays: {
+    group: 'remittances',
+    label: { en: 'Refund an unclaimed remittance after', ar: 'إرجاع الحوالة غير المستلمة بعد' },
+    unit: 'days',
+    defaultValue: 30,
+  },
+  depositApprovalThreshold: {
+    group: 'cash',
+    label: {
+      en: 'A second operator approves deposits over',
+      ar: 'يعتمد موظف ثانٍ الإيداع إذا تجاوز',
+    },
+    unit: 'YER',
+    defaultValue: 1_000_000,
+  },
+  withdrawalExpiryHours: {
+    group: 'cash',
+    label: { en: 'A withdrawal voucher expires after', ar: 'تنتهي قسيمة السحب بعد' },
+    unit: 'hours',
+    defaultValue: 24,
+  },
+  rateMaxAgeHours: {
+    group: 'exchange',
+    label: {
+      en: 'Exchange stops when rates are older than',
+      ar: 'تتوقف المصارفة إذا مضى على الأسعار',
+    },
+    unit: 'hours',
+    defaultValue: 24,
+  },
+  rateConfirmationBasisPoints: {
+    group: 'exchange',
+    label: { en: 'Confirm a rate change larger than', ar: 'طلب التأكيد إذا تجاوز تغيّر السعر' },
+    unit: 'basisPoints',
+    defaultValue: 500,
+  },
+  maxOpenCashOrders: {
+    group: 'market',
+    label: { en: 'Open cash orders per buyer', ar: 'أقصى عدد للطلبات النقدية المفتوحة للمشتري' },
+    unit: 'count',
+    defaultValue: 10,
+  },
+  refundWindowDays: {
+    group: 'market',
+    label: { en: 'A refund can be requested within', ar: 'مهلة طلب الاسترداد' },
+    unit: 'days',
+    defaultValue: 3,
+  },
+  orderAcceptanceHours: {
+    group: 'market',
+    label: { en: 'Cancel an unaccepted order after', ar: 'إلغاء الطلب غير المقبول بعد' },
+    unit: 'hours',
+    defaultValue: 48,
+  },
+  orderPickupDays: {
+    group: 'market',
+    label: {
+      en: 'Cancel an order not picked up after',
+      ar: 'إلغاء الطلب الذي لم يستلمه مندوب بعد',
+    },
+    unit: 'days',
+    defaultValue: 7,
+  },
+  courierCashLimit: {
+    group: 'delivery',
+    label: { en: 'Cash limit of a new courier', ar: 'سقف النقد للمندوب الجديد' },
+    unit: 'YER',
+    defaultValue: 1_000_000,
+  },
+  jobPickupMinutes: {
+    group: 'delivery',
+    label: { en: 'Reassign a job not picked up after', ar: 'نقل المهمة إلى مندوب آخر بعد' },
+    unit: 'minutes',
+    defaultValue: 120,
+  },
+  adPricePerThousand: {
+    group: 'ads',
+    label: { en: 'Price of a thousand impressions', ar: 'سعر الألف مشاهدة' },
+    unit: 'YER',
+    defaultValue: 2000,
+  },
+} satisfies Record<string, SettingDefinition>;
+
+export type SettingKey = keyof typeof SETTING_DEFINITIONS;
+export type Settings = Record<SettingKey, number>;
+
+export const DEFAULT_SETTINGS = Object.fromEntries(
+  Object.entries(SETTING_DEFINITIONS).map(([key, { defaultValue }]) => [key, defaultValue])
+) as Settings;

@@ -1,0 +1,10 @@
+export { foldName, foldText, isSameName, isShortenedName, maskName, nameSchema } from './names';
+export { cleanText, normalizeDigits, stripDirectionMarks } from './normalize';
+export { formatPhone, getPhoneCountry, parsePhone, phoneSchema } from './phone';
+export { createDigitsSchema, createLocalizedInputSchema, createTextSchema } from './schemas';
+export {
+  formatTrackingCode,
+  normalizeTrackingCode,
+  TRACKING_CODE_ALPHABET,
+  TRACKING_CODE_LENGTH,
+} from './tracking-code';

@@ -1,0 +1,1 @@
+export { createErrorMap, describeIssue, rejectValue } from './messages';
