@@ -1,0 +1,72 @@
+import { createActivityFeature } from '#modules/activity';
+import { adsFeature } from '#modules/ads';
+import { auditFeature } from '#modules/audit';
+import { createBackOfficeFeature } from '#modules/back-office';
+import { billingFeature } from '#modules/billing';
+import { createBooksFeature } from '#modules/books';
+import { branchesFeature } from '#modules/branches';
+import { cashDeskFeature } from '#modules/cash-desk';
+import { catalogFeature } from '#modules/catalog';
+import { coverageFeature } from '#modules/coverage';
+import { deliveryFeature } from '#modules/delivery';
+import { exchangeFeature } from '#modules/exchange';
+import { geographyFeature } from '#modules/geography';
+import { identityFeature } from '#modules/identity';
+import { ledgerFeature } from '#modules/ledger';
+import { mediaFeature } from '#modules/media';
+import { noticesFeature } from '#modules/notices';
+import { ordersFeature } from '#modules/orders';
+import { partnerNetworkFeature } from '#modules/partner-network';
+import { partnersFeature } from '#modules/partners';
+import { createPrivacyFeature } from '#modules/privacy';
+import { createQueuesFeature } from '#modules/queues';
+import { ratesFeature } from '#modules/rates';
+import { recoveryFeature } from '#modules/recovery';
+import { refundsFeature } from '#modules/refunds';
+import { registrationFeature } from '#modules/registration';
+import { remittancesFeature } from '#modules/remittances';
+import { reviewsFeature } from '#modules/reviews';
+import { createSystemFeature } from '#modules/system';
+import { transfersFeature } from '#modules/transfers';
+import { verificationFeature } from '#modules/verification';
+import type { Feature } from '#platform';
+
+const domainFeatures: Feature[] = [
+  adsFeature,
+  auditFeature,
+  billingFeature,
+  branchesFeature,
+  cashDeskFeature,
+  catalogFeature,
+  coverageFeature,
+  deliveryFeature,
+  exchangeFeature,
+  geographyFeature,
+  identityFeature,
+  ledgerFeature,
+  mediaFeature,
+  noticesFeature,
+  ordersFeature,
+  partnerNetworkFeature,
+  partnersFeature,
+  ratesFeature,
+  recoveryFeature,
+  refundsFeature,
+  registrationFeature,
+  remittancesFeature,
+  reviewsFeature,
+  transfersFeature,
+  verificationFeature,
+];
+
+const apiFeatures: Feature[] = [
+  ...domainFeatures,
+  // These aggregate what the domain features declare.
+  createActivityFeature(domainFeatures),
+  createBackOfficeFeature(domainFeatures),
+  createBooksFeature(domainFeatures),
+  createPrivacyFeature(domainFeatures),
+  createQueuesFeature(domainFeatures),
+];
+
+export const features: Feature[] = [...apiFeatures, createSystemFeature(apiFeatures)];

@@ -1,0 +1,69 @@
+import {
+  ACTIVITY_TYPE_BY_KIND,
+  type activityEndpoints,
+  type ActivityType,
+} from '@qamariya/contracts/activity';
+import { idSchema, type Page } from '@qamariya/contracts/http';
+import { CLOSED_ACCOUNT_NAME } from '@qamariya/contracts/identity';
+import type { Language } from '@qamariya/contracts/language';
+import { maskName } from '@qamariya/contracts/text';
+import { MAX as MAX_UUID } from 'uuid';
+import { z } from 'zod';
+
+import {
+  type ActivitySource,
+  buildPage,
+  decodeCursor,
+  encodeCursor,
+  type RouteRequest,
+} from '#platform';
+
+import { type ActivityQuery, type ActivityRow, prepareActivityQuery } from './activity-query';
+
+const cursorSchema = z.tuple([z.iso.datetime().startsWith('2'), idSchema]);
+
+export function createActivityLister(
+  sources: readonly ActivitySource[]
+): (request: RouteRequest<typeof activityEndpoints.list>) => Promise<Page<ActivityRow>> {
+  const maskedKinds = new Set(
+    sources.filter((source) => source.masksCounterparty).map((source) => source.kind)
+  );
+  const queriesByVariant = new Map<string, ActivityQuery>();
+
+  function findQuery(
+    type: ActivityType | undefined,
+    language: Language
+  ): ActivityQuery | undefined {
+    const variant = `${type}:${language}`;
+    if (!queriesByVariant.has(variant)) {
+      const matchingSources = sources.filter(
+        ({ kind }) => !type || ACTIVITY_TYPE_BY_KIND[kind] === type
+      );
+      if (matchingSources.length > 0)
+        queriesByVariant.set(variant, prepareActivityQuery(matchingSources, language));
+    }
+    return queriesByVariant.get(variant);
+  }
+
+  function maskCounterparty(row: ActivityRow, language: Language): ActivityRow {
+    const { kind, counterparty } = row;
+    if (!maskedKinds.has(kind) || !counterparty || counterparty === CLOSED_ACCOUNT_NAME[language])
+      return row;
+    return { ...row, counterparty: maskName(counterparty) };
+  }
+
+  return async ({ context, session, query, language }) => {
+    const [beforeTime, beforeId] = query.cursor
+      ? decodeCursor(query.cursor, cursorSchema)
+      : ['infinity', MAX_UUID];
+    const rows = await findQuery(query.type, language)?.(context.db, {
+      userId: session.userId,
+      status: query.status ?? null,
+      beforeTime,
+      beforeId,
+      limit: query.limit + 1,
+    });
+    const maskedRows = (rows ?? []).map((row) => maskCounterparty(row, language));
+    return buildPage(maskedRows, query.limit, (row) => encodeCursor([row.createdAt, row.id]));
+  };
+}

@@ -1,0 +1,5 @@
+import type { Feature } from '#platform';
+
+export function createBackOfficeFeature(_features: readonly Feature[]): Feature {
+  return {};
+}

@@ -1,0 +1,31 @@
+import type { Feature } from '#platform';
+
+import { personalData } from './personal-data';
+import { routes } from './routes';
+import { expiredSessionsSweep } from './sessions';
+import { expiredCodesSweep } from './sign-in-codes';
+
+export { hashPin, runWithPin, verifySessionPin, verifyStoredPin } from './pin';
+export { createSession, findSession } from './sessions';
+export { consumeSignInCode, verifySignInCode } from './sign-in-codes';
+export {
+  assertRegistered,
+  assertVerified,
+  buildUserSearch,
+  createUser,
+  findUserByPhone,
+  getUser,
+  grantRole,
+  type LockedUser,
+  lockUser,
+  matchesPhone,
+  selectUserName,
+  updateIdentity,
+  type UserRow,
+} from './users';
+
+export const identityFeature: Feature = {
+  routes,
+  sweeps: [expiredCodesSweep, expiredSessionsSweep],
+  personalData,
+};

@@ -1,0 +1,29 @@
+import { formatMoney } from '@qamariya/contracts/money';
+import { eq } from 'drizzle-orm';
+
+import type { PersonalDataPolicy } from '#platform';
+import { idempotencyRecords, ledgerEntries, wallets } from '#schema/ledger';
+
+import { listWallets } from './wallets';
+
+export const personalData: PersonalDataPolicy = {
+  name: 'ledger',
+  tables: [wallets, ledgerEntries, idempotencyRecords],
+  exportData: async (executor, user) => ({
+    wallets: await listWallets(executor, user.id),
+    entries: await executor.select().from(ledgerEntries).where(eq(ledgerEntries.ownerId, user.id)),
+  }),
+  async listClosureBlockers(tx, user) {
+    const fundedWallets = (await listWallets(tx, user.id)).filter(({ balance }) => balance > 0);
+    return fundedWallets.map(({ balance, currency }) => ({
+      code: 'balance',
+      text: {
+        en: `Withdraw or send your balance of ${formatMoney(balance, currency, 'en')}`,
+        ar: `اسحب أو أرسل رصيدك البالغ ${formatMoney(balance, currency, 'ar')}`,
+      },
+      path: '/cash/withdraw',
+    }));
+  },
+  eraseData: (tx, user) =>
+    tx.delete(idempotencyRecords).where(eq(idempotencyRecords.userId, user.id)),
+};

@@ -1,0 +1,85 @@
+import { type Account, type EntryKind, ledgerRefusals } from '@qamariya/contracts/ledger';
+import type { Currency } from '@qamariya/contracts/money';
+import { and, eq, sql } from 'drizzle-orm';
+
+import {
+  createId,
+  type Executor,
+  getViolatedConstraint,
+  prepareStatement,
+  requireRow,
+  type Transaction,
+} from '#platform';
+import { ledgerEntries } from '#schema/ledger';
+
+export interface Entry {
+  account: Account;
+  /** The user, branch or partner of the account. See `ACCOUNTS`. */
+  ownerId?: string;
+  /** Positive credits the account and negative debits it. An entry of zero is skipped. */
+  amount: number;
+  /** Defaults to the posting's `kind`. */
+  kind?: EntryKind;
+  /** Defaults to the posting's `currency`. */
+  currency?: Currency;
+}
+
+interface Posting {
+  kind: EntryKind;
+  /** The id of the transfer, remittance, order or other record that moves the money. */
+  refId: string;
+  currency: Currency;
+  entries: readonly Entry[];
+}
+
+const insertEntries = prepareStatement((db) =>
+  db.select({ entryCount: sql`entry_count` }).from(
+    sql`insert_posting(${sql.placeholder('postingId')}, ${sql.placeholder('refId')},
+      ${sql.placeholder('createdAt')}, ${sql.placeholder('entries')}) entry_count`
+  )
+);
+
+function translateLedgerError(error: unknown): never {
+  const constraint = getViolatedConstraint(error);
+  if (constraint === 'wallets_balance_non_negative') throw ledgerRefusals.insufficientBalance();
+  if (constraint === 'wallets_not_frozen') throw ledgerRefusals.walletFrozen();
+  throw error;
+}
+
+/**
+ * The only function that moves money. PostgreSQL updates the wallets, in a fixed lock order, and
+ * rejects an unbalanced posting. An overdraft or a debit of a frozen wallet makes `tx` roll back
+ * with the matching refusal.
+ */
+export function postEntries(tx: Transaction, { kind, refId, currency, entries }: Posting): void {
+  const rows = entries
+    .filter((entry) => entry.amount !== 0)
+    .map((entry) => ({ ...entry, kind: entry.kind ?? kind, currency: entry.currency ?? currency }));
+  const values = {
+    postingId: createId(),
+    refId,
+    createdAt: tx.now.toISOString(),
+    entries: JSON.stringify(rows),
+  };
+  tx.defer(insertEntries(tx, values).catch(translateLedgerError));
+}
+
+/** Sums the entries of one owner's company account, such as a branch till. */
+export async function sumAccount(
+  executor: Executor,
+  { account, ownerId, currency }: { account: Account; ownerId: string; currency: Currency }
+): Promise<number> {
+  const { balance } = requireRow(
+    await executor
+      .select({ balance: sql`coalesce(sum(${ledgerEntries.amount}), 0)`.mapWith(Number) })
+      .from(ledgerEntries)
+      .where(
+        and(
+          eq(ledgerEntries.ownerId, ownerId),
+          eq(ledgerEntries.account, account),
+          eq(ledgerEntries.currency, currency)
+        )
+      )
+  );
+  return balance;
+}

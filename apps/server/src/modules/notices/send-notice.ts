@@ -1,0 +1,29 @@
+import type { LocalizedText } from '@qamariya/contracts/language';
+import type { NoticeKind } from '@qamariya/contracts/notices';
+
+import { createId, createPlaceholders, prepareStatement, type Transaction } from '#platform';
+import { notices } from '#schema/notices';
+
+export interface Notice {
+  userId: string;
+  kind: NoticeKind;
+  text: LocalizedText;
+  /** The app route that the notice opens. */
+  path: string;
+  /** Another user whose personal data is in `text`. Erasing that user deletes the notice. */
+  mentionedUserId?: string | null;
+}
+
+const insertNotice = prepareStatement((db) =>
+  db
+    .insert(notices)
+    .values(
+      createPlaceholders('id', 'userId', 'kind', 'text', 'path', 'mentionedUserId', 'createdAt')
+    )
+);
+
+export function sendNotice(tx: Transaction, notice: Notice): void {
+  tx.defer(
+    insertNotice(tx, { mentionedUserId: null, ...notice, id: createId(), createdAt: tx.now })
+  );
+}

@@ -1,0 +1,43 @@
+import type { identityEndpoints } from '@qamariya/contracts/identity';
+import type { Language } from '@qamariya/contracts/language';
+
+import {
+  consumeSignInCode,
+  createSession,
+  createUser,
+  findUserByPhone,
+  hashPin,
+  type UserRow,
+  verifySignInCode,
+  verifyStoredPin,
+} from '#modules/identity';
+import { openWallets } from '#modules/ledger';
+import { type RouteReply, type RouteRequest, runTransaction, type Transaction } from '#platform';
+
+type SignedIn = RouteReply<typeof identityEndpoints.verify>;
+
+/** Creates a user with empty wallets. */
+export async function openAccount(
+  tx: Transaction,
+  { phone, pinDigest, lang }: { phone: string; pinDigest: string; lang: Language }
+): Promise<UserRow> {
+  const user = await createUser(tx, { phone, lang, pinHash: await hashPin(tx.context, pinDigest) });
+  openWallets(tx, user.id);
+  return user;
+}
+
+export function signInOrRegister({
+  context,
+  body,
+  language,
+}: RouteRequest<typeof identityEndpoints.verify>): Promise<SignedIn> {
+  return runTransaction(context, async (tx) => {
+    await verifySignInCode(tx, body);
+    const existingUser = await findUserByPhone(tx, body.phone);
+    if (existingUser) await verifyStoredPin(tx, existingUser.id, body.pinDigest);
+
+    const user = existingUser ?? (await openAccount(tx, { ...body, lang: language }));
+    consumeSignInCode(tx, body.phone);
+    return { user, token: createSession(tx, user.id, body.pinDigest) };
+  });
+}

@@ -1,0 +1,24 @@
+import { systemEndpoints } from '@qamariya/contracts/system';
+
+import { defineRoute, type Feature, rateLimitSweep } from '#platform';
+
+import { buildOpenApiDocument } from './openapi';
+
+export function createSystemFeature(features: readonly Feature[]): Feature {
+  const endpoints = [
+    ...features.flatMap((feature) => feature.routes ?? []).map((route) => route.endpoint),
+    ...Object.values(systemEndpoints),
+  ];
+  let openApiDocument: object | undefined;
+
+  return {
+    routes: [
+      defineRoute(systemEndpoints.getHealth, () => ({ status: 'ok' as const })),
+      defineRoute(
+        systemEndpoints.getOpenApiDocument,
+        () => (openApiDocument ??= buildOpenApiDocument(endpoints))
+      ),
+    ],
+    sweeps: [rateLimitSweep],
+  };
+}

@@ -1,0 +1,15 @@
+import { eq, or, type SQL } from 'drizzle-orm';
+
+import type { PersonalDataPolicy } from '#platform';
+import { transfers } from '#schema/transfers';
+
+function involvesUser(userId: string): SQL | undefined {
+  return or(eq(transfers.fromUserId, userId), eq(transfers.toUserId, userId));
+}
+
+export const personalData: PersonalDataPolicy = {
+  name: 'transfers',
+  tables: [transfers],
+  exportData: (executor, user) => executor.select().from(transfers).where(involvesUser(user.id)),
+  eraseData: (tx, user) => tx.update(transfers).set({ note: '' }).where(involvesUser(user.id)),
+};

@@ -1,0 +1,31 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+
+import type { Logger } from '../logger';
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+
+const POOL_SIZE = 16;
+const CONNECTION_TIMEOUT_MS = 15_000;
+
+export function wrapClient<Client extends pg.Pool | pg.PoolClient>(
+  client: Client
+): NodePgDatabase & { $client: Client } {
+  return drizzle({ client, casing: 'snake_case' }) as NodePgDatabase & { $client: Client };
+}
+
+export function connectDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    pipeline: true,
+  });
+
+  // An `error` event without a listener terminates the process when PostgreSQL restarts.
+  const logError = (error: Error): void => logger.warn({ err: error }, 'Database connection lost');
+  pool.on('error', logError);
+  pool.on('connect', (client) => client.on('error', logError));
+
+  return wrapClient(pool);
+}

@@ -1,0 +1,45 @@
+export { type Clock, systemClock } from './clock';
+export type { Adapters, Context, SmsSender } from './context';
+export {
+  createId,
+  createKeyring,
+  generateCode,
+  hashSha256,
+  isSameSecret,
+  type Keyring,
+  type Secrets,
+} from './crypto';
+export { defineBatchLoader } from './database/batch-loader';
+export { defineCachedQuery } from './database/cached-query';
+export { connectDatabase, type Database } from './database/connection';
+export { getViolatedConstraint } from './database/errors';
+export { migrateDatabase } from './database/migrate';
+export { buildPage, buildSinglePage, decodeCursor, encodeCursor } from './database/paging';
+export { createPlaceholders, prepareStatement, requireRow } from './database/statements';
+export {
+  type Executor,
+  runTransaction,
+  type Transaction,
+  TransactionRestart,
+} from './database/transaction';
+export type {
+  ActivitySource,
+  ClosureBlocker,
+  Feature,
+  Holding,
+  PersonalDataPolicy,
+  Queue,
+} from './feature';
+export { createHttpApp } from './http/app';
+export {
+  defineRoute,
+  type FileReply,
+  type Route,
+  type RouteReply,
+  type RouteRequest,
+  type Session,
+} from './http/route';
+export { defineJob, enqueueJob, type Job, startJobWorker } from './jobs';
+export { createLogger, type Logger } from './logger';
+export { consumeRateLimit, type RateLimit, rateLimitSweep } from './rate-limit';
+export { processDueRows, startSweeps, type Sweep } from './sweeps';

@@ -1,0 +1,59 @@
+import { ROLES } from '@qamariya/contracts/http';
+import { KYC_STATUSES } from '@qamariya/contracts/identity';
+import { LANGUAGES } from '@qamariya/contracts/language';
+import { sql } from 'drizzle-orm';
+import { date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+
+import { timestampColumn } from './columns';
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey(),
+    /** E.164. Empty once the account is closed. */
+    phone: text().notNull(),
+    /** Empty before registration is complete and once the account is closed. */
+    fullName: text().notNull().default(''),
+    /** `foldName(fullName)`, for search. */
+    foldedName: text().notNull().default(''),
+    dob: date(),
+    country: text().notNull(),
+    roles: text({ enum: ROLES }).array().notNull(),
+    kycStatus: text({ enum: KYC_STATUSES }).notNull().default('pending_kyc'),
+    lang: text({ enum: LANGUAGES }).notNull(),
+    pinHash: text().notNull(),
+    failedPinCount: integer().notNull().default(0),
+    pinLockedUntil: timestampColumn(),
+    createdAt: timestampColumn().notNull(),
+    closedAt: timestampColumn(),
+  },
+  (table) => [
+    uniqueIndex()
+      .on(table.phone)
+      .where(sql`${table.closedAt} is null`),
+  ]
+);
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    tokenHash: text().notNull().unique(),
+    /** HMAC(pepper, token ‖ pinDigest). It cannot be tested without the token. */
+    pinVerifier: text().notNull(),
+    createdAt: timestampColumn().notNull(),
+    expiresAt: timestampColumn().notNull(),
+  },
+  (table) => [index().on(table.userId), index().on(table.expiresAt)]
+);
+
+export const signInCodes = pgTable('sign_in_codes', {
+  phoneHash: text().primaryKey(),
+  codeHash: text().notNull(),
+  failedAttemptCount: integer().notNull(),
+  createdAt: timestampColumn().notNull(),
+  expiresAt: timestampColumn().notNull(),
+});

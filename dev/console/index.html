@@ -1,0 +1,39 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Qamariya dev console</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="console.css" />
+    <script type="module" src="console.js"></script>
+  </head>
+  <body>
+    <h1>Qamariya dev console</h1>
+    <main>
+      <div>
+        <section>
+          <h2>Test accounts</h2>
+          <table>
+            <tbody id="accounts"></tbody>
+          </table>
+        </section>
+        <section>
+          <h2>Clock</h2>
+          <p id="clock"></p>
+          <button data-advance-seconds="60">+1 minute</button>
+          <button data-advance-seconds="660">+11 minutes</button>
+          <button data-advance-seconds="3600">+1 hour</button>
+          <button data-advance-seconds="86400">+1 day</button>
+          <button data-advance-seconds="604800">+1 week</button>
+        </section>
+      </div>
+      <section>
+        <h2>SMS inbox</h2>
+        <table>
+          <tbody id="messages"></tbody>
+        </table>
+      </section>
+    </main>
+  </body>
+</html>

@@ -1,0 +1,112 @@
+import type { Role } from '@qamariya/contracts/http';
+import { buildPinPreimage } from '@qamariya/contracts/identity';
+import { mediaEndpoints } from '@qamariya/contracts/media';
+import { CURRENCIES, type Currency } from '@qamariya/contracts/money';
+import { kycQueue, verificationEndpoints } from '@qamariya/contracts/verification';
+import { createSession, findUserByPhone, type UserRow } from '@qamariya/server/modules/identity';
+import { createOperator, openAccount } from '@qamariya/server/modules/registration';
+import { generateCode, hashSha256, runTransaction } from '@qamariya/server/platform';
+
+import { type CallEndpoint, createApiClient } from './api-client';
+import type { DevServer } from './dev-server';
+import { fundAccount } from './fund-account';
+import { drawIdCard } from './pictures';
+import { ROLE_SETUPS } from './roles';
+import { TEST_ACCOUNTS, TEST_PIN } from './test-accounts';
+
+export interface AccountOptions {
+  phone?: string;
+  fullName?: string;
+  /** Defaults to true. */
+  verified?: boolean;
+  roles?: readonly Role[];
+  balances?: Partial<Record<Currency, number>>;
+}
+
+/** A signed-in account. */
+export interface DevAccount {
+  id: string;
+  phone: string;
+  fullName: string;
+  pin: string;
+  pinDigest: string;
+  token: string;
+  call: CallEndpoint;
+}
+
+export function computePinDigest(pin: string): string {
+  return hashSha256(buildPinPreimage(pin));
+}
+
+const pinDigest = computePinDigest(TEST_PIN);
+const operatorsByServer = new WeakMap<DevServer['context'], Promise<UserRow>>();
+
+async function openSession(
+  server: DevServer,
+  { id, phone, fullName }: UserRow
+): Promise<DevAccount> {
+  const token = await runTransaction(server.context, (tx) => createSession(tx, id, pinDigest));
+  return {
+    id,
+    phone,
+    fullName,
+    pin: TEST_PIN,
+    pinDigest,
+    token,
+    call: createApiClient(server.url, token),
+  };
+}
+
+async function registerAccount(server: DevServer, options: AccountOptions): Promise<DevAccount> {
+  const { phone = `+96773${generateCode(7)}`, fullName = 'Salem Nasser Ahmed' } = options;
+  const user = await runTransaction(server.context, (tx) =>
+    openAccount(tx, { phone, pinDigest, lang: 'ar' })
+  );
+  const account = await openSession(server, user);
+  const idPhoto = await account.call(mediaEndpoints.uploadDocument, {
+    file: await drawIdCard(phone),
+  });
+  await account.call(verificationEndpoints.register, {
+    body: { fullName, dob: '1994-05-14', idPhotoRef: idPhoto.id },
+  });
+  return { ...account, fullName };
+}
+
+/** Opens a new session for the account that has `phone`, if there is one. */
+export async function findAccount(
+  server: DevServer,
+  phone: string
+): Promise<DevAccount | undefined> {
+  const user = await findUserByPhone(server.context.db, phone);
+  return user && openSession(server, user);
+}
+
+async function ensureOperator({ context }: DevServer): Promise<UserRow> {
+  const operator = await findUserByPhone(context.db, TEST_ACCOUNTS.operator.phone);
+  return operator ?? createOperator(context, { ...TEST_ACCOUNTS.operator, pinDigest });
+}
+
+/** Returns the operator who approves and funds the other accounts, with a fresh session. */
+export async function getOperator(server: DevServer): Promise<DevAccount> {
+  const operator = operatorsByServer.get(server.context) ?? ensureOperator(server);
+  operatorsByServer.set(server.context, operator);
+  return openSession(server, await operator);
+}
+
+/** Creates an account through the real use cases. */
+export async function createAccount(
+  server: DevServer,
+  options: AccountOptions = {}
+): Promise<DevAccount> {
+  const { verified = true, roles = [], balances = {} } = options;
+  const operator = await getOperator(server);
+  const account = await registerAccount(server, options);
+
+  if (verified) await operator.call(kycQueue.approve, { params: { id: account.id } });
+  for (const currency of CURRENCIES) {
+    const amount = balances[currency];
+    if (amount) await fundAccount(server, account, { amount, currency });
+  }
+  for (const role of roles) await ROLE_SETUPS[role]?.({ server, account, operator });
+  return account;
+}

@@ -1,0 +1,85 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+
+import { createServer } from '@qamariya/server';
+import { type Context, createLogger, type Logger, type Secrets } from '@qamariya/server/platform';
+import cors from 'cors';
+import { Router } from 'express';
+import { Disk } from 'flydrive';
+import { FSDriver } from 'flydrive/drivers/fs';
+
+import { type CallEndpoint, createApiClient } from './api-client';
+import { ensureDatabase } from './database';
+import { createDevRouter } from './dev-routes';
+import { loadReferenceData } from './reference-data';
+import { MovableClock } from './stand-ins/movable-clock';
+import { SmsInbox } from './stand-ins/sms-inbox';
+
+/** Stable, so that a development database stays readable across restarts. */
+export const DEV_SECRETS: Secrets = {
+  pepper: 'development-only-pepper-0123456789abcdef',
+  encryptionKeys: ['development-only-encryption-key-0123456789'],
+};
+
+export interface DevServerOptions {
+  databaseUrl: string;
+  fileDirectory: string;
+  /** Defaults to a free port. */
+  port?: number;
+  /** Defaults to loopback. */
+  host?: string;
+  webDirectory?: string;
+  logger?: Logger;
+}
+
+export interface DevServer {
+  url: string;
+  options: DevServerOptions;
+  context: Context;
+  clock: MovableClock;
+  smsInbox: SmsInbox;
+  /** Calls the API signed out. */
+  call: CallEndpoint;
+  stop(): Promise<void>;
+}
+
+/** Starts the real server with stand-ins for its external dependencies. */
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const { databaseUrl, port = 0, host = '127.0.0.1', logger = createLogger('warn') } = options;
+  const clock = new MovableClock();
+  const smsInbox = new SmsInbox();
+  const fileStore = new Disk(
+    new FSDriver({ location: options.fileDirectory, visibility: 'private' })
+  );
+  const devMiddleware = Router();
+
+  await ensureDatabase(databaseUrl);
+  const server = await createServer({
+    databaseUrl,
+    secrets: DEV_SECRETS,
+    adapters: { clock, sms: smsInbox, fileStore, logger },
+    middleware: [devMiddleware, cors({ maxAge: 7200 })],
+    webDirectory: options.webDirectory,
+  });
+  const listener = server.app.listen(port, host);
+  // Longer than a client's idle timeout, so that the server never closes a socket being reused.
+  listener.keepAliveTimeout = 65_000;
+  await once(listener, 'listening');
+
+  const url = `http://127.0.0.1:${(listener.address() as AddressInfo).port}`;
+  const devServer: DevServer = {
+    url,
+    options,
+    context: server.context,
+    clock,
+    smsInbox,
+    call: createApiClient(url),
+    async stop() {
+      listener.close().closeAllConnections();
+      await server.stop();
+    },
+  };
+  devMiddleware.use('/dev', createDevRouter(devServer));
+  await loadReferenceData(devServer);
+  return devServer;
+}

@@ -1,0 +1,8 @@
+import type { DevAccount } from '../accounts';
+import type { DevServer } from '../dev-server';
+
+export interface RoleSetup {
+  server: DevServer;
+  account: DevAccount;
+  operator: DevAccount;
+}

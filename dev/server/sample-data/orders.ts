@@ -1,0 +1,4 @@
+import type { DevServer } from '../dev-server';
+import type { People } from './people';
+
+export async function loadOrders(_server: DevServer, _people: People): Promise<void> {}

@@ -1,0 +1,13 @@
+export { computePinDigest, createAccount, getOperator } from '../../dev/server/accounts';
+export { createApiClient } from '../../dev/server/api-client';
+export { advanceClock, waitForJobs } from '../../dev/server/background-work';
+export { drawIdCard, drawPicture } from '../../dev/server/pictures';
+export {
+  countOutcomes,
+  getBalance,
+  listLedgerErrors,
+  readSignInCode,
+  readSms,
+  runConcurrently,
+} from './helpers';
+export { setUpTestServer } from './test-server';
