@@ -1,0 +1,4 @@
+import '../../global.css';
+
+export { RootLayout as default } from '~/view/root';
+export { ErrorBoundary } from '~/widget/access';

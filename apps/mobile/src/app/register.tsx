@@ -1,0 +1,2 @@
+export { RegisterPage as default } from '~/view/register';
+export { ErrorBoundary } from '~/widget/access';

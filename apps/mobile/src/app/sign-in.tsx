@@ -1,0 +1,2 @@
+export { SignInPage as default } from '~/view/sign-in';
+export { ErrorBoundary } from '~/widget/access';

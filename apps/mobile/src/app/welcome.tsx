@@ -1,0 +1,2 @@
+export { WelcomePage as default } from '~/view/welcome';
+export { ErrorBoundary } from '~/widget/access';

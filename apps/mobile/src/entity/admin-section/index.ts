@@ -1,0 +1,1 @@
+export { type AdminSection, useAdminSections } from './model/useAdminSections';

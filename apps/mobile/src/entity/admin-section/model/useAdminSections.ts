@@ -1,0 +1,32 @@
+import { queueEndpoints, type QueueSummary } from '@qamariya/contracts/queues';
+
+import { useEndpointQuery } from '~/shared/api';
+import { useLanguage } from '~/shared/i18n';
+import type { IconComponent } from '~/shared/ui';
+
+import { SECTIONS } from './sections';
+
+const POLL_INTERVAL_MS = 30_000;
+
+export interface AdminSection {
+  path: string;
+  icon: IconComponent;
+  title: string;
+  /** Present when the section is a queue. */
+  summary?: QueueSummary;
+}
+
+export function useAdminSections(): AdminSection[] {
+  const language = useLanguage();
+  const summaries = useEndpointQuery(
+    queueEndpoints.listSummaries,
+    {},
+    { getPollInterval: () => POLL_INTERVAL_MS }
+  ).data?.items;
+  return SECTIONS.map(({ name, icon, title }) => ({
+    path: `/admin/${name}`,
+    icon,
+    title: title[language],
+    summary: summaries?.find((summary) => summary.name === name),
+  }));
+}

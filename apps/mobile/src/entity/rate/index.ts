@@ -1,0 +1,2 @@
+export { useRates } from './api/useRates';
+export { RateStrip } from './ui/RateStrip';

@@ -1,0 +1,8 @@
+export { ApiError, hasRefusalCode, isRefusal } from './ApiError';
+export { buildEndpointUrl, callEndpoint, type CallOptions, getAuthHeaders } from './callEndpoint';
+export { useIsOnline } from './connectivity';
+export { ApiProvider, queryClient } from './queryClient';
+export type { UploadFile } from './types';
+export { type EndpointList, useEndpointList } from './useEndpointList';
+export { type EndpointMutation, useEndpointMutation } from './useEndpointMutation';
+export { type EndpointQuery, setEndpointData, useEndpointQuery } from './useEndpointQuery';

@@ -1,0 +1,2 @@
+export { QrScannerSheet } from './QrScannerSheet';
+export { useCameraAccess } from './useCameraAccess';

@@ -1,0 +1,2 @@
+export { callPhone, copyText } from './actions';
+export { printHtml, shareFile, shareText, shareViewImage } from './share';

@@ -1,0 +1,35 @@
+import { File, Paths } from 'expo-file-system';
+import { printAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Share, type View } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+
+import type { SharedFile } from './types';
+
+function createCacheFile(filename: string): File {
+  const file = new File(Paths.cache, filename);
+  file.create({ overwrite: true });
+  return file;
+}
+
+export async function shareText(message: string): Promise<void> {
+  await Share.share({ message });
+}
+
+/** Saves a file in the cache directory and opens the share sheet for it. */
+export async function shareFile({ filename, mimeType, content }: SharedFile): Promise<void> {
+  const file = createCacheFile(filename);
+  file.write(new Uint8Array(content));
+  await shareAsync(file.uri, { mimeType });
+}
+
+export async function shareViewImage(view: View, filename: string): Promise<void> {
+  const file = createCacheFile(filename);
+  file.write(await captureRef(view, { format: 'png', result: 'base64' }), { encoding: 'base64' });
+  await shareAsync(file.uri, { mimeType: 'image/png' });
+}
+
+export async function printHtml(html: string): Promise<void> {
+  // On iOS the promise rejects when the user closes the print dialog.
+  await printAsync({ html }).catch(() => undefined);
+}

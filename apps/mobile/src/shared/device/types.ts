@@ -1,0 +1,5 @@
+export interface SharedFile {
+  filename: string;
+  mimeType: string;
+  content: ArrayBuffer;
+}

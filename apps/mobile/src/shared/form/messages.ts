@@ -1,0 +1,9 @@
+import { defineMessages } from '~/shared/i18n';
+
+export const useMessages = defineMessages({
+  country: { en: 'Country', ar: 'الدولة' },
+  countryCode: { en: 'Country code', ar: 'مفتاح الدولة' },
+  governorate: { en: 'Governorate', ar: 'المحافظة' },
+  previousMonth: { en: 'Previous month', ar: 'الشهر السابق' },
+  nextMonth: { en: 'Next month', ar: 'الشهر التالي' },
+});

@@ -1,0 +1,7 @@
+export { computePinDigest } from './computePinDigest';
+export { goBack, goHome } from './navigation';
+export { useAndroidBack } from './useAndroidBack';
+export { useDebouncedValue } from './useDebouncedValue';
+export { useIsWide } from './useIsWide';
+export { useNow } from './useNow';
+export { useReducedMotion } from './useReducedMotion';

@@ -1,0 +1,67 @@
+import { mediaEndpoints, type PhotoSize } from '@qamariya/contracts/media';
+import { clsx } from 'clsx';
+import { Image } from 'expo-image';
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { buildEndpointUrl, getAuthHeaders } from '~/shared/api';
+import { colors } from '~/shared/theme';
+import { Mark } from '~/shared/ui';
+
+const FILL_STYLE = { width: '100%', height: '100%' } as const;
+
+interface PhotoProps {
+  /** Describes the picture. Omit it when nearby text already does. */
+  label?: string;
+  /** Sets the size and the corner radius. */
+  className: string;
+}
+
+/** A public photo. Without an `id` it shows the logo as a placeholder. */
+export function Photo({
+  id,
+  size = 'thumbnail',
+  label = '',
+  className,
+}: PhotoProps & { id: string | null | undefined; size?: PhotoSize }): ReactNode {
+  return (
+    <View className={clsx('items-center justify-center overflow-hidden bg-ink-50', className)}>
+      {id ? (
+        <Image
+          source={buildEndpointUrl(mediaEndpoints.getPhoto, { id, size })}
+          recyclingKey={id}
+          accessibilityLabel={label}
+          style={FILL_STYLE}
+        />
+      ) : (
+        <Mark width={32} color={colors.ink[300]} />
+      )}
+    </View>
+  );
+}
+
+/** An encrypted photo. It is fetched with the session and never cached. */
+export function PrivatePhoto({
+  id,
+  label = '',
+  className,
+}: PhotoProps & { id: string }): ReactNode {
+  const source = useMemo(
+    () => ({
+      uri: buildEndpointUrl(mediaEndpoints.getDocument, { id }),
+      headers: getAuthHeaders(),
+    }),
+    [id]
+  );
+  return (
+    <View className={clsx('overflow-hidden bg-ink-50', className)}>
+      <Image
+        source={source}
+        cachePolicy="none"
+        contentFit="contain"
+        accessibilityLabel={label}
+        style={FILL_STYLE}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export { compressPhoto, type LocalPhoto, pickPhotos } from './localPhoto';
+export { Photo, PrivatePhoto } from './Photo';
+export { PhotoListField } from './PhotoListField';

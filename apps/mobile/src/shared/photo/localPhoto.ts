@@ -1,0 +1,50 @@
+import { MAX_PHOTO_BYTES } from '@qamariya/contracts/media';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+import type { UploadFile } from '~/shared/api';
+
+const INITIAL_MAX_EDGE = 1600;
+const EDGE_REDUCTION = 0.75;
+const JPEG_QUALITY = 0.75;
+
+interface SourceImage {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+export type LocalPhoto = UploadFile & SourceImage;
+
+/** Converts an image to JPEG, shrinking it until it is under `MAX_PHOTO_BYTES`. */
+export async function compressPhoto(
+  source: SourceImage,
+  maxEdge = INITIAL_MAX_EDGE
+): Promise<LocalPhoto> {
+  const manipulator = ImageManipulator.manipulate(source.uri);
+  if (Math.max(source.width, source.height) > maxEdge) {
+    manipulator.resize(source.width > source.height ? { width: maxEdge } : { height: maxEdge });
+  }
+  const image = await manipulator.renderAsync();
+  const {
+    uri,
+    width,
+    height,
+    base64 = '',
+  } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
+
+  const byteCount = (base64.length * 3) / 4;
+  if (byteCount >= MAX_PHOTO_BYTES)
+    return compressPhoto(source, Math.floor(maxEdge * EDGE_REDUCTION));
+  return { uri, width, height, name: 'photo.jpg', type: 'image/jpeg' };
+}
+
+/** Opens the gallery and compresses the selection. Resolves with no photos when cancelled. */
+export async function pickPhotos(maxCount = 1): Promise<LocalPhoto[]> {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: 'images',
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
+  });
+  return Promise.all((assets ?? []).slice(0, maxCount).map((asset) => compressPhoto(asset)));
+}

@@ -1,0 +1,2 @@
+export { QrCode } from './QrCode';
+export { buildQrLink, parseQrLink, type QrLink } from './qrLink';

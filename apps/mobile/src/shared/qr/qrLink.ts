@@ -1,0 +1,18 @@
+const LINK_PREFIX = 'qamariya:/';
+
+export interface QrLink {
+  path: string;
+  params: Record<string, string | undefined>;
+}
+
+/** Builds the content of a QR code: a deep link, so that a phone's camera also opens the app. */
+export function buildQrLink(path: string, params: Record<string, string>): string {
+  return `${LINK_PREFIX}${path}?${new URLSearchParams(params).toString()}`;
+}
+
+/** Returns `undefined` for content that is not one of the app's links. */
+export function parseQrLink(content: string): QrLink | undefined {
+  if (!content.startsWith(LINK_PREFIX)) return undefined;
+  const [path = '', query] = content.slice(LINK_PREFIX.length).split('?');
+  return { path, params: Object.fromEntries(new URLSearchParams(query)) };
+}

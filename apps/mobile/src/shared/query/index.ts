@@ -1,0 +1,5 @@
+export { ErrorBanner, useErrorMessage } from './ErrorBanner';
+export { OfflineBanner } from './OfflineBanner';
+export { PagedList } from './PagedList';
+export { QueryView } from './QueryView';
+export { SubmitFooter } from './SubmitFooter';

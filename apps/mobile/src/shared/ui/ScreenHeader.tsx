@@ -1,0 +1,77 @@
+import { useIsFocused, useNavigation } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+
+import { goBack, useAndroidBack } from '~/shared/lib';
+
+import { requestConfirmation } from './confirmation';
+import { IconButton } from './Icon';
+import { useCommonMessages, useControlMessages } from './messages';
+import { Text } from './Text';
+
+export interface ScreenHeaderProps {
+  title: string;
+  /** A top-level screen, such as a tab: a large title and no back button. */
+  topLevel?: boolean;
+  /** Controls at the end of the header. */
+  actions?: ReactNode;
+  /** Replaces going back, for example with going to the previous step. */
+  onBack?: () => void;
+  /** Asks before going back. */
+  hasUnsavedInput?: boolean;
+}
+
+export function ScreenHeader({
+  title,
+  topLevel,
+  actions,
+  onBack,
+  hasUnsavedInput = false,
+}: ScreenHeaderProps): ReactNode {
+  const common = useCommonMessages();
+  const t = useControlMessages();
+  const navigation = useNavigation();
+  const isBackIntercepted = onBack !== undefined || hasUnsavedInput;
+
+  async function handleBack(): Promise<void> {
+    if (onBack) return onBack();
+    const question = {
+      title: t('discardTitle'),
+      message: t('discardMessage'),
+      confirmLabel: t('discard'),
+      destructive: true,
+    };
+    if (!hasUnsavedInput || (await requestConfirmation(question))) goBack();
+  }
+
+  useAndroidBack(useIsFocused() && isBackIntercepted, () => void handleBack());
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !isBackIntercepted });
+  }, [navigation, isBackIntercepted]);
+
+  return (
+    <View className="min-h-[68px] flex-row items-center gap-2 px-5 py-3">
+      {!topLevel && (
+        <View className="-me-1 -ms-3">
+          <IconButton
+            icon={ArrowLeft}
+            size={24}
+            label={common('back')}
+            background="none"
+            mirrored
+            onPress={handleBack}
+          />
+        </View>
+      )}
+      <Text
+        role="heading"
+        variant={topLevel ? 'title' : 'heading'}
+        numberOfLines={2}
+        className="flex-1">
+        {title}
+      </Text>
+      {actions}
+    </View>
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import {
+  Platform,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+
+import { useIsRtl } from '~/shared/i18n';
+import {
+  FONT_FAMILIES,
+  type FontWeight,
+  FOREGROUND_COLORS,
+  type ForegroundTone,
+} from '~/shared/theme';
+
+const VARIANTS = {
+  display: { fontSize: 36, lineHeight: 50, weight: 'bold', maxScale: 1.1 },
+  title: { fontSize: 28, lineHeight: 40, weight: 'bold', maxScale: 1.2 },
+  heading: { fontSize: 20, lineHeight: 30, weight: 'semibold', maxScale: 1.4 },
+  label: { fontSize: 16, lineHeight: 24, weight: 'semibold', maxScale: 1.6 },
+  body: { fontSize: 16, lineHeight: 24, weight: 'regular', maxScale: 1.6 },
+  small: { fontSize: 14, lineHeight: 21, weight: 'regular', maxScale: 1.6 },
+  caption: { fontSize: 12, lineHeight: 18, weight: 'regular', maxScale: 1.6 },
+} as const;
+
+export type TextVariant = keyof typeof VARIANTS;
+type Alignment = 'start' | 'center' | 'end';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: ForegroundTone;
+  weight?: FontWeight;
+  align?: Alignment;
+  /** Keeps left-to-right order in Arabic, for codes and numbers. */
+  ltr?: boolean;
+}
+
+export function getLineHeight(variant: TextVariant): number {
+  return VARIANTS[variant].lineHeight;
+}
+
+function resolveAlignment(align: Alignment, isRtl: boolean): TextStyle['textAlign'] {
+  if (align === 'center') return 'center';
+  // Native text already swaps left and right in a right-to-left layout. The browser does not.
+  const isSwapped = isRtl && Platform.OS === 'web';
+  return (align === 'start') === isSwapped ? 'right' : 'left';
+}
+
+/** The only text component. Set size, colour and alignment by props, and layout by `className`. */
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  weight,
+  align = 'start',
+  ltr,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const isRtl = useIsRtl();
+  const { fontSize, lineHeight, weight: defaultWeight, maxScale } = VARIANTS[variant];
+  const textStyle: TextStyle = {
+    fontSize,
+    lineHeight,
+    fontFamily: FONT_FAMILIES[weight ?? defaultWeight],
+    color: FOREGROUND_COLORS[tone],
+    textAlign: resolveAlignment(align, isRtl),
+    writingDirection: isRtl && !ltr ? 'rtl' : 'ltr',
+  };
+  return <NativeText maxFontSizeMultiplier={maxScale} style={[textStyle, style]} {...props} />;
+}
+
+/** The style of a text input. Unlike text, an input never swaps left and right. */
+export function useInputTextStyle({ ltr = false }: { ltr?: boolean } = {}): TextStyle {
+  const isRtl = useIsRtl();
+  return {
+    fontSize: VARIANTS.body.fontSize,
+    fontFamily: FONT_FAMILIES.regular,
+    color: FOREGROUND_COLORS.ink,
+    textAlign: isRtl ? 'right' : 'left',
+    writingDirection: isRtl && !ltr ? 'rtl' : 'ltr',
+    // The frame around the input shows focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  };
+}

@@ -1,0 +1,1 @@
+export { ChangePinPage } from './ui/ChangePinPage';

@@ -1,0 +1,1 @@
+export { MyQrPage } from './ui/MyQrPage';

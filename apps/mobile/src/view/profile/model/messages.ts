@@ -1,0 +1,42 @@
+import { defineMessages } from '~/shared/i18n';
+
+export const useMessages = defineMessages({
+  title: { en: 'Profile', ar: 'حسابي' },
+  myQr: { en: 'My QR', ar: 'رمز الاستلام الخاص بي' },
+  account: { en: 'Account', ar: 'الحساب' },
+  identity: { en: 'Identity', ar: 'توثيق الهوية' },
+  changePin: { en: 'Change PIN', ar: 'تغيير الرمز السري' },
+  statement: { en: 'Statement', ar: 'كشف حساب' },
+  notifications: { en: 'Notifications', ar: 'الإشعارات' },
+  myData: { en: 'My data', ar: 'بياناتي' },
+  myDataHint: {
+    en: 'Devices, consent, download and deletion',
+    ar: 'الأجهزة والموافقات والتنزيل والحذف',
+  },
+  language: { en: 'Language', ar: 'اللغة' },
+  help: { en: 'Help, fees and limits', ar: 'المساعدة والرسوم والسقوف' },
+  work: { en: 'Work with Qamariya', ar: 'اعمل مع قمرية' },
+  trader: { en: 'My shop', ar: 'متجري' },
+  traderInvitation: {
+    en: 'Open a shop and sell across Yemen',
+    ar: 'افتح متجرك وبِع في أنحاء اليمن',
+  },
+  courier: { en: 'Courier jobs', ar: 'مهام التوصيل' },
+  courierInvitation: {
+    en: 'Become a courier and earn per delivery',
+    ar: 'انضم مندوباً واكسب عن كل توصيلة',
+  },
+  advertiser: { en: 'Ads manager', ar: 'إدارة الإعلانات' },
+  advertiserInvitation: {
+    en: 'Register your company to advertise',
+    ar: 'سجّل شركتك لتعلن في قمرية',
+  },
+  operator: { en: 'Back office', ar: 'لوحة الإدارة' },
+  signOut: { en: 'Sign out', ar: 'تسجيل الخروج' },
+  signOutQuestion: { en: 'Sign out of this device?', ar: 'تسجيل الخروج من هذا الجهاز؟' },
+  signOutMessage: {
+    en: 'You will need a new SMS code and your PIN to sign in again.',
+    ar: 'ستحتاج إلى رمز تحقق جديد ورمزك السري للدخول مرة أخرى.',
+  },
+  version: { en: 'Qamariya {{version}}', ar: 'قمرية، الإصدار {{version}}' },
+});

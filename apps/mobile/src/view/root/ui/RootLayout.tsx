@@ -1,0 +1,49 @@
+import { LocaleProvider, Stack } from 'expo-router';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect } from 'react';
+
+import { PaymentRecoverySheet, PinSheet } from '~/entity/payment';
+import { ApiProvider } from '~/shared/api';
+import { useIsRtl } from '~/shared/i18n';
+import { InputProvider } from '~/shared/keyboard';
+import { useSessionUser } from '~/shared/session';
+import { STACK_OPTIONS } from '~/shared/theme';
+import { ConfirmationSheet, DirectionView, ToastHost } from '~/shared/ui';
+
+import { useIsAppReady } from '../model/useIsAppReady';
+
+void preventAutoHideAsync();
+
+export function RootLayout(): ReactNode {
+  const isReady = useIsAppReady();
+  const isSignedOut = useSessionUser() === null;
+  const direction = useIsRtl() ? 'rtl' : 'ltr';
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <InputProvider>
+      <ApiProvider>
+        <LocaleProvider direction={direction}>
+          <DirectionView direction={direction} className="flex-1 bg-white">
+            <StatusBar style="dark" />
+            <Stack screenOptions={STACK_OPTIONS}>
+              <Stack.Screen name="(tabs)" />
+              <Stack.Protected guard={isSignedOut}>
+                <Stack.Screen name="welcome" />
+              </Stack.Protected>
+            </Stack>
+            <PaymentRecoverySheet />
+            <PinSheet />
+            <ConfirmationSheet />
+            <ToastHost />
+          </DirectionView>
+        </LocaleProvider>
+      </ApiProvider>
+    </InputProvider>
+  );
+}

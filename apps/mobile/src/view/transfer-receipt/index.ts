@@ -1,0 +1,1 @@
+export { TransferReceiptPage } from './ui/TransferReceiptPage';

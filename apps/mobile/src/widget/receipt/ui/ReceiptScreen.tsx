@@ -1,0 +1,127 @@
+import { stripDirectionMarks } from '@qamariya/contracts/text';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import ImageIcon from 'lucide-react-native/icons/image';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Share from 'lucide-react-native/icons/share-2';
+import TypeIcon from 'lucide-react-native/icons/type';
+import { type ReactNode, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { shareText, shareViewImage } from '~/shared/device';
+import { useFormatters } from '~/shared/i18n';
+import { goBack } from '~/shared/lib';
+import { ErrorBanner } from '~/shared/query';
+import { Button, ListRow, Screen, Sheet, useCommonMessages } from '~/shared/ui';
+
+import { useMessages } from '../model/messages';
+import type { Receipt } from '../model/receipt';
+import { ReceiptCard } from './ReceiptCard';
+
+interface ReceiptScreenProps {
+  receipt: Receipt;
+  /** Shown above the rows and included in the shared image, such as a QR code. */
+  highlight?: ReactNode;
+  /** The text form of `highlight`. */
+  highlightText?: string;
+  /** The route that starts the same payment again. */
+  repeatPath?: string;
+  /** Shown below the receipt and never shared. */
+  children?: ReactNode;
+}
+
+/** The result of a payment, and its detail view in Activity. */
+export function ReceiptScreen({
+  receipt,
+  highlight,
+  highlightText,
+  repeatPath,
+  children,
+}: ReceiptScreenProps): ReactNode {
+  const t = useMessages();
+  const common = useCommonMessages();
+  const { formatMoney } = useFormatters();
+  const capturedView = useRef<View>(null);
+  const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
+
+  function formatAsText(): string {
+    const rows = receipt.rows.filter((row) => row.value).map((row) => `${row.label}: ${row.value}`);
+    const lines = [
+      common('appName'),
+      receipt.title,
+      formatMoney(receipt.amount, receipt.currency),
+      highlightText,
+      ...rows,
+    ];
+    return stripDirectionMarks(lines.filter(Boolean).join('\n'));
+  }
+
+  const sharing = useMutation({
+    async mutationFn(format: 'image' | 'text') {
+      setIsShareSheetOpen(false);
+      if (format === 'text') await shareText(formatAsText());
+      else if (capturedView.current)
+        await shareViewImage(capturedView.current, 'qamariya-receipt.png');
+    },
+  });
+
+  return (
+    <Screen
+      tinted
+      footer={
+        <>
+          <ErrorBanner error={sharing.error} />
+          <Button
+            label={t('share')}
+            icon={Share}
+            loading={sharing.isPending}
+            onPress={() => setIsShareSheetOpen(true)}
+          />
+          <View className="-mb-2 flex-row">
+            {repeatPath !== undefined && (
+              <Button
+                label={t('repeat')}
+                icon={RotateCw}
+                variant="text"
+                compact
+                className="flex-1"
+                onPress={() => router.replace(repeatPath)}
+              />
+            )}
+            <Button
+              label={common('done')}
+              variant="text"
+              compact
+              className="flex-1"
+              onPress={goBack}
+            />
+          </View>
+        </>
+      }>
+      <View className="-mx-5">
+        <View ref={capturedView} collapsable={false} className="bg-brand-50 px-5 pb-3 pt-7">
+          <ReceiptCard receipt={receipt} highlight={highlight} />
+        </View>
+      </View>
+      {children}
+      {isShareSheetOpen && (
+        <Sheet title={t('share')} onClose={() => setIsShareSheetOpen(false)}>
+          <View>
+            <ListRow
+              icon={ImageIcon}
+              tone="brand"
+              title={t('asImage')}
+              onPress={() => sharing.mutate('image')}
+            />
+            <ListRow
+              icon={TypeIcon}
+              tone="brand"
+              title={t('asText')}
+              onPress={() => sharing.mutate('text')}
+            />
+          </View>
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { expect } from '@playwright/test';
+import QRCode from 'qrcode';
+import sharp from 'sharp';
+
+import { TEST_PIN } from '../../dev/server/test-accounts';
+
+/** Finds a button by its exact name, or by a pattern. */
+export function getButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function getField(scope, name) {
+  return scope.getByRole('textbox', { name, exact: true });
+}
+
+/** Finds visible text. Screens lower in the stack stay in the document, hidden. */
+export function getText(scope, text) {
+  return scope.getByText(text).filter({ visible: true }).first();
+}
+
+/** The topmost open sheet. */
+export function getSheet(page) {
+  return page.getByRole('dialog').last();
+}
+
+export function getBalances(page) {
+  return page.getByRole('group', { name: /Balances|الأرصدة/ });
+}
+
+export async function pressButton(scope, name) {
+  await getButton(scope, name).click();
+}
+
+/** Types a PIN on the visible keypad and submits it. */
+export async function enterPin(page, pin = TEST_PIN) {
+  await expect(page.getByRole('status', { name: /: 0$/ }).last()).toBeVisible();
+  for (const digit of pin) await getButton(page, digit).last().click();
+  await page.keyboard.press('Enter');
+}
+
+/** Presses the button that opens a file picker and chooses `buffer`. */
+export async function chooseFile(
+  page,
+  buttonName,
+  buffer,
+  { name = 'photo.jpg', mimeType = 'image/jpeg' } = {}
+) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, buttonName),
+  ]);
+  await chooser.setFiles({ name, mimeType, buffer });
+}
+
+/** Draws a camera frame that shows a QR code, for the `cameraImage` option of `openApp`. */
+export async function drawQrFrame(content) {
+  return sharp(await QRCode.toBuffer(content, { width: 480 }))
+    .resize(640, 480, { fit: 'contain', background: 'white' })
+    .jpeg()
+    .toBuffer();
+}

@@ -1,0 +1,27 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium() {
+  const directories = process.env.PATH.split(delimiter);
+  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => join(directory, name))
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((path) => existsSync(path));
+  if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
+  return executablePath;
+}
+
+/** With `cameraFeedPath`, an MJPEG file, the browser has a camera that shows it. */
+export function getLaunchOptions(cameraFeedPath) {
+  const cameraArguments = [
+    '--use-fake-ui-for-media-stream',
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-video-capture=${cameraFeedPath}`,
+  ];
+  return {
+    executablePath: findChromium(),
+    args: ['--disable-gpu', ...(cameraFeedPath ? cameraArguments : [])],
+  };
+}

@@ -1,0 +1,46 @@
+import { writeFile } from 'node:fs/promises';
+
+import { chromium, expect, test as base } from '@playwright/test';
+
+import { startTemporaryServer } from '../../dev/server/temporary-server';
+import { listLedgerErrors } from '../harness/helpers';
+import { openAppPage, WEB_DIRECTORY } from './app-page';
+import { getLaunchOptions } from './chromium';
+
+export { createAccount, getOperator } from '../../dev/server/accounts';
+export { advanceClock, waitForJobs } from '../../dev/server/background-work';
+export { drawIdCard, drawPicture } from '../../dev/server/pictures';
+export { getBalance, readSignInCode, readSms } from '../harness/helpers';
+export * from './actions';
+export { expect };
+
+/** Each test has its own server, database and clock. It fails on any console error. */
+export const test = base.extend({
+  async server({}, provide) {
+    const server = await startTemporaryServer({ webDirectory: WEB_DIRECTORY });
+    await provide(server);
+    const ledgerErrors = await listLedgerErrors(server);
+    await server.stop();
+    expect(ledgerErrors).toEqual([]);
+  },
+
+  async openApp({ browser, server }, provide, testInfo) {
+    const errors = [];
+    const openResources = [];
+
+    async function launchWithCamera(cameraImage) {
+      const feedPath = testInfo.outputPath(`camera-${openResources.length}.mjpeg`);
+      await writeFile(feedPath, cameraImage);
+      return chromium.launch(getLaunchOptions(feedPath));
+    }
+
+    await provide(async ({ cameraImage, ...options } = {}) => {
+      const cameraBrowser = cameraImage && (await launchWithCamera(cameraImage));
+      const page = await openAppPage(cameraBrowser ?? browser, server, options, errors);
+      openResources.push(cameraBrowser ?? page.context());
+      return page;
+    });
+    await Promise.all(openResources.map((resource) => resource.close()));
+    expect(errors).toEqual([]);
+  },
+});

@@ -1,0 +1,90 @@
+import {
+  chooseFile,
+  createAccount,
+  drawIdCard,
+  enterPin,
+  expect,
+  getBalances,
+  getButton,
+  getField,
+  getSheet,
+  getText,
+  pressButton,
+  readSignInCode,
+  test,
+} from '../browser';
+
+async function requestCode(page, server, phone) {
+  await pressButton(page, 'Sign in or register');
+  await getField(page, 'Phone number').fill(phone.replace('+967', ''));
+  await pressButton(page, 'Send code');
+  await expect(getField(page, 'Verification code').first()).toBeFocused();
+  return readSignInCode(server, phone);
+}
+
+test('Acceptance check 1: a new user registers and sees an empty Home', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp();
+  await page.keyboard.type(await requestCode(page, server, '+967771234567'), { delay: 30 });
+  await enterPin(page, '13579');
+  await expect(getText(page, 'Repeat the PIN')).toBeVisible();
+  await enterPin(page, '13579');
+
+  await getField(page, 'Full name').fill('Huda Salem Omar');
+  for (const name of [/Date of birth/, '1994', 'May', '14', 'Continue'])
+    await pressButton(page, name);
+  await chooseFile(page, 'Add photo', await drawIdCard('1'));
+  await expect(getButton(page, 'Remove photo')).toBeVisible();
+  await pressButton(page, 'Open my account');
+
+  await expect(getBalances(page)).toContainText(/0 YER.*0.00 USD.*0.00 SAR/);
+  await expect(getText(page, 'No activity yet')).toBeVisible();
+});
+
+test('a returning user signs in with a code pasted in Arabic digits', async ({
+  server,
+  openApp,
+}) => {
+  const account = await createAccount(server, { balances: { YER: 7000 } });
+  const page = await openApp();
+  const code = await requestCode(page, server, account.phone);
+  await page.keyboard.insertText(code.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]));
+  await enterPin(page);
+  await expect(getBalances(page)).toContainText('7,000 YER');
+});
+
+test('a user changes their PIN', async ({ server, openApp }) => {
+  const page = await openApp({ account: await createAccount(server), path: '/profile' });
+  await pressButton(page, 'Change PIN');
+  await enterPin(page, '975310');
+  await expect(getText(page, 'Repeat the PIN')).toBeVisible();
+  await enterPin(page, '975310');
+  await expect(getText(page, 'Your current PIN')).toBeVisible();
+  await enterPin(page);
+  await expect(getText(page, 'Your PIN has been changed')).toBeVisible();
+});
+
+test('signing out clears the cache', async ({ server, openApp }) => {
+  const page = await openApp({
+    account: await createAccount(server, { balances: { YER: 765_432 } }),
+  });
+  const readStorage = () =>
+    page.evaluate(() => JSON.stringify([{ ...sessionStorage }, { ...localStorage }]));
+  await expect.poll(readStorage).toContain('765432');
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await pressButton(page, 'Sign out');
+  await pressButton(getSheet(page), 'Sign out');
+
+  await expect(getButton(page, 'Sign in or register')).toBeVisible();
+  await expect.poll(readStorage).not.toContain('765432');
+});
+
+test('choosing Arabic switches the layout to right-to-left', async ({ openApp }) => {
+  const page = await openApp();
+  await page.getByRole('radio', { name: 'العربية' }).click();
+  await expect(getButton(page, 'تصفّح المتجر')).toBeVisible();
+  await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
+});
