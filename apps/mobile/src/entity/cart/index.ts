@@ -1,0 +1,13 @@
+export {
+  addToCart,
+  type CartLine,
+  getLineKey,
+  markCartSubmitted,
+  removeFromCart,
+  removeSubmittedLines,
+  updateCartLine,
+  useCartLines,
+  useCartQuantity,
+} from './model/cartStore';
+export { CartButton } from './ui/CartButton';
+export { QuantityStepper } from './ui/QuantityStepper';
