@@ -37,6 +37,8 @@ CREATE TABLE "users" (
 	"roles" text[] NOT NULL,
 	"kyc_status" text DEFAULT 'pending_kyc' NOT NULL,
 	"lang" text NOT NULL,
+	"crash_reports" boolean DEFAULT true NOT NULL,
+	"ad_measurement" boolean DEFAULT true NOT NULL,
 	"pin_hash" text NOT NULL,
 	"failed_pin_count" integer DEFAULT 0 NOT NULL,
 	"pin_locked_until" timestamp (3) with time zone,

@@ -2,7 +2,7 @@ import { ROLES } from '@qamariya/contracts/http';
 import { KYC_STATUSES } from '@qamariya/contracts/identity';
 import { LANGUAGES } from '@qamariya/contracts/language';
 import { sql } from 'drizzle-orm';
-import { date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { timestampColumn } from './columns';
 
@@ -21,6 +21,8 @@ export const users = pgTable(
     roles: text({ enum: ROLES }).array().notNull(),
     kycStatus: text({ enum: KYC_STATUSES }).notNull().default('pending_kyc'),
     lang: text({ enum: LANGUAGES }).notNull(),
+    crashReports: boolean().notNull().default(true),
+    adMeasurement: boolean().notNull().default(true),
     pinHash: text().notNull(),
     failedPinCount: integer().notNull().default(0),
     pinLockedUntil: timestampColumn(),

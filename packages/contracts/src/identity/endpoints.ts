@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { defineEndpoint, emptySchema } from '../http';
-import { languageSchema } from '../language';
 import { createDigitsSchema, phoneSchema } from '../text';
 import { pinDigestSchema } from './pin';
 import { userSchema } from './user';
@@ -56,9 +55,9 @@ export const identityEndpoints = {
   updateProfile: defineEndpoint({
     method: 'PATCH',
     path: '/me',
-    summary: 'Set the language of SMS messages',
+    summary: 'Set the language of SMS messages and the consent switches',
     access: 'subscriber',
-    body: z.object({ lang: languageSchema }),
+    body: userSchema.pick({ lang: true, crashReports: true, adMeasurement: true }).partial(),
     response: userSchema,
   }),
   changePin: defineEndpoint({

@@ -20,6 +20,10 @@ export const userSchema = z.object({
   roles: z.array(roleSchema),
   kycStatus: z.enum(KYC_STATUSES),
   lang: languageSchema,
+  /** Consent to send crash reports from the user's devices. */
+  crashReports: z.boolean(),
+  /** Consent to count the user's ad impressions and clicks. */
+  adMeasurement: z.boolean(),
   createdAt: timestampSchema,
 });
 export type User = Wire<typeof userSchema>;

@@ -5,7 +5,7 @@ import { defineRoute, type Route, runTransaction } from '#platform';
 import { changePin } from './change-pin';
 import { endSession } from './sessions';
 import { sendSignInCode, verifySignInCode } from './sign-in-codes';
-import { findUserByPhone, getUser, setLanguage } from './users';
+import { findUserByPhone, getUser, updatePreferences } from './users';
 
 export const routes: Route[] = [
   defineRoute(identityEndpoints.requestOtp, async (request) => {
@@ -26,7 +26,7 @@ export const routes: Route[] = [
     getUser(context.db, session.userId)
   ),
   defineRoute(identityEndpoints.updateProfile, ({ context, session, body }) =>
-    setLanguage(context.db, session.userId, body.lang)
+    updatePreferences(context.db, session.userId, body)
   ),
   defineRoute(identityEndpoints.changePin, async (request) => {
     await changePin(request);

@@ -33,6 +33,8 @@ const profileColumns = {
   roles: users.roles,
   kycStatus: users.kycStatus,
   lang: users.lang,
+  crashReports: users.crashReports,
+  adMeasurement: users.adMeasurement,
   createdAt: users.createdAt,
 };
 
@@ -115,13 +117,14 @@ export async function createUser(
   );
 }
 
-export async function setLanguage(
+export async function updatePreferences(
   executor: Executor,
   userId: string,
-  lang: Language
+  changes: Partial<Pick<UserRow, 'lang' | 'crashReports' | 'adMeasurement'>>
 ): Promise<UserRow> {
+  if (Object.keys(changes).length === 0) return getUser(executor, userId);
   return requireRow(
-    await executor.update(users).set({ lang }).where(eq(users.id, userId)).returning(profileColumns)
+    await executor.update(users).set(changes).where(eq(users.id, userId)).returning(profileColumns)
   );
 }
 
