@@ -5,10 +5,10 @@ import { View } from 'react-native';
 
 import { goBack, useAndroidBack } from '~/shared/lib';
 
-import { requestConfirmation } from './confirmation';
 import { IconButton } from './Icon';
-import { useCommonMessages, useControlMessages } from './messages';
+import { useCommonMessages } from './messages';
 import { Text } from './Text';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -30,19 +30,13 @@ export function ScreenHeader({
   hasUnsavedInput = false,
 }: ScreenHeaderProps): ReactNode {
   const common = useCommonMessages();
-  const t = useControlMessages();
+  const confirmDiscard = useDiscardConfirmation();
   const navigation = useNavigation();
   const isBackIntercepted = onBack !== undefined || hasUnsavedInput;
 
   async function handleBack(): Promise<void> {
     if (onBack) return onBack();
-    const question = {
-      title: t('discardTitle'),
-      message: t('discardMessage'),
-      confirmLabel: t('discard'),
-      destructive: true,
-    };
-    if (!hasUnsavedInput || (await requestConfirmation(question))) goBack();
+    if (!hasUnsavedInput || (await confirmDiscard())) goBack();
   }
 
   useAndroidBack(useIsFocused() && isBackIntercepted, () => void handleBack());

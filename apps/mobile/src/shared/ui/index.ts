@@ -33,3 +33,4 @@ export { TextField, type TextFieldProps } from './TextField';
 export { Timeline, type TimelineStep } from './Timeline';
 export { showToast, ToastHost } from './toast';
 export { Touchable } from './Touchable';
+export { useDiscardConfirmation } from './useDiscardConfirmation';

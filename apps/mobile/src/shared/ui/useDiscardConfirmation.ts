@@ -1,0 +1,14 @@
+import { requestConfirmation } from './confirmation';
+import { useControlMessages } from './messages';
+
+/** Returns a function that asks whether to discard unsaved input and resolves with the answer. */
+export function useDiscardConfirmation(): () => Promise<boolean> {
+  const t = useControlMessages();
+  return () =>
+    requestConfirmation({
+      title: t('discardTitle'),
+      message: t('discardMessage'),
+      confirmLabel: t('discard'),
+      destructive: true,
+    });
+}

@@ -1,0 +1,2 @@
+export { RecordEditor } from './ui/RecordEditor';
+export { RecordForm } from './ui/RecordForm';

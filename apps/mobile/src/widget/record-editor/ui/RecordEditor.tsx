@@ -1,0 +1,94 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { goBack } from '~/shared/lib';
+import { QueryView } from '~/shared/query';
+import { EmptyState, IconButton, Screen, SplitView, useDiscardConfirmation } from '~/shared/ui';
+
+import { EditorContext } from '../model/editorContext';
+import { useMessages } from '../model/messages';
+import { RecordList, type RecordRow } from './RecordList';
+
+const NEW_RECORD_ID = 'new';
+
+interface RecordEditorProps<Item> {
+  title: string;
+  /** Names the add button, such as "Add a branch". Without it, no record can be added. */
+  addLabel?: string;
+  /** The query of all records. */
+  query: { data: { items: readonly Item[] } | undefined; error: unknown; refetch: () => unknown };
+  /** Shown above the list, for example a filter. */
+  header?: ReactNode;
+  getRow: (record: Item) => RecordRow;
+  /** Renders a component that returns a `RecordForm`. `record` is undefined for a new record. */
+  renderForm: (record: Item | undefined) => ReactNode;
+}
+
+/** The screen of every back-office editor. The route's `record` parameter selects the record. */
+export function RecordEditor<Item>({
+  title,
+  addLabel,
+  query,
+  header,
+  getRow,
+  renderForm,
+}: RecordEditorProps<Item>): ReactNode {
+  const t = useMessages();
+  const confirmDiscard = useDiscardConfirmation();
+  const selectedId = useLocalSearchParams<{ record?: string }>().record;
+  const [isDirty, setIsDirty] = useState(false);
+
+  const selectedRecord = query.data?.items.find((record) => getRow(record).id === selectedId);
+  const isAdding = addLabel !== undefined && selectedId === NEW_RECORD_ID;
+
+  async function leaveForm(navigate: () => void): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) navigate();
+  }
+
+  function selectRecord(id?: string): void {
+    if (id !== selectedId) void leaveForm(() => router.setParams({ record: id }));
+  }
+
+  const addAction =
+    addLabel === undefined
+      ? undefined
+      : { label: addLabel, onPress: () => selectRecord(NEW_RECORD_ID) };
+  const callbacks = {
+    onDirtyChange: setIsDirty,
+    onBack: () => selectRecord(),
+    onSaved: () => router.setParams({ record: undefined }),
+  };
+
+  return (
+    <SplitView
+      placeholder={t('noSelection')}
+      detail={
+        selectedRecord || isAdding ? (
+          <EditorContext key={selectedId} value={callbacks}>
+            {renderForm(selectedRecord)}
+          </EditorContext>
+        ) : null
+      }>
+      <Screen
+        title={title}
+        scroll={false}
+        onBack={() => void leaveForm(() => goBack('/admin/settings'))}
+        actions={addAction && <IconButton icon={Plus} tone="brand" {...addAction} />}>
+        <View className="gap-2 px-5">
+          {header}
+          <QueryView query={query} />
+        </View>
+        {query.data && (
+          <RecordList
+            rows={query.data.items.map(getRow)}
+            selectedId={selectedId}
+            empty={<EmptyState title={t('empty')} action={addAction} />}
+            onSelect={selectRecord}
+          />
+        )}
+      </Screen>
+    </SplitView>
+  );
+}
