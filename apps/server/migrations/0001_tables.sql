@@ -9,6 +9,16 @@ CREATE TABLE "audit_events" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "delivery_routes" (
+	"origin" text NOT NULL,
+	"destination" text NOT NULL,
+	"fee" bigint NOT NULL,
+	"courier_pay" bigint NOT NULL,
+	"usual_days" integer NOT NULL,
+	"active" boolean NOT NULL,
+	CONSTRAINT "delivery_routes_origin_destination_pk" PRIMARY KEY("origin","destination")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,

@@ -4,6 +4,7 @@ import { loadAds } from './ads';
 import { loadBilling } from './billing';
 import { loadCash } from './cash';
 import { loadCatalog } from './catalog';
+import { loadCoverage } from './coverage';
 import { loadDeliveries } from './deliveries';
 import { loadOrders } from './orders';
 import { loadPeople } from './people';
@@ -21,6 +22,7 @@ export function loadSampleData(server: DevServer): Promise<void> {
     await loadRemittances(server, people);
     await loadBilling(server, people);
     await loadCash(server, people);
+    await loadCoverage(server);
     await loadCatalog(server, people);
     await loadOrders(server, people);
     await loadDeliveries(server, people);

@@ -1,0 +1,2 @@
+export { useDeliveryRoutes } from './api/useDeliveryRoutes';
+export { useCoverageMessages } from './model/messages';

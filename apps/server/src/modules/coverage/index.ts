@@ -1,0 +1,7 @@
+import type { Feature } from '#platform';
+
+import { routes } from './routes';
+
+export { getDeliveryRoute, saveDeliveryRoutes } from './delivery-routes';
+
+export const coverageFeature: Feature = { routes };
