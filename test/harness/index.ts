@@ -2,6 +2,7 @@ export { computePinDigest, createAccount, getOperator } from '../../dev/server/a
 export { createApiClient } from '../../dev/server/api-client';
 export { advanceClock, waitForJobs } from '../../dev/server/background-work';
 export { drawIdCard, drawPicture } from '../../dev/server/pictures';
+export { getMainBranch } from '../../dev/server/reference-data/branches';
 export {
   countOutcomes,
   getBalance,

@@ -9,6 +9,15 @@ CREATE TABLE "audit_events" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "branches" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" jsonb NOT NULL,
+	"governorate" text NOT NULL,
+	"address" jsonb NOT NULL,
+	"hours" jsonb NOT NULL,
+	"active" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "delivery_routes" (
 	"origin" text NOT NULL,
 	"destination" text NOT NULL,

@@ -1,3 +1,7 @@
 import type { Feature } from '#platform';
 
-export const branchesFeature: Feature = {};
+import { routes } from './routes';
+
+export { createBranch, getActiveBranch, listBranches, selectBranchName } from './branches';
+
+export const branchesFeature: Feature = { routes };
