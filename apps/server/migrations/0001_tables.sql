@@ -119,6 +119,25 @@ CREATE TABLE "notices" (
 	CONSTRAINT "notices_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "partner_messages" (
+	"partner_id" uuid NOT NULL,
+	"message_id" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"reply" json,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "partner_messages_partner_id_message_id_pk" PRIMARY KEY("partner_id","message_id")
+);
+--> statement-breakpoint
+CREATE TABLE "partners" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" json NOT NULL,
+	"countries" text[] NOT NULL,
+	"fee_basis_points" integer NOT NULL,
+	"active" boolean NOT NULL,
+	"api_url" text,
+	"encrypted_secret" "bytea"
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limit_windows" (
 	"key" text PRIMARY KEY NOT NULL,
 	"attempt_count" integer NOT NULL,
@@ -130,6 +149,37 @@ CREATE TABLE "rate_snapshots" (
 	"zone" text NOT NULL,
 	"quotes" jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "remittances" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"tracking_code" text NOT NULL,
+	"channel" text NOT NULL,
+	"partner_id" uuid,
+	"partner_reference" text,
+	"sender_id" uuid,
+	"sender_name" text NOT NULL,
+	"receiver_name" text NOT NULL,
+	"receiver_phone" text NOT NULL,
+	"collector_id" uuid,
+	"payout_branch_id" uuid,
+	"country" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"fee" bigint NOT NULL,
+	"purpose" text,
+	"status" text NOT NULL,
+	"refunded_by" text,
+	"refund_reason" text,
+	"dispute_status" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"sent_at" timestamp (3) with time zone,
+	"available_at" timestamp (3) with time zone,
+	"paid_at" timestamp (3) with time zone,
+	"refunded_at" timestamp (3) with time zone,
+	"cancel_requested_at" timestamp (3) with time zone,
+	"reminded_at" timestamp (3) with time zone,
+	"next_poll_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "settings" (
@@ -166,6 +216,10 @@ ALTER TABLE "idempotency_records" ADD CONSTRAINT "idempotency_records_user_id_us
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "partner_messages" ADD CONSTRAINT "partner_messages_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "remittances" ADD CONSTRAINT "remittances_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "remittances" ADD CONSTRAINT "remittances_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "remittances" ADD CONSTRAINT "remittances_collector_id_users_id_fk" FOREIGN KEY ("collector_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verification_cases" ADD CONSTRAINT "verification_cases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -180,6 +234,17 @@ CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> stat
 CREATE INDEX "files_expires_at_index" ON "files" USING btree ("expires_at") WHERE "files"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "notices_mentioned_user_id_index" ON "notices" USING btree ("mentioned_user_id") WHERE "notices"."mentioned_user_id" is not null;--> statement-breakpoint
 CREATE INDEX "rate_limit_windows_expires_at_index" ON "rate_limit_windows" USING btree ("expires_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "remittances_tracking_code_index" ON "remittances" USING btree ("tracking_code");--> statement-breakpoint
+CREATE UNIQUE INDEX "remittances_partner_id_partner_reference_index" ON "remittances" USING btree ("partner_id","partner_reference") WHERE "remittances"."sender_id" is null;--> statement-breakpoint
+CREATE INDEX "remittances_sender_id_created_at_id_index" ON "remittances" USING btree ("sender_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "remittances_collector_id_paid_at_id_index" ON "remittances" USING btree ("collector_id","paid_at","id") WHERE "remittances"."collector_id" is not null;--> statement-breakpoint
+CREATE INDEX "remittances_receiver_phone_status_id_index" ON "remittances" USING btree ("receiver_phone","status","id");--> statement-breakpoint
+CREATE INDEX "remittances_expiry_index" ON "remittances" USING btree ("created_at") WHERE "remittances"."channel" = 'own' and "remittances"."status" = 'available';--> statement-breakpoint
+CREATE INDEX "remittances_reminder_index" ON "remittances" USING btree ("created_at") WHERE "remittances"."channel" = 'own' and "remittances"."status" = 'available' and "remittances"."reminded_at" is null;--> statement-breakpoint
+CREATE INDEX "remittances_next_poll_at_index" ON "remittances" USING btree ("next_poll_at") WHERE "remittances"."next_poll_at" is not null;--> statement-breakpoint
+CREATE INDEX "remittances_inbound_index" ON "remittances" USING btree ("id") WHERE "remittances"."sender_id" is null;--> statement-breakpoint
+CREATE INDEX "remittances_outbound_index" ON "remittances" USING btree ("id") WHERE "remittances"."channel" = 'partner' and "remittances"."sender_id" is not null;--> statement-breakpoint
+CREATE INDEX "remittances_open_case_index" ON "remittances" USING btree ("id") WHERE "remittances"."channel" = 'partner' and "remittances"."sender_id" is not null and ("remittances"."status" in ('created', 'sent', 'available') or "remittances"."dispute_status" is not distinct from 'open');--> statement-breakpoint
 CREATE INDEX "transfers_from_user_id_created_at_id_index" ON "transfers" USING btree ("from_user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "transfers_to_user_id_created_at_id_index" ON "transfers" USING btree ("to_user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "verification_cases_user_id_id_index" ON "verification_cases" USING btree ("user_id","id");--> statement-breakpoint
