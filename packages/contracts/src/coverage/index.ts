@@ -22,13 +22,16 @@ const managedRouteSchema = deliveryRouteSchema.extend({
 });
 export type ManagedRoute = z.infer<typeof managedRouteSchema>;
 
-const routeChangeSchema = z.object({
-  origin: governorateSchema,
-  destinations: z.array(governorateSchema).min(1).max(GOVERNORATES.length),
+export const routeTermsSchema = z.object({
   fee: z.int().min(0).max(MAX_ROUTE_AMOUNT).default(0),
   courierPay: z.int().min(0).max(MAX_ROUTE_AMOUNT).default(0),
   usualDays: z.int().min(1).max(MAX_USUAL_DAYS).default(2),
   active: z.boolean().default(true),
+});
+
+const routeChangeSchema = routeTermsSchema.extend({
+  origin: governorateSchema,
+  destinations: z.array(governorateSchema).min(1).max(GOVERNORATES.length),
 });
 export type RouteChange = z.output<typeof routeChangeSchema>;
 
@@ -47,7 +50,7 @@ export const coverageEndpoints = {
   listManaged: defineEndpoint({
     method: 'GET',
     path: '/admin/delivery-routes',
-    summary: 'List the routes that start in a governorate, with the pay of the courier',
+    summary: 'List the terms of every route from a governorate, served or not',
     access: 'operator',
     query: z.object({ origin: governorateSchema }),
     response: createPageSchema(managedRouteSchema),

@@ -1,4 +1,4 @@
-import { coverageEndpoints } from '@qamariya/contracts/coverage';
+import { coverageEndpoints, routeTermsSchema } from '@qamariya/contracts/coverage';
 import { GOVERNORATES } from '@qamariya/contracts/geography';
 import { eq } from 'drizzle-orm';
 
@@ -26,8 +26,12 @@ export const routes: Route[] = [
       .select()
       .from(deliveryRoutes)
       .where(eq(deliveryRoutes.origin, query.origin));
+    const unservedRoute = { ...routeTermsSchema.parse({ active: false }), origin: query.origin };
     return buildSinglePage(
-      GOVERNORATES.flatMap((governorate) => rows.filter((row) => row.destination === governorate))
+      GOVERNORATES.map(
+        (destination) =>
+          rows.find((row) => row.destination === destination) ?? { ...unservedRoute, destination }
+      )
     );
   }),
   defineRoute(coverageEndpoints.save, async ({ context, session, body }) => {

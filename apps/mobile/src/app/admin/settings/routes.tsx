@@ -1,0 +1,2 @@
+export { AdminRoutesPage as default } from '~/view/admin-routes';
+export { ErrorBoundary } from '~/widget/access';
