@@ -1,0 +1,1 @@
+export { SheetImportScreen } from './ui/SheetImportScreen';

@@ -1,0 +1,3 @@
+export { buildSheetReport } from './build-report';
+export { readSheet, type SheetRow } from './read-sheet';
+export { createCsvReply, type CsvRow } from './write-csv';
