@@ -18,6 +18,56 @@ CREATE TABLE "branches" (
 	"active" boolean NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "categories" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" jsonb NOT NULL,
+	"position" integer NOT NULL,
+	"active" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "products" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"shop_id" uuid NOT NULL,
+	"category_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"price" bigint NOT NULL,
+	"previous_price" bigint,
+	"stock" bigint NOT NULL,
+	"ordered_count" bigint DEFAULT 0 NOT NULL,
+	"options" jsonb NOT NULL,
+	"photos" jsonb NOT NULL,
+	"active" boolean NOT NULL,
+	"removal_reason" text,
+	"rating_sum" integer DEFAULT 0 NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"rating_score" integer GENERATED ALWAYS AS ((rating_sum + 6)::bigint * 1000 / (rating_count + 2)) STORED NOT NULL,
+	"request_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "products_stock_not_negative" CHECK ("products"."stock" >= 0 and not "products"."options" @@ '$[*].stock < 0')
+);
+--> statement-breakpoint
+CREATE TABLE "shops" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"logo_ref" uuid,
+	"status" text NOT NULL,
+	"reason" text,
+	"paused" boolean DEFAULT false NOT NULL,
+	"governorate" text NOT NULL,
+	"district" text NOT NULL,
+	"landmark" text NOT NULL,
+	"phone" text NOT NULL,
+	"delivered_order_count" integer DEFAULT 0 NOT NULL,
+	"rating_sum" integer DEFAULT 0 NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"applied_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "shops_ownerId_unique" UNIQUE("owner_id")
+);
+--> statement-breakpoint
 CREATE TABLE "delivery_routes" (
 	"origin" text NOT NULL,
 	"destination" text NOT NULL,
@@ -211,6 +261,8 @@ CREATE TABLE "verification_cases" (
 --> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_subject_user_id_users_id_fk" FOREIGN KEY ("subject_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "products" ADD CONSTRAINT "products_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shops" ADD CONSTRAINT "shops_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_records" ADD CONSTRAINT "idempotency_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -225,6 +277,15 @@ ALTER TABLE "transfers" ADD CONSTRAINT "transfers_to_user_id_users_id_fk" FOREIG
 ALTER TABLE "verification_cases" ADD CONSTRAINT "verification_cases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_events_subject_user_id_id_index" ON "audit_events" USING btree ("subject_user_id","id");--> statement-breakpoint
 CREATE INDEX "audit_events_operator_id_id_index" ON "audit_events" USING btree ("operator_id","id");--> statement-breakpoint
+CREATE INDEX "products_shop_id_id_index" ON "products" USING btree ("shop_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "products_shop_id_request_id_index" ON "products" USING btree ("shop_id","request_id") WHERE "products"."request_id" is not null;--> statement-breakpoint
+CREATE INDEX "products_price_id_index" ON "products" USING btree ("price","id") WHERE "products"."active";--> statement-breakpoint
+CREATE INDEX "products_rating_score_id_index" ON "products" USING btree ("rating_score","id") WHERE "products"."active";--> statement-breakpoint
+CREATE INDEX "products_category_id_id_index" ON "products" USING btree ("category_id","id") WHERE "products"."active";--> statement-breakpoint
+CREATE INDEX "products_category_id_price_id_index" ON "products" USING btree ("category_id","price","id") WHERE "products"."active";--> statement-breakpoint
+CREATE INDEX "products_category_id_rating_score_id_index" ON "products" USING btree ("category_id","rating_score","id") WHERE "products"."active";--> statement-breakpoint
+CREATE INDEX "shops_status_id_index" ON "shops" USING btree ("status","id");--> statement-breakpoint
+CREATE INDEX "shops_governorate_index" ON "shops" USING btree ("governorate");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_phone_index" ON "users" USING btree ("phone") WHERE "users"."closed_at" is null;--> statement-breakpoint

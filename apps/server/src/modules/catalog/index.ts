@@ -1,3 +1,11 @@
 import type { Feature } from '#platform';
 
-export const catalogFeature: Feature = {};
+import { routes } from './routes';
+import { queue } from './shop-queue';
+
+export { insertCategory } from './categories';
+export { isLowInStock } from './columns';
+export { getOwnShop, recordDeliveredOrder } from './shops';
+export { type CatalogLine, lockCartLines, readCartLines, returnStock, takeStock } from './stock';
+
+export const catalogFeature: Feature = { routes, queues: [queue] };

@@ -1,0 +1,1 @@
+export { useMyShop } from './api/useMyShop';

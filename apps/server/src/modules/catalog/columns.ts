@@ -1,0 +1,68 @@
+import { LOW_STOCK_THRESHOLD } from '@qamariya/contracts/catalog';
+import { type SQL, sql } from 'drizzle-orm';
+
+import { products, shops } from '#schema/catalog';
+
+function selectRating(table: typeof products | typeof shops): SQL<number | null> {
+  return sql`round(${table.ratingSum}::numeric / nullif(${table.ratingCount}, 0), 1)::float8`;
+}
+
+export const isShopOpen = sql<boolean>`(${shops.status} = 'approved' and not ${shops.paused})`;
+
+/** Matches a product that has at most `LOW_STOCK_THRESHOLD` units in total or of any option. */
+export const isLowInStock = sql<boolean>`(${products.stock} <= ${LOW_STOCK_THRESHOLD}
+  or ${products.options} @@ ${`$[*].stock <= ${LOW_STOCK_THRESHOLD}`})`;
+
+export const shopSummaryColumns = {
+  id: shops.id,
+  name: shops.name,
+  logoRef: shops.logoRef,
+  governorate: shops.governorate,
+  isOpen: isShopOpen,
+  deliveredOrderCount: shops.deliveredOrderCount,
+  rating: selectRating(shops),
+  ratingCount: shops.ratingCount,
+};
+
+export const publicShopColumns = {
+  ...shopSummaryColumns,
+  description: shops.description,
+  createdAt: shops.createdAt,
+};
+
+export const shopColumns = {
+  ...publicShopColumns,
+  ownerId: shops.ownerId,
+  status: shops.status,
+  reason: shops.reason,
+  paused: shops.paused,
+  district: shops.district,
+  landmark: shops.landmark,
+  phone: shops.phone,
+};
+
+export const productSummaryColumns = {
+  id: products.id,
+  shopId: products.shopId,
+  title: products.title,
+  price: products.price,
+  previousPrice: products.previousPrice,
+  stock: products.stock,
+  photos: products.photos,
+  active: products.active,
+  rating: selectRating(products),
+  ratingCount: products.ratingCount,
+};
+
+export const productColumns = {
+  ...productSummaryColumns,
+  description: products.description,
+  categoryId: products.categoryId,
+  options: products.options,
+};
+
+export const ownProductColumns = {
+  ...productColumns,
+  orderedCount: products.orderedCount,
+  removalReason: products.removalReason,
+};

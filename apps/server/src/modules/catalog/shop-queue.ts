@@ -1,0 +1,148 @@
+import { SHOP_TRANSITIONS, type ShopAction, shopQueue } from '@qamariya/contracts/catalog';
+import type { LocalizedText } from '@qamariya/contracts/language';
+import type { CaseStatus } from '@qamariya/contracts/queues';
+import { getNextState } from '@qamariya/contracts/state-machine';
+import { and, eq, sql } from 'drizzle-orm';
+
+import { recordAudit } from '#modules/audit';
+import { buildUserSearch, grantRole, selectUserName } from '#modules/identity';
+import { sendNotice } from '#modules/notices';
+import {
+  assertCanDecide,
+  buildCaseFilter,
+  buildCaseOrder,
+  type CaseColumns,
+  createQueue,
+  summarizeCases,
+} from '#modules/queues';
+import {
+  buildPage,
+  type Context,
+  type Queue,
+  requireRow,
+  runTransaction,
+  type Transaction,
+} from '#platform';
+import { shops } from '#schema/catalog';
+import { users } from '#schema/identity';
+
+import { selectShops, type ShopRow } from './shops';
+
+interface ShopDecision {
+  id: string;
+  operatorId: string;
+  action: Exclude<ShopAction, 'reapply' | 'edit'>;
+  reason: string | null;
+}
+
+const DECISION_NOTICES: Record<ShopDecision['action'], (reason: string | null) => LocalizedText> = {
+  approve: () => ({
+    en: 'Your shop is approved. Add your first product',
+    ar: 'تمت الموافقة على متجرك. أضف أول منتجاتك',
+  }),
+  reject: (reason) => ({
+    en: `Your shop application was not approved: ${reason}`,
+    ar: `لم تتم الموافقة على طلب متجرك: ${reason}`,
+  }),
+  suspend: (reason) => ({
+    en: `Your shop is suspended. You can still finish its open orders. Reason: ${reason}`,
+    ar: `أُوقف متجرك، ويمكنك إكمال طلباته المفتوحة. السبب: ${reason}`,
+  }),
+  reinstate: () => ({ en: 'Your shop is no longer suspended', ar: 'رُفع الإيقاف عن متجرك' }),
+};
+
+const SUSPENSION_SUMMARIES = {
+  suspend: { en: 'Shop suspended', ar: 'إيقاف متجر' },
+  reinstate: { en: 'Shop reinstated', ar: 'رفع الإيقاف عن متجر' },
+};
+
+/** Applies an operator's action, notifies the owner and returns the owner's id. */
+async function applyDecision(tx: Transaction, decision: ShopDecision): Promise<string> {
+  const { id, action, reason } = decision;
+  const { ownerId, status: from } = requireRow(
+    await tx.select().from(shops).where(eq(shops.id, id)).for('no key update')
+  );
+  const decidesApplication = action === 'approve' || action === 'reject';
+  assertCanDecide(decision, {
+    isOpen: !decidesApplication || from === 'pending',
+    involvedUserIds: [ownerId],
+  });
+
+  const status = getNextState(SHOP_TRANSITIONS, { from, action, actor: 'operator' });
+  await tx
+    .update(shops)
+    .set({ status, reason: status === 'approved' ? null : reason })
+    .where(eq(shops.id, id));
+  if (action === 'approve') grantRole(tx, ownerId, 'trader');
+  sendNotice(tx, {
+    userId: ownerId,
+    kind: 'shop',
+    text: DECISION_NOTICES[action](reason),
+    path: action === 'reject' ? '/shop/apply' : '/shop',
+  });
+  return ownerId;
+}
+
+export function changeSuspension(
+  context: Context,
+  decision: ShopDecision & { action: keyof typeof SUSPENSION_SUMMARIES }
+): Promise<ShopRow> {
+  return runTransaction(context, async (tx) => {
+    const ownerId = await applyDecision(tx, decision);
+    recordAudit(tx, {
+      operatorId: decision.operatorId,
+      action: `shops.${decision.action}`,
+      summary: SUSPENSION_SUMMARIES[decision.action],
+      subjectUserId: ownerId,
+      refId: decision.id,
+      detail: decision.reason ?? undefined,
+    });
+    return requireRow(await selectShops(tx, eq(shops.id, decision.id), 'operator'));
+  });
+}
+
+const caseColumns: CaseColumns = {
+  id: shops.id,
+  createdAt: shops.appliedAt,
+  isOpen: eq(shops.status, 'pending'),
+};
+
+const caseFields = {
+  id: shops.id,
+  title: shops.name,
+  status: sql<CaseStatus>`case when ${shops.status} = 'suspended' then 'approved' else ${shops.status} end`,
+  reason: shops.reason,
+  createdAt: shops.appliedAt,
+};
+
+export const queue: Queue = createQueue(shopQueue, {
+  summarize: (executor) => summarizeCases(executor, caseColumns),
+
+  async list({ db }, query, { language }) {
+    const rows = await db
+      .select({ ...caseFields, subtitle: selectUserName(shops.ownerId, language) })
+      .from(shops)
+      .innerJoin(users, eq(users.id, shops.ownerId))
+      .where(and(buildCaseFilter(caseColumns, query), buildUserSearch(query.q)))
+      .orderBy(buildCaseOrder(caseColumns, query))
+      .limit(query.limit + 1);
+    return buildPage(rows, query.limit, (row) => row.id);
+  },
+
+  async get({ db }, id, { language }) {
+    const [caseRows, shopRows] = await Promise.all([
+      db
+        .select({ ...caseFields, subtitle: selectUserName(shops.ownerId, language) })
+        .from(shops)
+        .where(eq(shops.id, id)),
+      selectShops(db, eq(shops.id, id), 'operator'),
+    ]);
+    const shopCase = requireRow(caseRows);
+    return { ...shopCase, details: { shop: requireRow(shopRows), ownerName: shopCase.subtitle } };
+  },
+
+  async decide(tx, { status, ...decision }) {
+    const action = status === 'approved' ? 'approve' : 'reject';
+    return { subjectUserId: await applyDecision(tx, { ...decision, action }) };
+  },
+});

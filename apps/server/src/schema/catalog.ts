@@ -1,0 +1,108 @@
+import { type OwnProduct, SHOP_STATUSES } from '@qamariya/contracts/catalog';
+import { GOVERNORATES } from '@qamariya/contracts/geography';
+import type { LocalizedText } from '@qamariya/contracts/language';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { amountColumn, timestampColumn } from './columns';
+import { users } from './identity';
+
+export const categories = pgTable('categories', {
+  id: uuid().primaryKey(),
+  name: jsonb().$type<LocalizedText>().notNull(),
+  position: integer().notNull(),
+  active: boolean().notNull(),
+});
+
+export const shops = pgTable(
+  'shops',
+  {
+    id: uuid().primaryKey(),
+    ownerId: uuid()
+      .notNull()
+      .unique()
+      .references(() => users.id),
+    name: text().notNull(),
+    description: text().notNull().default(''),
+    logoRef: uuid(),
+    status: text({ enum: SHOP_STATUSES }).notNull(),
+    reason: text(),
+    paused: boolean().notNull().default(false),
+    /** With `district`, `landmark` and `phone`: where couriers pick orders up. */
+    governorate: text({ enum: GOVERNORATES }).notNull(),
+    district: text().notNull(),
+    landmark: text().notNull(),
+    phone: text().notNull(),
+    deliveredOrderCount: integer().notNull().default(0),
+    ratingSum: integer().notNull().default(0),
+    ratingCount: integer().notNull().default(0),
+    createdAt: timestampColumn().notNull(),
+    /** The time of the latest application. */
+    appliedAt: timestampColumn().notNull(),
+  },
+  (table) => [index().on(table.status, table.id), index().on(table.governorate)]
+);
+
+/** No index covers `stock`, `orderedCount` or `options`, so a checkout updates no index. */
+export const products = pgTable(
+  'products',
+  {
+    id: uuid().primaryKey(),
+    shopId: uuid()
+      .notNull()
+      .references(() => shops.id),
+    /** The id of a row of `categories`, or `OTHER_CATEGORY.id`. */
+    categoryId: uuid().notNull(),
+    title: text().notNull(),
+    description: text().notNull(),
+    /** With options, their lowest price. */
+    price: amountColumn().notNull(),
+    previousPrice: amountColumn(),
+    /** With options, their total stock. */
+    stock: bigint({ mode: 'number' }).notNull(),
+    orderedCount: bigint({ mode: 'number' }).notNull().default(0),
+    /** Stored in the row, so that one row lock covers the stock of every option. */
+    options: jsonb().$type<OwnProduct['options']>().notNull(),
+    photos: jsonb().$type<string[]>().notNull(),
+    /** False once archived by the trader or removed by an operator. */
+    active: boolean().notNull(),
+    removalReason: text(),
+    ratingSum: integer().notNull().default(0),
+    ratingCount: integer().notNull().default(0),
+    /** The sort key of "top rated": the mean after adding two 3-star reviews, in thousandths. */
+    ratingScore: integer()
+      .notNull()
+      .generatedAlwaysAs(sql`(rating_sum + 6)::bigint * 1000 / (rating_count + 2)`),
+    requestId: uuid(),
+    createdAt: timestampColumn().notNull(),
+  },
+  (table) => {
+    const isActive = sql`${table.active}`;
+    return [
+      check(
+        'products_stock_not_negative',
+        sql`${table.stock} >= 0 and not ${table.options} @@ '$[*].stock < 0'`
+      ),
+      index().on(table.shopId, table.id),
+      uniqueIndex()
+        .on(table.shopId, table.requestId)
+        .where(sql`${table.requestId} is not null`),
+      index().on(table.price, table.id).where(isActive),
+      index().on(table.ratingScore, table.id).where(isActive),
+      index().on(table.categoryId, table.id).where(isActive),
+      index().on(table.categoryId, table.price, table.id).where(isActive),
+      index().on(table.categoryId, table.ratingScore, table.id).where(isActive),
+    ];
+  }
+);

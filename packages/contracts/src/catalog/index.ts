@@ -1,0 +1,39 @@
+export { type Category, categoryEndpoints, OTHER_CATEGORY } from './categories';
+export {
+  INVENTORY_FILTERS,
+  type InventoryFilter,
+  MAX_SEARCH_LENGTH,
+  PRODUCT_SORTS,
+  productEndpoints,
+  type ProductQuery,
+  type ProductSort,
+} from './product-endpoints';
+export {
+  LOW_STOCK_THRESHOLD,
+  MAX_PRICE,
+  MAX_PRODUCT_OPTIONS,
+  MAX_PRODUCT_PHOTOS,
+  MAX_STOCK,
+  optionInputSchema,
+  type OwnProduct,
+  type Product,
+  type ProductChanges,
+  type ProductInput,
+  productInputSchema,
+  type ProductOption,
+  type ProductSummary,
+} from './products';
+export { catalogRefusals } from './refusals';
+export {
+  type PublicShop,
+  type Shop,
+  SHOP_STATUSES,
+  SHOP_TRANSITIONS,
+  type ShopAction,
+  type ShopCaseDetails,
+  shopEndpoints,
+  shopInputSchema,
+  shopQueue,
+  type ShopStatus,
+  type ShopSummary,
+} from './shops';

@@ -1,0 +1,24 @@
+import { defineRefusal } from '../http';
+
+export const catalogRefusals = {
+  shopExists: defineRefusal('shop_exists', 409, {
+    en: 'You have already applied for a shop',
+    ar: 'سبق أن قدّمت طلب فتح متجر',
+  }),
+  unknownCategory: defineRefusal('unknown_category', 422, {
+    en: 'This category is not available. Choose another',
+    ar: 'هذا التصنيف غير متاح. اختر تصنيفاً آخر',
+  }),
+  duplicateCategory: defineRefusal('duplicate_category', 409, {
+    en: 'Another category already has this name',
+    ar: 'يوجد تصنيف آخر بهذا الاسم',
+  }),
+  previousPriceTooLow: defineRefusal('previous_price_too_low', 422, {
+    en: 'The earlier price must be higher than the current price',
+    ar: 'يجب أن يكون السعر السابق أعلى من السعر الحالي',
+  }),
+  productRemoved: defineRefusal('product_removed', 409, {
+    en: 'This product was removed after a report and cannot be changed',
+    ar: 'أُزيل هذا المنتج بعد بلاغ ولا يمكن تعديله',
+  }),
+};
