@@ -103,10 +103,11 @@ export default defineConfig([
     },
   },
   {
-    // Tooling runs in Node on paths and patterns that a developer supplies.
+    // This code runs in Node on paths and patterns that a developer or the configuration supplies.
     files: [
       '**/*.js',
       '{dev,bench,scripts}/**/*.{ts,tsx}',
+      'apps/server/src/production/*.ts',
       '**/*.test.{ts,tsx}',
       '**/test/**/*.{ts,tsx}',
     ],

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 
-import { createServer } from '@qamariya/server';
+import { createContext, createServer } from '@qamariya/server';
 import { type Context, createLogger, type Logger, type Secrets } from '@qamariya/server/platform';
 import cors from 'cors';
 import { Router } from 'express';
@@ -54,10 +54,12 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const devMiddleware = Router();
 
   await ensureDatabase(databaseUrl);
-  const server = await createServer({
+  const context = await createContext({
     databaseUrl,
     secrets: DEV_SECRETS,
     adapters: { clock, sms: smsInbox, fileStore, logger },
+  });
+  const server = createServer(context, {
     middleware: [devMiddleware, cors({ maxAge: 7200 })],
     webDirectory: options.webDirectory,
   });
@@ -70,13 +72,14 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const devServer: DevServer = {
     url,
     options,
-    context: server.context,
+    context,
     clock,
     smsInbox,
     call: createApiClient(url),
     async stop() {
       listener.close().closeAllConnections();
       await server.stop();
+      await context.db.$client.end();
     },
   };
   devMiddleware.use('/dev', createDevRouter(devServer));

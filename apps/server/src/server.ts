@@ -21,31 +21,34 @@ export { features };
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 
-export interface ServerOptions {
-  databaseUrl: string;
-  secrets: Secrets;
-  adapters: Adapters;
+interface ServerOptions {
   /** Runs before every route. */
   middleware: RequestHandler[];
   /** The exported web app. When omitted, only the API is served. */
   webDirectory?: string;
 }
 
-export interface Server {
+interface Server {
   app: Express;
-  context: Context;
-  /** Waits for running jobs and sweeps, then closes the database pool. */
+  /** Stops background work and waits for the jobs and sweeps that are running. */
   stop(): Promise<void>;
 }
 
-/** Migrates the database, starts background work and builds the HTTP app. Does not listen. */
-export async function createServer(options: ServerOptions): Promise<Server> {
-  const { adapters, middleware, webDirectory } = options;
-  const db = connectDatabase(options.databaseUrl, adapters.logger);
-  const context: Context = { ...adapters, db, keyring: createKeyring(options.secrets) };
-
+/** Connects to the database and migrates it. The caller ends `context.db.$client`. */
+export async function createContext(options: {
+  databaseUrl: string;
+  secrets: Secrets;
+  adapters: Adapters;
+}): Promise<Context> {
+  const { databaseUrl, secrets, adapters } = options;
+  const db = connectDatabase(databaseUrl, adapters.logger);
   await migrateDatabase(db, MIGRATIONS_DIRECTORY, adapters.logger);
-  const jobWorker = await startJobWorker(
+  return { ...adapters, db, keyring: createKeyring(secrets) };
+}
+
+/** Starts background work and builds the HTTP app. It does not listen. */
+export function createServer(context: Context, options: ServerOptions): Server {
+  const jobWorker = startJobWorker(
     context,
     features.flatMap((feature) => feature.jobs ?? [])
   );
@@ -56,11 +59,9 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const routes = features.flatMap((feature) => feature.routes ?? []);
 
   return {
-    app: createHttpApp({ context, routes, findSession, middleware, webDirectory }),
-    context,
+    app: createHttpApp({ ...options, context, routes, findSession }),
     async stop() {
       await Promise.all([sweeper.stop(), jobWorker.stop()]);
-      await db.$client.end();
     },
   };
 }

@@ -31,6 +31,7 @@ export type {
   Queue,
 } from './feature';
 export { createHttpApp } from './http/app';
+export { REQUEST_ID_HEADER } from './http/reply';
 export {
   defineRoute,
   type FileReply,
@@ -39,6 +40,7 @@ export {
   type RouteRequest,
   type Session,
 } from './http/route';
+export { WEB_APP_PATH } from './http/web-app';
 export { defineJob, enqueueJob, type Job, startJobWorker } from './jobs';
 export { createLogger, type Logger } from './logger';
 export { consumeRateLimit, type RateLimit, rateLimitSweep } from './rate-limit';

@@ -1,5 +1,8 @@
+import { addAbortListener } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+
 import { sql } from 'drizzle-orm';
-import { Logger as WorkerLogger, run, type Runner, type Task } from 'graphile-worker';
+import { Logger as WorkerLogger, run, type Task } from 'graphile-worker';
 
 import type { Context } from './context';
 import { prepareStatement } from './database/statements';
@@ -7,6 +10,7 @@ import type { Transaction } from './database/transaction';
 import type { Logger } from './logger';
 
 const WORKER_CONCURRENCY = 8;
+const RESTART_DELAY_MS = 1000;
 
 /** A call to an external system. It runs at least once and is retried with backoff if it throws. */
 export interface Job<Payload = never> {
@@ -51,8 +55,12 @@ function createTask(context: Context, job: Job): Task {
   };
 }
 
-export function startJobWorker(context: Context, jobs: readonly Job[]): Promise<Runner> {
-  return run({
+async function runWorker(
+  context: Context,
+  jobs: readonly Job[],
+  signal: AbortSignal
+): Promise<void> {
+  const runner = await run({
     pgPool: context.db.$client,
     concurrency: WORKER_CONCURRENCY,
     noHandleSignals: true,
@@ -60,4 +68,30 @@ export function startJobWorker(context: Context, jobs: readonly Job[]): Promise<
     logger: createWorkerLogger(context.logger),
     taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(context, job)])),
   });
+  const abortListener = addAbortListener(signal, () => void runner.stop().catch(() => undefined));
+  await runner.promise.finally(() => abortListener[Symbol.dispose]());
+}
+
+/** The worker exits when it cannot record a job's result, for example during a database restart. */
+async function superviseWorker(
+  context: Context,
+  jobs: readonly Job[],
+  signal: AbortSignal
+): Promise<void> {
+  do {
+    await runWorker(context, jobs, signal).catch((error: unknown) =>
+      context.logger.error({ err: error }, 'Job worker exited')
+    );
+  } while (await setTimeout(RESTART_DELAY_MS, true, { signal }).catch(() => false));
+}
+
+export function startJobWorker(context: Context, jobs: readonly Job[]): { stop(): Promise<void> } {
+  const controller = new AbortController();
+  const supervisor = superviseWorker(context, jobs, controller.signal);
+  return {
+    stop() {
+      controller.abort();
+      return supervisor;
+    },
+  };
 }

@@ -10,6 +10,13 @@ export const systemEndpoints = {
     access: 'public',
     response: z.object({ status: z.literal('ok') }),
   }),
+  getReadiness: defineEndpoint({
+    method: 'GET',
+    path: '/ready',
+    summary: 'Check that the process can reach its database',
+    access: 'public',
+    response: z.object({ status: z.literal('ok') }),
+  }),
   getOpenApiDocument: defineEndpoint({
     method: 'GET',
     path: '/openapi.json',

@@ -13,6 +13,10 @@ export function createSystemFeature(features: readonly Feature[]): Feature {
 
   return {
     routes: [
+      defineRoute(systemEndpoints.getReadiness, async ({ context }) => {
+        await context.db.execute('select 1');
+        return { status: 'ok' as const };
+      }),
       defineRoute(systemEndpoints.getHealth, () => ({ status: 'ok' as const })),
       defineRoute(
         systemEndpoints.getOpenApiDocument,

@@ -1,0 +1,53 @@
+import { parseArgs } from 'node:util';
+
+import { buildPinPreimage, PIN_MAX_LENGTH } from '@qamariya/contracts/identity';
+import { nameSchema, phoneSchema } from '@qamariya/contracts/text';
+import { createErrorMap } from '@qamariya/contracts/validation';
+import { z } from 'zod';
+
+import { createOperator } from '#modules/registration';
+import { type Context, generateCode, hashSha256 } from '#platform';
+
+import type { Config } from './config';
+import { serveUntilSignal } from './serve';
+
+/** The database has been migrated by the time a command runs. */
+type Command = (
+  context: Context,
+  config: Config,
+  commandArguments: string[]
+) => Promise<void> | void;
+
+function parseOptions<Shape extends z.ZodRawShape>(
+  commandArguments: string[],
+  shape: Shape
+): z.output<z.ZodObject<Shape>> {
+  const options = Object.fromEntries(
+    Object.keys(shape).map((name) => [name, { type: 'string' as const }])
+  );
+  const { values } = parseArgs({ args: commandArguments, options });
+  const result = z.object(shape).safeParse({ ...values }, { error: createErrorMap('en') });
+  if (result.success) return result.data;
+  throw new Error(
+    result.error.issues.map(({ path, message }) => `--${path.join('.')}: ${message}`).join('\n')
+  );
+}
+
+/** The PIN is generated, so that it appears in no shell history or process list. */
+async function issuePin(storePin: (pinDigest: string) => Promise<unknown>): Promise<void> {
+  const pin = generateCode(PIN_MAX_LENGTH);
+  await storePin(hashSha256(buildPinPreimage(pin)));
+  console.log(`The operator's PIN is ${pin}. Change it in Profile after signing in.`);
+}
+
+export const COMMANDS: Record<string, Command> = {
+  serve: serveUntilSignal,
+  migrate: () => console.log('The database is up to date.'),
+  'create-operator'(context, _config, commandArguments) {
+    const { phone, name } = parseOptions(commandArguments, {
+      phone: phoneSchema,
+      name: nameSchema,
+    });
+    return issuePin((pinDigest) => createOperator(context, { phone, fullName: name, pinDigest }));
+  },
+};
