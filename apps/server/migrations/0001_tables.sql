@@ -3,6 +3,7 @@ CREATE TABLE "audit_events" (
 	"operator_id" uuid NOT NULL,
 	"action" text NOT NULL,
 	"summary" jsonb NOT NULL,
+	"folded_summary" text NOT NULL,
 	"subject_user_id" uuid,
 	"ref_id" text,
 	"detail" text,
@@ -157,6 +158,12 @@ CREATE TABLE "files" (
 	"expires_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "inbox_states" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"muted_kinds" text[] DEFAULT '{}' NOT NULL,
+	"read_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -165,8 +172,7 @@ CREATE TABLE "notices" (
 	"path" text NOT NULL,
 	"mentioned_user_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"read_at" timestamp (3) with time zone,
-	CONSTRAINT "notices_user_id_id_pk" PRIMARY KEY("user_id","id")
+	CONSTRAINT "notices_user_id_created_at_id_pk" PRIMARY KEY("user_id","created_at","id")
 );
 --> statement-breakpoint
 CREATE TABLE "partner_messages" (
@@ -232,6 +238,15 @@ CREATE TABLE "remittances" (
 	"next_poll_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "company_contacts" (
+	"singleton" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"phone" text NOT NULL,
+	"email" text NOT NULL,
+	"address" jsonb NOT NULL,
+	"hours" jsonb NOT NULL,
+	CONSTRAINT "company_contacts_singleton" CHECK ("company_contacts"."singleton")
+);
+--> statement-breakpoint
 CREATE TABLE "settings" (
 	"key" text PRIMARY KEY NOT NULL,
 	"value" bigint NOT NULL
@@ -267,6 +282,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "idempotency_records" ADD CONSTRAINT "idempotency_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbox_states" ADD CONSTRAINT "inbox_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "partner_messages" ADD CONSTRAINT "partner_messages_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "remittances" ADD CONSTRAINT "remittances_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -275,8 +291,10 @@ ALTER TABLE "remittances" ADD CONSTRAINT "remittances_collector_id_users_id_fk" 
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verification_cases" ADD CONSTRAINT "verification_cases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "audit_events_subject_user_id_id_index" ON "audit_events" USING btree ("subject_user_id","id");--> statement-breakpoint
-CREATE INDEX "audit_events_operator_id_id_index" ON "audit_events" USING btree ("operator_id","id");--> statement-breakpoint
+CREATE INDEX "audit_events_created_at_id_index" ON "audit_events" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "audit_events_subject_user_id_created_at_index" ON "audit_events" USING btree ("subject_user_id","created_at");--> statement-breakpoint
+CREATE INDEX "audit_events_operator_id_created_at_index" ON "audit_events" USING btree ("operator_id","created_at");--> statement-breakpoint
+CREATE INDEX "audit_events_folded_summary_detail_index" ON "audit_events" USING gin ("folded_summary" gin_trgm_ops,"detail" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "products_shop_id_id_index" ON "products" USING btree ("shop_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "products_shop_id_request_id_index" ON "products" USING btree ("shop_id","request_id") WHERE "products"."request_id" is not null;--> statement-breakpoint
 CREATE INDEX "products_price_id_index" ON "products" USING btree ("price","id") WHERE "products"."active";--> statement-breakpoint

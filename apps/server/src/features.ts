@@ -26,6 +26,7 @@ import { refundsFeature } from '#modules/refunds';
 import { registrationFeature } from '#modules/registration';
 import { remittancesFeature } from '#modules/remittances';
 import { reviewsFeature } from '#modules/reviews';
+import { settingsFeature } from '#modules/settings';
 import { createSystemFeature } from '#modules/system';
 import { transfersFeature } from '#modules/transfers';
 import { verificationFeature } from '#modules/verification';
@@ -55,6 +56,7 @@ const domainFeatures: Feature[] = [
   registrationFeature,
   remittancesFeature,
   reviewsFeature,
+  settingsFeature,
   transfersFeature,
   verificationFeature,
 ];

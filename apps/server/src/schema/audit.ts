@@ -14,10 +14,17 @@ export const auditEvents = pgTable(
       .references(() => users.id),
     action: text().notNull(),
     summary: jsonb().$type<LocalizedText>().notNull(),
+    /** `foldText` of `summary` in both languages, for search. */
+    foldedSummary: text().notNull(),
     subjectUserId: uuid().references(() => users.id),
     refId: text(),
     detail: text(),
     createdAt: timestampColumn().notNull(),
   },
-  (table) => [index().on(table.subjectUserId, table.id), index().on(table.operatorId, table.id)]
+  (table) => [
+    index().on(table.createdAt, table.id),
+    index().on(table.subjectUserId, table.createdAt),
+    index().on(table.operatorId, table.createdAt),
+    index().using('gin', table.foldedSummary.op('gin_trgm_ops'), table.detail.op('gin_trgm_ops')),
+  ]
 );

@@ -18,12 +18,21 @@ export const notices = pgTable(
     path: text().notNull(),
     mentionedUserId: uuid(),
     createdAt: timestampColumn().notNull(),
-    readAt: timestampColumn(),
   },
   (table) => [
-    primaryKey({ columns: [table.userId, table.id] }),
+    primaryKey({ columns: [table.userId, table.createdAt, table.id] }),
     index()
       .on(table.mentionedUserId)
       .where(sql`${table.mentionedUserId} is not null`),
   ]
 );
+
+/** Applied when the inbox is read, so that sending a notice stays a single insert. */
+export const inboxStates = pgTable('inbox_states', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  mutedKinds: text({ enum: NOTICE_KINDS }).array().notNull().default([]),
+  /** Notices created at or before this time are read. */
+  readUntil: timestampColumn(),
+});

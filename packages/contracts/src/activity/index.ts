@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { createPageSchema, defineEndpoint, idSchema, pageQuerySchema, type Wire } from '../http';
+import {
+  createPageSchema,
+  defineEndpoint,
+  idSchema,
+  timePageQuerySchema,
+  type Wire,
+} from '../http';
 import { currencySchema } from '../money';
 import { timestampSchema } from '../time';
 
@@ -64,8 +70,7 @@ export const activityEndpoints = {
     path: '/activity',
     summary: 'List money movements, newest first',
     access: 'subscriber',
-    query: pageQuerySchema.extend({
-      cursor: z.string().max(200).optional(),
+    query: timePageQuerySchema.extend({
       type: z.enum(ACTIVITY_TYPES).optional(),
       status: z.enum(ACTIVITY_STATUSES).optional(),
     }),

@@ -14,5 +14,11 @@ export {
   roleSchema,
   type Wire,
 } from './endpoint';
-export { createPageSchema, type Page, type PageQuery, pageQuerySchema } from './page';
+export {
+  createPageSchema,
+  type Page,
+  type PageQuery,
+  pageQuerySchema,
+  timePageQuerySchema,
+} from './page';
 export { commonRefusals, defineRefusal, Refusal, type RefusalBody, refusalSchema } from './refusal';

@@ -9,6 +9,11 @@ export const pageQuerySchema = z.object({
 });
 export type PageQuery = z.output<typeof pageQuerySchema>;
 
+/** The query of a list that is paged by creation time, whose cursor is opaque. */
+export const timePageQuerySchema = pageQuerySchema.extend({
+  cursor: z.string().max(200).optional(),
+});
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;

@@ -1,12 +1,24 @@
 import type { LocalizedText } from '../language';
 import type { Currency } from '../money';
 
+export const SETTING_GROUPS = [
+  'remittances',
+  'cash',
+  'exchange',
+  'market',
+  'delivery',
+  'ads',
+] as const;
+
 /** An integer that operators can change. A currency `unit` means minor units. */
 export interface SettingDefinition {
-  group: 'remittances' | 'cash' | 'exchange' | 'market' | 'delivery' | 'ads';
+  group: (typeof SETTING_GROUPS)[number];
   label: LocalizedText;
   unit: Currency | 'days' | 'hours' | 'minutes' | 'count' | 'basisPoints';
   defaultValue: number;
+  /** The inclusive bounds of a value that an operator enters. */
+  min: number;
+  max: number;
 }
 
 export const SETTING_DEFINITIONS = {
@@ -15,12 +27,16 @@ export const SETTING_DEFINITIONS = {
     label: { en: 'Minimum fee in dollars', ar: 'أقل رسوم بالدولار' },
     unit: 'USD',
     defaultValue: 25,
+    min: 0,
+    max: 2000,
   },
   minimumFeeSar: {
     group: 'remittances',
     label: { en: 'Minimum fee in Saudi riyals', ar: 'أقل رسوم بالريال السعودي' },
     unit: 'SAR',
     defaultValue: 100,
+    min: 0,
+    max: 7500,
   },
   remittanceReminderDays: {
     group: 'remittances',
@@ -30,12 +46,16 @@ export const SETTING_DEFINITIONS = {
     },
     unit: 'days',
     defaultValue: 7,
+    min: 1,
+    max: 90,
   },
   remittanceExpiryDays: {
     group: 'remittances',
     label: { en: 'Refund an unclaimed remittance after', ar: 'إرجاع الحوالة غير المستلمة بعد' },
     unit: 'days',
     defaultValue: 30,
+    min: 2,
+    max: 365,
   },
   depositApprovalThreshold: {
     group: 'cash',
@@ -45,12 +65,16 @@ export const SETTING_DEFINITIONS = {
     },
     unit: 'YER',
     defaultValue: 1_000_000,
+    min: 10_000,
+    max: 1_000_000_000,
   },
   withdrawalExpiryHours: {
     group: 'cash',
     label: { en: 'A withdrawal voucher expires after', ar: 'تنتهي قسيمة السحب بعد' },
     unit: 'hours',
     defaultValue: 24,
+    min: 1,
+    max: 168,
   },
   rateMaxAgeHours: {
     group: 'exchange',
@@ -60,30 +84,40 @@ export const SETTING_DEFINITIONS = {
     },
     unit: 'hours',
     defaultValue: 24,
+    min: 1,
+    max: 168,
   },
   rateConfirmationBasisPoints: {
     group: 'exchange',
     label: { en: 'Confirm a rate change larger than', ar: 'طلب التأكيد إذا تجاوز تغيّر السعر' },
     unit: 'basisPoints',
     defaultValue: 500,
+    min: 10,
+    max: 5000,
   },
   maxOpenCashOrders: {
     group: 'market',
     label: { en: 'Open cash orders per buyer', ar: 'أقصى عدد للطلبات النقدية المفتوحة للمشتري' },
     unit: 'count',
     defaultValue: 10,
+    min: 1,
+    max: 100,
   },
   refundWindowDays: {
     group: 'market',
     label: { en: 'A refund can be requested within', ar: 'مهلة طلب الاسترداد' },
     unit: 'days',
     defaultValue: 3,
+    min: 1,
+    max: 30,
   },
   orderAcceptanceHours: {
     group: 'market',
     label: { en: 'Cancel an unaccepted order after', ar: 'إلغاء الطلب غير المقبول بعد' },
     unit: 'hours',
     defaultValue: 48,
+    min: 1,
+    max: 168,
   },
   orderPickupDays: {
     group: 'market',
@@ -93,28 +127,37 @@ export const SETTING_DEFINITIONS = {
     },
     unit: 'days',
     defaultValue: 7,
+    min: 1,
+    max: 30,
   },
   courierCashLimit: {
     group: 'delivery',
     label: { en: 'Cash limit of a new courier', ar: 'سقف النقد للمندوب الجديد' },
     unit: 'YER',
     defaultValue: 1_000_000,
+    min: 10_000,
+    max: 100_000_000,
   },
   jobPickupMinutes: {
     group: 'delivery',
     label: { en: 'Reassign a job not picked up after', ar: 'نقل المهمة إلى مندوب آخر بعد' },
     unit: 'minutes',
     defaultValue: 120,
+    min: 15,
+    max: 1440,
   },
   adPricePerThousand: {
     group: 'ads',
     label: { en: 'Price of a thousand impressions', ar: 'سعر الألف مشاهدة' },
     unit: 'YER',
     defaultValue: 2000,
+    min: 100,
+    max: 1_000_000,
   },
 } satisfies Record<string, SettingDefinition>;
 
 export type SettingKey = keyof typeof SETTING_DEFINITIONS;
+export const SETTING_KEYS = Object.keys(SETTING_DEFINITIONS) as SettingKey[];
 export type Settings = Record<SettingKey, number>;
 
 export const DEFAULT_SETTINGS = Object.fromEntries(

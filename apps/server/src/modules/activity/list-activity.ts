@@ -3,28 +3,30 @@ import {
   type activityEndpoints,
   type ActivityType,
 } from '@qamariya/contracts/activity';
-import { idSchema, type Page } from '@qamariya/contracts/http';
+import type { Page } from '@qamariya/contracts/http';
 import { CLOSED_ACCOUNT_NAME } from '@qamariya/contracts/identity';
 import type { Language } from '@qamariya/contracts/language';
 import { maskName } from '@qamariya/contracts/text';
 import { MAX as MAX_UUID } from 'uuid';
-import { z } from 'zod';
 
 import {
   type ActivitySource,
-  buildPage,
+  buildTimePage,
   decodeCursor,
-  encodeCursor,
   type RouteRequest,
+  timeCursorSchema,
 } from '#platform';
 
 import { type ActivityQuery, type ActivityRow, prepareActivityQuery } from './activity-query';
 
-const cursorSchema = z.tuple([z.iso.datetime().startsWith('2'), idSchema]);
+type ActivityRequest = Pick<
+  RouteRequest<typeof activityEndpoints.list>,
+  'context' | 'query' | 'language'
+>;
 
 export function createActivityLister(
   sources: readonly ActivitySource[]
-): (request: RouteRequest<typeof activityEndpoints.list>) => Promise<Page<ActivityRow>> {
+): (userId: string, request: ActivityRequest) => Promise<Page<ActivityRow>> {
   const maskedKinds = new Set(
     sources.filter((source) => source.masksCounterparty).map((source) => source.kind)
   );
@@ -52,18 +54,18 @@ export function createActivityLister(
     return { ...row, counterparty: maskName(counterparty) };
   }
 
-  return async ({ context, session, query, language }) => {
+  return async (userId, { context, query, language }) => {
     const [beforeTime, beforeId] = query.cursor
-      ? decodeCursor(query.cursor, cursorSchema)
+      ? decodeCursor(query.cursor, timeCursorSchema)
       : ['infinity', MAX_UUID];
     const rows = await findQuery(query.type, language)?.(context.db, {
-      userId: session.userId,
+      userId,
       status: query.status ?? null,
       beforeTime,
       beforeId,
       limit: query.limit + 1,
     });
     const maskedRows = (rows ?? []).map((row) => maskCounterparty(row, language));
-    return buildPage(maskedRows, query.limit, (row) => encodeCursor([row.createdAt, row.id]));
+    return buildTimePage(maskedRows, query.limit);
   };
 }

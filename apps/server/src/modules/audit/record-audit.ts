@@ -1,4 +1,5 @@
 import type { LocalizedText } from '@qamariya/contracts/language';
+import { foldText } from '@qamariya/contracts/text';
 
 import { createId, type Transaction } from '#platform';
 import { auditEvents } from '#schema/audit';
@@ -16,5 +17,8 @@ export interface AuditEvent {
 }
 
 export function recordAudit(tx: Transaction, event: AuditEvent): void {
-  tx.defer(tx.insert(auditEvents).values({ ...event, id: createId(), createdAt: tx.now }));
+  const foldedSummary = foldText(`${event.summary.ar} ${event.summary.en}`);
+  tx.defer(
+    tx.insert(auditEvents).values({ ...event, foldedSummary, id: createId(), createdAt: tx.now })
+  );
 }

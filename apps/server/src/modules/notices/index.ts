@@ -1,9 +1,10 @@
 import type { Feature } from '#platform';
 
 import { personalData } from './personal-data';
+import { routes } from './routes';
 import { sendSmsJob } from './sms';
 
 export { type Notice, sendNotice } from './send-notice';
 export { enqueueSms } from './sms';
 
-export const noticesFeature: Feature = { jobs: [sendSmsJob], personalData };
+export const noticesFeature: Feature = { routes, jobs: [sendSmsJob], personalData };

@@ -1,16 +1,24 @@
 import { eq, or } from 'drizzle-orm';
 
 import type { PersonalDataPolicy } from '#platform';
-import { notices } from '#schema/notices';
+import { inboxStates, notices } from '#schema/notices';
+
+import { getInboxState } from './inbox-state';
 
 export const personalData: PersonalDataPolicy = {
   name: 'notices',
-  tables: [notices],
-  exportData: (executor, user) =>
-    executor
+  tables: [notices, inboxStates],
+  exportData: async (executor, user) => ({
+    mutedKinds: (await getInboxState(executor, user.id)).mutedKinds,
+    notices: await executor
       .select({ text: notices.text, createdAt: notices.createdAt })
       .from(notices)
       .where(eq(notices.userId, user.id)),
-  eraseData: (tx, user) =>
-    tx.delete(notices).where(or(eq(notices.userId, user.id), eq(notices.mentionedUserId, user.id))),
+  }),
+  async eraseData(tx, user) {
+    await tx.delete(inboxStates).where(eq(inboxStates.userId, user.id));
+    await tx
+      .delete(notices)
+      .where(or(eq(notices.userId, user.id), eq(notices.mentionedUserId, user.id)));
+  },
 };

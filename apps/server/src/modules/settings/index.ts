@@ -1,1 +1,8 @@
+import type { Feature } from '#platform';
+
+import { routes } from './routes';
+
+export { saveContacts } from './contacts';
 export { getSettings, updateSettings } from './settings';
+
+export const settingsFeature: Feature = { routes };

@@ -1,5 +1,6 @@
 import {
   DEFAULT_SETTINGS,
+  formatSettingValue,
   SETTING_DEFINITIONS,
   type SettingKey,
   type Settings,
@@ -23,7 +24,8 @@ export async function updateSettings(
   operatorId: string,
   changes: Partial<Settings>
 ): Promise<void> {
-  await runTransaction(context, (tx) => {
+  await runTransaction(context, async (tx) => {
+    const oldSettings = await getSettings(tx);
     for (const [key, value] of Object.entries(changes) as [SettingKey, number][]) {
       const { label } = SETTING_DEFINITIONS[key];
       tx.defer(
@@ -37,7 +39,7 @@ export async function updateSettings(
         action: 'settings.update',
         summary: { en: `Changed a setting: ${label.en}`, ar: `تعديل إعداد: ${label.ar}` },
         refId: key,
-        detail: String(value),
+        detail: `${formatSettingValue(key, oldSettings[key])} → ${formatSettingValue(key, value)}`,
       });
     }
   });
