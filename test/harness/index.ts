@@ -12,4 +12,5 @@ export {
   readSms,
   runConcurrently,
 } from './helpers';
+export * from './orders';
 export { setUpTestServer } from './test-server';

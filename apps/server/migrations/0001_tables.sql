@@ -1,3 +1,4 @@
+CREATE SEQUENCE "public"."order_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 10001 CACHE 1;--> statement-breakpoint
 CREATE TABLE "audit_events" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"operator_id" uuid NOT NULL,
@@ -175,6 +176,60 @@ CREATE TABLE "notices" (
 	CONSTRAINT "notices_user_id_created_at_id_pk" PRIMARY KEY("user_id","created_at","id")
 );
 --> statement-breakpoint
+CREATE TABLE "addresses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"governorate" text NOT NULL,
+	"district" text NOT NULL,
+	"landmark" text NOT NULL,
+	"phone" text NOT NULL,
+	"is_default" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"number" bigint NOT NULL,
+	"checkout_id" uuid NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"shop_id" uuid NOT NULL,
+	"trader_id" uuid NOT NULL,
+	"courier_id" uuid,
+	"status" text NOT NULL,
+	"items" jsonb NOT NULL,
+	"total" bigint NOT NULL,
+	"commission" bigint NOT NULL,
+	"pay_method" text NOT NULL,
+	"cod_collected" bigint,
+	"escrow_amount" bigint NOT NULL,
+	"debt_repaid" bigint DEFAULT 0 NOT NULL,
+	"origin" text NOT NULL,
+	"destination" text NOT NULL,
+	"delivery_fee" bigint NOT NULL,
+	"courier_pay" bigint NOT NULL,
+	"usual_days" integer NOT NULL,
+	"address" jsonb,
+	"note" text NOT NULL,
+	"handover_code" text,
+	"cancel_cause" text,
+	"cancel_reason" text,
+	"expires_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"accepted_at" timestamp (3) with time zone,
+	"ready_at" timestamp (3) with time zone,
+	"picked_up_at" timestamp (3) with time zone,
+	"delivered_at" timestamp (3) with time zone,
+	"cancelled_at" timestamp (3) with time zone,
+	"settled_at" timestamp (3) with time zone,
+	CONSTRAINT "orders_number_unique" UNIQUE("number"),
+	CONSTRAINT "orders_escrow_non_negative" CHECK ("orders"."escrow_amount" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "trader_debts" (
+	"trader_id" uuid PRIMARY KEY NOT NULL,
+	"amount" bigint NOT NULL,
+	CONSTRAINT "trader_debts_amount_non_negative" CHECK ("trader_debts"."amount" >= 0)
+);
+--> statement-breakpoint
 CREATE TABLE "partner_messages" (
 	"partner_id" uuid NOT NULL,
 	"message_id" text NOT NULL,
@@ -284,6 +339,11 @@ ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox_states" ADD CONSTRAINT "inbox_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_courier_id_users_id_fk" FOREIGN KEY ("courier_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trader_debts" ADD CONSTRAINT "trader_debts_trader_id_users_id_fk" FOREIGN KEY ("trader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "partner_messages" ADD CONSTRAINT "partner_messages_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "remittances" ADD CONSTRAINT "remittances_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "remittances" ADD CONSTRAINT "remittances_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -312,6 +372,14 @@ CREATE INDEX "ledger_entries_created_at_index" ON "ledger_entries" USING brin ("
 CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "files_expires_at_index" ON "files" USING btree ("expires_at") WHERE "files"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "notices_mentioned_user_id_index" ON "notices" USING btree ("mentioned_user_id") WHERE "notices"."mentioned_user_id" is not null;--> statement-breakpoint
+CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "orders_buyer_id_id_index" ON "orders" USING btree ("buyer_id","id");--> statement-breakpoint
+CREATE INDEX "orders_open_index" ON "orders" USING btree ("buyer_id","id") WHERE "orders"."status" not in ('delivered', 'cancelled');--> statement-breakpoint
+CREATE INDEX "orders_purchases_index" ON "orders" USING btree ("buyer_id","created_at","id") WHERE "orders"."pay_method" = 'wallet';--> statement-breakpoint
+CREATE INDEX "orders_trader_id_id_index" ON "orders" USING btree ("trader_id","id");--> statement-breakpoint
+CREATE INDEX "orders_trader_id_status_id_index" ON "orders" USING btree ("trader_id","status","id");--> statement-breakpoint
+CREATE INDEX "orders_sales_index" ON "orders" USING btree ("trader_id","settled_at","id") WHERE "orders"."status" <> 'cancelled';--> statement-breakpoint
+CREATE INDEX "orders_expires_at_index" ON "orders" USING btree ("expires_at") WHERE "orders"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "rate_limit_windows_expires_at_index" ON "rate_limit_windows" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "remittances_tracking_code_index" ON "remittances" USING btree ("tracking_code");--> statement-breakpoint
 CREATE UNIQUE INDEX "remittances_partner_id_partner_reference_index" ON "remittances" USING btree ("partner_id","partner_reference") WHERE "remittances"."sender_id" is null;--> statement-breakpoint

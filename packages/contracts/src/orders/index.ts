@@ -1,1 +1,40 @@
-export { MAX_CART_LINES, MAX_LINE_QUANTITY } from './limits';
+export {
+  type Address,
+  addressEndpoints,
+  addressSchema,
+  type SavedAddress,
+  savedAddressInputSchema,
+} from './addresses';
+export { handoverCodeSchema, orderEndpoints, type ShopDashboard } from './endpoints';
+export {
+  COMMISSION_BASIS_POINTS,
+  DASHBOARD_DAY_COUNT,
+  MAX_CART_LINES,
+  MAX_LINE_QUANTITY,
+  MAX_ORDER_NOTE_LENGTH,
+  MAX_SAVED_ADDRESSES,
+} from './limits';
+export {
+  CANCEL_CAUSE_TEXTS,
+  type Order,
+  type OrderLine,
+  orderLineSchema,
+  orderSchema,
+  PAY_METHODS,
+  type PayMethod,
+  sumLines,
+} from './order';
+export { type CartItem, getLineKey, type LineChange, type Quote } from './quote';
+export { orderRefusals } from './refusals';
+export {
+  CANCEL_CAUSES,
+  type CancelCause,
+  getOrderAction,
+  isOrderOpen,
+  ORDER_STATUSES,
+  ORDER_TRANSITIONS,
+  type OrderAction,
+  type OrderActor,
+  type OrderStatus,
+  type OrderViewer,
+} from './transitions';

@@ -1,7 +1,6 @@
 export {
   addToCart,
   type CartLine,
-  getLineKey,
   markCartSubmitted,
   removeFromCart,
   removeSubmittedLines,

@@ -25,12 +25,19 @@ export async function listServedRoutes(executor: Executor): Promise<ManagedRoute
   return [...(await servedRoutes.get(executor)).values()];
 }
 
+export async function findDeliveryRoute(
+  executor: Executor,
+  key: RouteKey
+): Promise<ManagedRoute | undefined> {
+  return (await servedRoutes.get(executor)).get(formatKey(key));
+}
+
 /** Returns the terms of a route from the cache. Throws `route_not_served` when there is none. */
 export async function getDeliveryRoute(
   executor: Executor,
   { origin, destination }: RouteKey
 ): Promise<ManagedRoute> {
-  const route = (await servedRoutes.get(executor)).get(formatKey({ origin, destination }));
+  const route = await findDeliveryRoute(executor, { origin, destination });
   if (!route) throw coverageRefusals.routeNotServed({ origin, destination });
   return route;
 }

@@ -2,6 +2,6 @@ import type { Feature } from '#platform';
 
 import { routes } from './routes';
 
-export { getDeliveryRoute, saveDeliveryRoutes } from './delivery-routes';
+export { findDeliveryRoute, getDeliveryRoute, saveDeliveryRoutes } from './delivery-routes';
 
 export const coverageFeature: Feature = { routes };

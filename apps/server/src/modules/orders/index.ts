@@ -1,3 +1,21 @@
 import type { Feature } from '#platform';
 
-export const ordersFeature: Feature = {};
+import { activitySources } from './activity';
+import { expiredOrdersSweep } from './expire-orders';
+import { holdings } from './holdings';
+import { personalData } from './personal-data';
+import { routes } from './routes';
+
+export { fundEscrow, refundEscrow } from './escrow';
+export { lockOrder, type OrderRow, setOrderCourier } from './order-rows';
+export { getOrderViewer, presentOrder } from './present-order';
+export { addTraderDebt } from './trader-debt';
+export { transitionOrder } from './transition-order';
+
+export const ordersFeature: Feature = {
+  routes,
+  sweeps: [expiredOrdersSweep],
+  activitySources,
+  holdings,
+  personalData,
+};

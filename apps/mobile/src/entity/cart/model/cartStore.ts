@@ -1,4 +1,4 @@
-import { MAX_CART_LINES, MAX_LINE_QUANTITY } from '@qamariya/contracts/orders';
+import { getLineKey, MAX_CART_LINES, MAX_LINE_QUANTITY } from '@qamariya/contracts/orders';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -40,10 +40,6 @@ const useCartStore = create<CartState>()(
     storage: createJSONStorage(() => durableStorage),
   })
 );
-
-export function getLineKey({ productId, optionId }: LineIdentity): string {
-  return `${productId}:${optionId ?? ''}`;
-}
 
 function isSameLine(first: LineIdentity, second: LineIdentity): boolean {
   return getLineKey(first) === getLineKey(second);

@@ -1,0 +1,110 @@
+import { formatMoney } from '@qamariya/contracts/money';
+import { sql } from 'drizzle-orm';
+
+import { postEntries } from '#modules/ledger';
+import { sendNotice } from '#modules/notices';
+import type { Transaction } from '#platform';
+import { orders } from '#schema/orders';
+
+import { type OrderRow, updateOrder } from './order-rows';
+import { repayTraderDebt } from './trader-debt';
+
+/** What the trader earns from an order: the goods less the commission. */
+export function calculateEarnings({ total, deliveryFee, commission }: OrderRow): number {
+  return total - deliveryFee - commission;
+}
+
+/** `calculateEarnings` as an SQL expression. */
+export const EARNINGS = sql`${orders.total} - ${orders.deliveryFee} - ${orders.commission}`;
+
+function notifyPayout(tx: Transaction, order: OrderRow): void {
+  const { number, debtRepaid } = order;
+  const proceeds = calculateEarnings(order) - debtRepaid;
+  const text = {
+    en: `${formatMoney(proceeds, 'YER', 'en')} from order ${number} is in your wallet`,
+    ar: `أُضيف إلى محفظتك ${formatMoney(proceeds, 'YER', 'ar')} من الطلب ${number}`,
+  };
+  if (debtRepaid > 0) {
+    text.en += `, after ${formatMoney(debtRepaid, 'YER', 'en')} owed for refunds`;
+    text.ar += ` بعد خصم ${formatMoney(debtRepaid, 'YER', 'ar')} عن استردادات سابقة`;
+  }
+  sendNotice(tx, { userId: order.traderId, kind: 'money', text, path: `/orders/${order.id}` });
+}
+
+/** Pays the trader, once, when the order is delivered and its escrow holds the whole total. */
+export async function payTraderIfDue(tx: Transaction, order: OrderRow): Promise<OrderRow> {
+  const { traderId, total, escrowAmount } = order;
+  if (order.status !== 'delivered' || order.settledAt !== null || escrowAmount < total)
+    return order;
+
+  const earnings = calculateEarnings(order);
+  const debtRepaid = await repayTraderDebt(tx, traderId, earnings);
+  postEntries(tx, {
+    kind: 'sale',
+    refId: order.id,
+    currency: 'YER',
+    entries: [
+      { account: 'order_escrow', amount: -total },
+      { account: 'wallet', ownerId: traderId, amount: earnings - debtRepaid },
+      { account: 'trader_debt', ownerId: traderId, amount: debtRepaid, kind: 'debt' },
+      { account: 'fees', amount: order.commission, kind: 'commission' },
+      { account: 'fees', amount: order.deliveryFee, kind: 'delivery' },
+    ],
+  });
+  const settledOrder = updateOrder(tx, order, {
+    escrowAmount: escrowAmount - total,
+    debtRepaid,
+    settledAt: tx.now,
+  });
+  notifyPayout(tx, settledOrder);
+  return settledOrder;
+}
+
+type EscrowFunding = { amount: number } & (
+  { source: 'collected_cash' | 'courier_charge'; courierId: string } | { source: 'company_loss' }
+);
+
+/**
+ * Moves `amount` into the escrow of a cash order, from a courier's cash account or from the
+ * company's losses, and pays the trader if that completes the total of a delivered order. Only
+ * `collected_cash` counts towards `codCollected`.
+ */
+export function fundEscrow(
+  tx: Transaction,
+  order: OrderRow,
+  funding: EscrowFunding
+): Promise<OrderRow> {
+  const { amount } = funding;
+  postEntries(tx, {
+    kind: 'cash_collection',
+    refId: order.id,
+    currency: 'YER',
+    entries: [
+      funding.source === 'company_loss'
+        ? { account: 'losses', amount: -amount }
+        : { account: 'courier_cash', ownerId: funding.courierId, amount: -amount },
+      { account: 'order_escrow', amount },
+    ],
+  });
+  const collectedAmount = funding.source === 'collected_cash' ? amount : 0;
+  const fundedOrder = updateOrder(tx, order, {
+    escrowAmount: order.escrowAmount + amount,
+    codCollected: (order.codCollected ?? 0) + collectedAmount,
+  });
+  return payTraderIfDue(tx, fundedOrder);
+}
+
+/** Returns whatever the order's escrow holds to the buyer's wallet. */
+export function refundEscrow(tx: Transaction, order: OrderRow): OrderRow {
+  if (order.escrowAmount === 0) return order;
+  postEntries(tx, {
+    kind: 'refund',
+    refId: order.id,
+    currency: 'YER',
+    entries: [
+      { account: 'order_escrow', amount: -order.escrowAmount },
+      { account: 'wallet', ownerId: order.buyerId, amount: order.escrowAmount },
+    ],
+  });
+  return updateOrder(tx, order, { escrowAmount: 0 });
+}

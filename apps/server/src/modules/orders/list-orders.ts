@@ -1,0 +1,56 @@
+import type { Page, PageQuery } from '@qamariya/contracts/http';
+import type { Language } from '@qamariya/contracts/language';
+import type { orderEndpoints, OrderStatus, OrderViewer } from '@qamariya/contracts/orders';
+import { and, eq, gt, lt, type SQL } from 'drizzle-orm';
+
+import { buildPage, type Context, type RouteRequest } from '#platform';
+import { orders } from '#schema/orders';
+
+import { IS_OPEN } from './order-rows';
+import { buildOrderReply, type OrderReply, selectNamedOrders } from './present-order';
+
+interface ListRequest {
+  context: Context;
+  language: Language;
+  query: PageQuery & { status?: OrderStatus | 'open' };
+}
+
+async function listOrders(
+  { context, language, query }: ListRequest,
+  viewer: OrderViewer,
+  viewerFilter: SQL | undefined
+): Promise<Page<OrderReply>> {
+  const { status, cursor, limit } = query;
+  const filter = and(
+    viewerFilter,
+    status === 'open' ? IS_OPEN : status && eq(orders.status, status),
+    cursor ? lt(orders.id, cursor) : undefined
+  );
+  const rows = await selectNamedOrders(context.db, { filter, limit: limit + 1, language });
+  return buildPage(
+    rows.map((row) => buildOrderReply(row, viewer)),
+    limit,
+    (order) => order.id
+  );
+}
+
+export function listBuyerOrders(
+  request: RouteRequest<typeof orderEndpoints.list>
+): Promise<Page<OrderReply>> {
+  const { checkoutId } = request.query;
+  // A checkout's id is created before its orders' ids, which bounds the index scan.
+  const checkoutFilter = checkoutId
+    ? and(eq(orders.checkoutId, checkoutId), gt(orders.id, checkoutId))
+    : undefined;
+  return listOrders(
+    request,
+    'buyer',
+    and(eq(orders.buyerId, request.session.userId), checkoutFilter)
+  );
+}
+
+export function listShopOrders(
+  request: RouteRequest<typeof orderEndpoints.listForShop>
+): Promise<Page<OrderReply>> {
+  return listOrders(request, 'trader', eq(orders.traderId, request.session.userId));
+}
