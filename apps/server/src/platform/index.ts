@@ -44,5 +44,11 @@ export {
 export { WEB_APP_PATH } from './http/web-app';
 export { defineJob, enqueueJob, type Job, startJobWorker } from './jobs';
 export { createLogger, type Logger } from './logger';
-export { consumeRateLimit, type RateLimit, rateLimitSweep } from './rate-limit';
+export {
+  consumeRateLimit,
+  findRateLimitRefusal,
+  type RateLimit,
+  rateLimitSweep,
+  recordFailedAttempt,
+} from './rate-limit';
 export { processDueRows, startSweeps, type Sweep } from './sweeps';
