@@ -24,6 +24,8 @@ export const queueCaseSchema = z.object({
   status: z.enum(CASE_STATUSES),
   reason: z.string().nullable(),
   flagCount: z.int().optional(),
+  /** Set on a case that takes several decisions. It changes with each of them. */
+  version: z.string().optional(),
   createdAt: timestampSchema,
 });
 export type QueueCase = Wire<typeof queueCaseSchema>;
@@ -47,10 +49,16 @@ const approveTemplate = {
   method: 'POST',
   access: 'operator',
   params: idParamsSchema,
-  body: z.object({ reason: createTextSchema({ min: 0, max: 500, multiline: true }).optional() }),
+  body: z.object({
+    reason: createTextSchema({ min: 0, max: 500, multiline: true }).optional(),
+    version: createTextSchema({ max: 40 }).optional(),
+  }),
   response: queueCaseSchema.pick({ id: true, status: true }),
 } as const;
-const rejectTemplate = { ...approveTemplate, body: z.object({ reason: reasonSchema }) } as const;
+const rejectTemplate = {
+  ...approveTemplate,
+  body: approveTemplate.body.extend({ reason: reasonSchema }),
+} as const;
 
 type Located<Template> = Template & { path: string; summary: string };
 

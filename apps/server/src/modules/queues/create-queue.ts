@@ -26,6 +26,8 @@ export interface Decision {
   status: 'approved' | 'rejected';
   /** Always present for a rejection. */
   reason: string | null;
+  /** The `version` of the case that the operator was shown. */
+  version?: string;
 }
 
 interface Viewer {
@@ -71,6 +73,7 @@ export function createQueue<Details extends z.ZodType>(
       operatorId: session.userId,
       status,
       reason: body.reason || null,
+      version: body.version,
     };
     return runTransaction(context, async (tx) => {
       const { subjectUserId } = await handlers.decide(tx, decision);

@@ -46,6 +46,7 @@ export function CaseScreen<Details extends z.ZodType>({
   const rejection = useEndpointMutation(queue.reject, callbacks);
   const caseQuery = useEndpointQuery(queue.get, { params });
   const reviewCase = caseQuery.data as DetailedCase<Details> | undefined;
+  const version = reviewCase?.version;
   const { approve = t('approve'), reject = t('rejectWithReason') } =
     (reviewCase && getActionLabels?.(reviewCase)) ?? {};
 
@@ -58,7 +59,7 @@ export function CaseScreen<Details extends z.ZodType>({
             label={approve}
             loading={approval.isPending}
             className="min-w-52"
-            onPress={() => approval.mutate({ params })}
+            onPress={() => approval.mutate({ params, body: { version } })}
           />
         )}
         {reject !== null && (
@@ -95,7 +96,7 @@ export function CaseScreen<Details extends z.ZodType>({
           hint={t('reasonHint')}
           confirmLabel={t('reject')}
           action={rejection}
-          onSubmit={(reason) => rejection.mutate({ params, body: { reason } })}
+          onSubmit={(reason) => rejection.mutate({ params, body: { reason, version } })}
           onClose={() => setIsRejecting(false)}
         />
       )}
