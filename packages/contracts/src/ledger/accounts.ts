@@ -11,6 +11,7 @@ export const ACCOUNTS = [
   'remittances_payable',
   'withdrawals_payable',
   'order_escrow',
+  'unmatched_cash',
   'ad_budgets',
   'bills_pending',
   'billers',
