@@ -155,6 +155,7 @@ CREATE TABLE "files" (
 	"visibility" text NOT NULL,
 	"content_type" text NOT NULL,
 	"content_hash" text NOT NULL,
+	"key_id" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"expires_at" timestamp (3) with time zone
 );
@@ -369,7 +370,8 @@ CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at"
 CREATE UNIQUE INDEX "users_phone_index" ON "users" USING btree ("phone") WHERE "users"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "ledger_entries_owner_id_account_created_at_index" ON "ledger_entries" USING btree ("owner_id","account","created_at") WHERE "ledger_entries"."owner_id" is not null;--> statement-breakpoint
 CREATE INDEX "ledger_entries_created_at_index" ON "ledger_entries" USING brin ("created_at");--> statement-breakpoint
-CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "files_owner_id_id_index" ON "files" USING btree ("owner_id","id");--> statement-breakpoint
+CREATE INDEX "files_content_hash_index" ON "files" USING btree ("content_hash");--> statement-breakpoint
 CREATE INDEX "files_expires_at_index" ON "files" USING btree ("expires_at") WHERE "files"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "notices_mentioned_user_id_index" ON "notices" USING btree ("mentioned_user_id") WHERE "notices"."mentioned_user_id" is not null;--> statement-breakpoint
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint

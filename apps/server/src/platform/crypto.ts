@@ -25,6 +25,8 @@ export interface Secrets {
 
 export interface Keyring {
   pepper: Buffer;
+  /** The id of the key that `encrypt` uses. */
+  currentKeyId: Buffer;
   /** Returns the base64 HMAC-SHA256 of `message` under the pepper. */
   computeHmac(message: string): string;
   /** Returns key id ‖ nonce ‖ AES-256-GCM ciphertext ‖ tag. */
@@ -47,6 +49,7 @@ export function createKeyring(secrets: Secrets): Keyring {
 
   return {
     pepper,
+    currentKeyId: currentKey.id,
     computeHmac: (message) => createHmac('sha256', hmacKey).update(message).digest('base64'),
     encrypt(plaintext) {
       const nonce = randomBytes(NONCE_LENGTH);

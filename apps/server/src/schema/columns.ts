@@ -17,4 +17,5 @@ export const currencyColumn = (): PgTextBuilderInitial<'', [Currency, ...Currenc
 export const timestampColumn = (): PgTimestampBuilderInitial<''> =>
   timestamp({ withTimezone: true, precision: 3 });
 
+/** Holds only results of `Keyring.encrypt`: key rotation re-encrypts every column of this type. */
 export const bytesColumn = customType<{ data: Buffer }>({ dataType: () => 'bytea' });

@@ -4,6 +4,12 @@ import { defineEndpoint, defineRefusal, fileSchema, idParamsSchema } from '../ht
 
 export const MAX_PHOTO_BYTES = 1_000_000;
 export const MAX_PHOTO_PIXELS = 25_000_000;
+export const MAX_VIDEO_BYTES = 15_000_000;
+export const MIN_VIDEO_SECONDS = 2;
+export const MAX_VIDEO_SECONDS = 10;
+
+const photoIssueSchema = z.enum(['dark', 'blurred', 'small']);
+export type PhotoIssue = z.infer<typeof photoIssueSchema>;
 
 /** The longest edge, in pixels, of each stored rendition of a public photo. */
 export const PHOTO_EDGES = { thumbnail: 360, full: 1200 } as const;
@@ -34,6 +40,22 @@ export const mediaEndpoints = {
     upload: { maxBytes: MAX_PHOTO_BYTES },
     response: idParamsSchema,
   }),
+  uploadIdentityPhoto: defineEndpoint({
+    method: 'POST',
+    path: '/media/identity-photos',
+    summary: 'Upload a private photo and get the issues that may make it unreadable',
+    access: 'subscriber',
+    upload: { maxBytes: MAX_PHOTO_BYTES },
+    response: idParamsSchema.extend({ issues: z.array(photoIssueSchema) }),
+  }),
+  uploadVideo: defineEndpoint({
+    method: 'POST',
+    path: '/media/videos',
+    summary: 'Upload a private video, stored encrypted',
+    access: 'subscriber',
+    upload: { maxBytes: MAX_VIDEO_BYTES },
+    response: idParamsSchema,
+  }),
   getDocument: defineEndpoint({
     method: 'GET',
     path: '/media/documents/:id',
@@ -52,6 +74,14 @@ export const mediaRefusals = {
   tooManyPixels: defineRefusal('too_many_pixels', 413, {
     en: `The photo is larger than ${MAX_PHOTO_PIXELS / 1_000_000} megapixels`,
     ar: `أبعاد الصورة أكبر من ${MAX_PHOTO_PIXELS / 1_000_000} ميجابكسل`,
+  }),
+  unsupportedVideo: defineRefusal('unsupported_video', 415, {
+    en: 'This file is not a readable MP4, MOV or WebM video',
+    ar: 'هذا الملف ليس فيديو صالحاً بصيغة MP4 أو MOV أو WebM',
+  }),
+  invalidVideoDuration: defineRefusal('invalid_video_duration', 422, {
+    en: `The video must be ${MIN_VIDEO_SECONDS} to ${MAX_VIDEO_SECONDS} seconds long`,
+    ar: `يجب أن تكون مدة الفيديو من ${MIN_VIDEO_SECONDS} إلى ${MAX_VIDEO_SECONDS} ثوانٍ`,
   }),
   fileMissing: defineRefusal('file_missing', 422, {
     en: 'A file is no longer available. Add it again',

@@ -5,10 +5,22 @@ import { recordAudit } from '#modules/audit';
 import { type Context, type FileReply, requireRow, runTransaction, type Session } from '#platform';
 import { files } from '#schema/media';
 
+import { getCurrentKeyId, readEncryptedFile, writeEncryptedFile } from './encrypted-files';
 import { isUnexpired, registerFile } from './file-lifetime';
 import { transcodePhoto } from './transcode-photo';
+import { validateVideo } from './validate-video';
 
 const MAX_DOCUMENT_EDGE = 2000;
+
+async function savePrivateFile(
+  context: Context,
+  { content, ...file }: { ownerId: string; contentType: string; content: Buffer }
+): Promise<string> {
+  const keyId = getCurrentKeyId(context);
+  const id = await registerFile(context, { ...file, visibility: 'private', keyId }, content);
+  await writeEncryptedFile(context, id, content);
+  return id;
+}
 
 /** Stores a private photo, encrypted, and returns its id. */
 export async function saveDocumentPhoto(
@@ -19,18 +31,17 @@ export async function saveDocumentPhoto(
   const content = await transcodePhoto(bytes, MAX_DOCUMENT_EDGE, (image) =>
     image.jpeg({ quality: 85 })
   );
-  const id = await registerFile(
-    context,
-    { ownerId, visibility: 'private', contentType: 'image/jpeg' },
-    bytes
-  );
-  await context.fileStore.put(`${id}/encrypted`, context.keyring.encrypt(content));
-  return id;
+  return savePrivateFile(context, { ownerId, contentType: 'image/jpeg', content });
 }
 
-/** Decrypts a private file. The caller checks access. */
-export async function readDocument({ keyring, fileStore }: Context, id: string): Promise<Buffer> {
-  return keyring.decrypt(Buffer.from(await fileStore.getBytes(`${id}/encrypted`)));
+/** Stores a private video, encrypted, and returns its id. */
+export async function saveVideo(
+  context: Context,
+  ownerId: string,
+  content: Buffer
+): Promise<string> {
+  const { contentType } = await validateVideo(content);
+  return savePrivateFile(context, { ownerId, contentType, content });
 }
 
 /** Serves a private file to its owner or to an operator, and records an operator's view. */
@@ -39,7 +50,7 @@ export async function viewDocument(
   session: Session,
   id: string
 ): Promise<FileReply> {
-  const { ownerId, contentType } = requireRow(
+  const { ownerId, contentType, keyId } = requireRow(
     await context.db
       .select()
       .from(files)
@@ -59,5 +70,5 @@ export async function viewDocument(
       })
     );
   }
-  return { contentType, content: await readDocument(context, id) };
+  return { contentType, content: await readEncryptedFile(context, { id, keyId }) };
 }

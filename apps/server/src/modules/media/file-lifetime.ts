@@ -1,18 +1,21 @@
 import { mediaRefusals } from '@qamariya/contracts/media';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '@qamariya/contracts/time';
-import { and, eq, gt, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, like, lte, or, type SQL } from 'drizzle-orm';
 
 import { type Context, createId, hashSha256, type Sweep, type Transaction } from '#platform';
 import { files } from '#schema/media';
 
-type FileRow = typeof files.$inferSelect;
+interface FileRequirements extends Pick<typeof files.$inferSelect, 'ownerId' | 'visibility'> {
+  /** Defaults to `image`. */
+  mediaType?: 'image' | 'video';
+}
 
 const UNATTACHED_LIFETIME_MS = 2 * DAY_MS;
 
 /** Records an upload. It is deleted after `UNATTACHED_LIFETIME_MS` unless it is attached. */
 export async function registerFile(
   { db, clock }: Context,
-  file: Pick<FileRow, 'ownerId' | 'visibility' | 'contentType'>,
+  file: Pick<typeof files.$inferInsert, 'ownerId' | 'visibility' | 'contentType' | 'keyId'>,
   uploadedBytes: Buffer
 ): Promise<string> {
   const id = createId();
@@ -27,7 +30,7 @@ export async function registerFile(
 /** Marks uploads as referenced by a record. Refuses ids that `ownerId` did not upload. */
 export async function attachFiles(
   tx: Transaction,
-  { ownerId, visibility }: Pick<FileRow, 'ownerId' | 'visibility'>,
+  { ownerId, visibility, mediaType = 'image' }: FileRequirements,
   fileIds: readonly string[]
 ): Promise<void> {
   if (fileIds.length === 0) return;
@@ -39,6 +42,7 @@ export async function attachFiles(
         inArray(files.id, fileIds),
         eq(files.ownerId, ownerId),
         eq(files.visibility, visibility),
+        like(files.contentType, `${mediaType}/%`),
         isUnexpired(tx.now)
       )
     )

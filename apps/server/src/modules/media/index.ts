@@ -4,8 +4,10 @@ import { expiredFilesSweep } from './file-lifetime';
 import { personalData } from './personal-data';
 import { routes } from './routes';
 
-export { readDocument, saveDocumentPhoto } from './documents';
-export { attachFiles, releaseFiles } from './file-lifetime';
+export { saveDocumentPhoto, saveVideo } from './documents';
+export { reencryptFiles } from './encrypted-files';
+export { attachFiles, isUnexpired, releaseFiles } from './file-lifetime';
+export { listOwnedFiles, readFileContent } from './owned-files';
 export { savePhoto } from './photos';
 
 export const mediaFeature: Feature = { routes, sweeps: [expiredFilesSweep], personalData };

@@ -3,10 +3,12 @@ import { HOUR_MS } from '@qamariya/contracts/time';
 
 import { consumeRateLimit, defineRoute, type RateLimit, type Route } from '#platform';
 
-import { saveDocumentPhoto, viewDocument } from './documents';
+import { saveDocumentPhoto, saveVideo, viewDocument } from './documents';
+import { listPhotoIssues } from './photo-issues';
 import { readPhoto, savePhoto } from './photos';
 
 const UPLOAD_LIMIT: RateLimit = { name: 'upload', maxAttempts: 300, windowMs: HOUR_MS };
+const VIDEO_UPLOAD_LIMIT: RateLimit = { name: 'video-upload', maxAttempts: 20, windowMs: HOUR_MS };
 
 export const routes: Route[] = [
   defineRoute(mediaEndpoints.uploadPhoto, async ({ context, session, file }) => {
@@ -16,6 +18,15 @@ export const routes: Route[] = [
   defineRoute(mediaEndpoints.uploadDocument, async ({ context, session, file }) => {
     await consumeRateLimit(context, UPLOAD_LIMIT, session.userId);
     return { id: await saveDocumentPhoto(context, session.userId, file) };
+  }),
+  defineRoute(mediaEndpoints.uploadIdentityPhoto, async ({ context, session, file }) => {
+    await consumeRateLimit(context, UPLOAD_LIMIT, session.userId);
+    const id = await saveDocumentPhoto(context, session.userId, file);
+    return { id, issues: await listPhotoIssues(file) };
+  }),
+  defineRoute(mediaEndpoints.uploadVideo, async ({ context, session, file }) => {
+    await consumeRateLimit(context, VIDEO_UPLOAD_LIMIT, session.userId);
+    return { id: await saveVideo(context, session.userId, file) };
   }),
   defineRoute(mediaEndpoints.getPhoto, ({ context, params }) =>
     readPhoto(context, params.id, params.size)

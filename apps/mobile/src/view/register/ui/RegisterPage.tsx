@@ -2,17 +2,15 @@ import { getAdenDate } from '@qamariya/contracts/time';
 import { MINIMUM_AGE, verificationEndpoints } from '@qamariya/contracts/verification';
 import dayjs from 'dayjs';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 
 import { signOut } from '~/entity/user';
 import { useEndpointMutation } from '~/shared/api';
 import { DateField, FormField, FormTextField, useZodForm } from '~/shared/form';
-import { PhotoListField } from '~/shared/photo';
-import { SubmitFooter } from '~/shared/query';
 import { updateSessionUser, useSessionUser } from '~/shared/session';
-import { Banner, Button, StepScreen, useCommonMessages } from '~/shared/ui';
+import { Button, StepScreen, useCommonMessages } from '~/shared/ui';
 import { continueToNextPath } from '~/widget/access';
+import { PhotoCaptureStep } from '~/widget/capture';
 
 import { useMessages } from '../model/messages';
 
@@ -67,30 +65,12 @@ export function RegisterPage(): ReactNode {
   }
 
   return (
-    <StepScreen
+    <PhotoCaptureStep
       position={position}
-      question={t('photoQuestion')}
-      hint={t('photoHint')}
-      footer={
-        <SubmitFooter
-          label={t('finish')}
-          action={registration}
-          onPress={form.handleSubmit((body) => registration.mutate({ body }))}
-        />
-      }>
-      <FormField control={form.control} name="idPhotoRef">
-        {({ value, onChange, error }) => (
-          <PhotoListField
-            label={t('idPhoto')}
-            visibility="private"
-            maxCount={1}
-            value={value ? [value] : []}
-            onChange={([id = '']) => onChange(id)}
-            error={error}
-          />
-        )}
-      </FormField>
-      <Banner icon={Lock} message={t('privacy')} />
-    </StepScreen>
+      subject="front"
+      confirmLabel={t('finish')}
+      action={registration}
+      onConfirm={(idPhotoRef) => registration.mutate({ body: { ...form.getValues(), idPhotoRef } })}
+    />
   );
 }

@@ -1,0 +1,17 @@
+import { useVideoPlayer, VideoView } from 'expo-video';
+import type { ReactNode } from 'react';
+
+/** Plays a local video with the platform's controls. It fills its parent. */
+export function VideoPlayer({ uri }: { uri: string }): ReactNode {
+  const player = useVideoPlayer(uri);
+  return (
+    <VideoView
+      player={player}
+      contentFit="contain"
+      playsInline
+      // On Android, the default surface ignores the rounded corners of its parent.
+      surfaceType="textureView"
+      style={{ position: 'absolute', width: '100%', height: '100%' }}
+    />
+  );
+}

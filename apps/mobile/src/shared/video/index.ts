@@ -1,0 +1,3 @@
+export type { RecorderHandle } from './types';
+export { VideoPlayer } from './VideoPlayer';
+export { VideoRecorder } from './VideoRecorder';

@@ -1,0 +1,2 @@
+export { PhotoCaptureStep } from './ui/PhotoCaptureStep';
+export { VideoCaptureStep } from './ui/VideoCaptureStep';
