@@ -1,7 +1,7 @@
 import { mediaEndpoints, type PhotoSize } from '@qamariya/contracts/media';
 import { clsx } from 'clsx';
 import { Image } from 'expo-image';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { buildEndpointUrl, getAuthHeaders } from '~/shared/api';
@@ -17,19 +17,29 @@ interface PhotoProps {
   className: string;
 }
 
-/** A public photo. Without an `id` it shows the logo as a placeholder. */
+interface PublicPhotoProps extends PhotoProps {
+  id: string | null | undefined;
+  size?: PhotoSize;
+  fit?: 'cover' | 'contain';
+}
+
+/** A public photo. It shows the logo when there is no `id` or the file cannot be loaded. */
 export function Photo({
   id,
   size = 'thumbnail',
+  fit = 'cover',
   label = '',
   className,
-}: PhotoProps & { id: string | null | undefined; size?: PhotoSize }): ReactNode {
+}: PublicPhotoProps): ReactNode {
+  const [failedId, setFailedId] = useState<string>();
   return (
     <View className={clsx('items-center justify-center overflow-hidden bg-ink-50', className)}>
-      {id ? (
+      {id && id !== failedId ? (
         <Image
           source={buildEndpointUrl(mediaEndpoints.getPhoto, { id, size })}
           recyclingKey={id}
+          contentFit={fit}
+          onError={() => setFailedId(id)}
           accessibilityLabel={label}
           style={FILL_STYLE}
         />
