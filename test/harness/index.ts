@@ -4,6 +4,7 @@ export { advanceClock, waitForJobs } from '../../dev/server/background-work';
 export { drawIdCard, drawPicture } from '../../dev/server/pictures';
 export { getMainBranch } from '../../dev/server/reference-data/branches';
 export { createProduct, getStock } from './catalog';
+export * from './delivery';
 export {
   countOutcomes,
   getBalance,

@@ -80,6 +80,75 @@ CREATE TABLE "delivery_routes" (
 	CONSTRAINT "delivery_routes_origin_destination_pk" PRIMARY KEY("origin","destination")
 );
 --> statement-breakpoint
+CREATE TABLE "courier_cash_movements" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"courier_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"cash_in_hand" bigint NOT NULL,
+	"order_id" uuid,
+	"branch_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "couriers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"application_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"reason" text,
+	"governorates" text[] NOT NULL,
+	"vehicle" text NOT NULL,
+	"on_duty" boolean DEFAULT false NOT NULL,
+	"cash_limit" bigint NOT NULL,
+	"cash_in_hand" bigint DEFAULT 0 NOT NULL,
+	"delivered_count" integer DEFAULT 0 NOT NULL,
+	"rating_sum" integer DEFAULT 0 NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"applied_at" timestamp (3) with time zone NOT NULL,
+	"last_delivered_at" timestamp (3) with time zone,
+	CONSTRAINT "couriers_on_duty_approved" CHECK (not "couriers"."on_duty" or "couriers"."status" = 'approved'),
+	CONSTRAINT "couriers_cash_non_negative" CHECK ("couriers"."cash_in_hand" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "deliveries" (
+	"order_id" uuid PRIMARY KEY NOT NULL,
+	"former_courier_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"attempts" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"failed_code_count" integer DEFAULT 0 NOT NULL,
+	"proof_photo_ref" uuid,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"reassign_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "delivery_exceptions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"order_id" uuid NOT NULL,
+	"courier_id" uuid NOT NULL,
+	"amount" bigint DEFAULT 0 NOT NULL,
+	"reported_action" text,
+	"photo_ref" uuid,
+	"is_disputed" boolean DEFAULT false NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"resolution" text,
+	"reason" text,
+	"payee_id" uuid,
+	"paid_amount" bigint,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"decided_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "trips" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"courier_id" uuid NOT NULL,
+	"outcome" text NOT NULL,
+	"earning" bigint NOT NULL,
+	"rating" integer,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "trips_orderId_unique" UNIQUE("order_id")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -334,6 +403,16 @@ ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_operator_id_users_id_fk"
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_subject_user_id_users_id_fk" FOREIGN KEY ("subject_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shops" ADD CONSTRAINT "shops_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "courier_cash_movements" ADD CONSTRAINT "courier_cash_movements_courier_id_users_id_fk" FOREIGN KEY ("courier_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "courier_cash_movements" ADD CONSTRAINT "courier_cash_movements_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "courier_cash_movements" ADD CONSTRAINT "courier_cash_movements_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "couriers" ADD CONSTRAINT "couriers_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "delivery_exceptions" ADD CONSTRAINT "delivery_exceptions_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "delivery_exceptions" ADD CONSTRAINT "delivery_exceptions_courier_id_users_id_fk" FOREIGN KEY ("courier_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "delivery_exceptions" ADD CONSTRAINT "delivery_exceptions_payee_id_users_id_fk" FOREIGN KEY ("payee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_courier_id_users_id_fk" FOREIGN KEY ("courier_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_records" ADD CONSTRAINT "idempotency_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -365,6 +444,18 @@ CREATE INDEX "products_category_id_price_id_index" ON "products" USING btree ("c
 CREATE INDEX "products_category_id_rating_score_id_index" ON "products" USING btree ("category_id","rating_score","id") WHERE "products"."active";--> statement-breakpoint
 CREATE INDEX "shops_status_id_index" ON "shops" USING btree ("status","id");--> statement-breakpoint
 CREATE INDEX "shops_governorate_index" ON "shops" USING btree ("governorate");--> statement-breakpoint
+CREATE INDEX "courier_cash_movements_courier_id_id_index" ON "courier_cash_movements" USING btree ("courier_id","id");--> statement-breakpoint
+CREATE INDEX "courier_wallet_hand_ins_index" ON "courier_cash_movements" USING btree ("courier_id","created_at","id") WHERE "courier_cash_movements"."kind" = 'wallet_hand_in';--> statement-breakpoint
+CREATE INDEX "couriers_status_application_id_index" ON "couriers" USING btree ("status","application_id");--> statement-breakpoint
+CREATE INDEX "couriers_on_duty_id_index" ON "couriers" USING btree ("on_duty","id");--> statement-breakpoint
+CREATE INDEX "deliveries_reassign_at_index" ON "deliveries" USING btree ("reassign_at") WHERE "deliveries"."reassign_at" is not null;--> statement-breakpoint
+CREATE INDEX "delivery_exceptions_status_id_index" ON "delivery_exceptions" USING btree ("status","id");--> statement-breakpoint
+CREATE INDEX "delivery_exceptions_order_id_index" ON "delivery_exceptions" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "delivery_exceptions_courier_id_id_index" ON "delivery_exceptions" USING btree ("courier_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "delivery_exceptions_open_index" ON "delivery_exceptions" USING btree ("courier_id","kind","order_id") WHERE "delivery_exceptions"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "delivery_exceptions_payee_id_decided_at_id_index" ON "delivery_exceptions" USING btree ("payee_id","decided_at","id") WHERE "delivery_exceptions"."payee_id" is not null;--> statement-breakpoint
+CREATE INDEX "trips_courier_id_id_index" ON "trips" USING btree ("courier_id","id");--> statement-breakpoint
+CREATE INDEX "trips_courier_id_created_at_id_index" ON "trips" USING btree ("courier_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_phone_index" ON "users" USING btree ("phone") WHERE "users"."closed_at" is null;--> statement-breakpoint
@@ -382,6 +473,9 @@ CREATE INDEX "orders_trader_id_id_index" ON "orders" USING btree ("trader_id","i
 CREATE INDEX "orders_trader_id_status_id_index" ON "orders" USING btree ("trader_id","status","id");--> statement-breakpoint
 CREATE INDEX "orders_sales_index" ON "orders" USING btree ("trader_id","settled_at","id") WHERE "orders"."status" <> 'cancelled';--> statement-breakpoint
 CREATE INDEX "orders_expires_at_index" ON "orders" USING btree ("expires_at") WHERE "orders"."expires_at" is not null;--> statement-breakpoint
+CREATE INDEX "orders_open_jobs_index" ON "orders" USING btree ("id") WHERE "orders"."status" in ('ready', 'picked_up');--> statement-breakpoint
+CREATE INDEX "orders_courier_load_index" ON "orders" USING btree ("courier_id","id","pay_method","total") WHERE "orders"."status" in ('ready', 'picked_up');--> statement-breakpoint
+CREATE INDEX "orders_unassigned_index" ON "orders" USING btree ("origin","id") WHERE "orders"."status" = 'ready' and "orders"."courier_id" is null;--> statement-breakpoint
 CREATE INDEX "rate_limit_windows_expires_at_index" ON "rate_limit_windows" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "remittances_tracking_code_index" ON "remittances" USING btree ("tracking_code");--> statement-breakpoint
 CREATE UNIQUE INDEX "remittances_partner_id_partner_reference_index" ON "remittances" USING btree ("partner_id","partner_reference") WHERE "remittances"."sender_id" is null;--> statement-breakpoint

@@ -95,6 +95,15 @@ export const orders = pgTable(
     index()
       .on(table.expiresAt)
       .where(sql`${table.expiresAt} is not null`),
+    index('orders_open_jobs_index')
+      .on(table.id)
+      .where(sql`${table.status} in ('ready', 'picked_up')`),
+    index('orders_courier_load_index')
+      .on(table.courierId, table.id, table.payMethod, table.total)
+      .where(sql`${table.status} in ('ready', 'picked_up')`),
+    index('orders_unassigned_index')
+      .on(table.origin, table.id)
+      .where(sql`${table.status} = 'ready' and ${table.courierId} is null`),
     check('orders_escrow_non_negative', sql`${table.escrowAmount} >= 0`),
   ]
 );

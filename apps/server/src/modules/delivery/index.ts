@@ -1,3 +1,9 @@
 import type { Feature } from '#platform';
 
-export const deliveryFeature: Feature = {};
+import { applicationQueue } from './courier-queue';
+import { sweeps } from './dispatch-sweeps';
+import { routes } from './routes';
+
+export { dispatchWaitingOrders } from './dispatch-sweeps';
+
+export const deliveryFeature: Feature = { routes, sweeps, queues: [applicationQueue] };

@@ -1,0 +1,123 @@
+import { calculateAvailableCashLimit } from '@qamariya/contracts/delivery';
+import { addMilliseconds, MINUTE_MS, SECOND_MS } from '@qamariya/contracts/time';
+import { and, eq, gt, inArray, lte, or, type SQL } from 'drizzle-orm';
+
+import {
+  type Context,
+  type Executor,
+  processDueRows,
+  runTransaction,
+  type Sweep,
+  type Transaction,
+} from '#platform';
+import { couriers, deliveries } from '#schema/delivery';
+import { orders } from '#schema/orders';
+
+import { dispatchJobs, listOnDutyCouriers, unassignJob } from './dispatch';
+import { getCourierId, getJobStage, IS_UNASSIGNED, type JobRows, updateDelivery } from './job-rows';
+
+const BATCH_SIZE = 100;
+const REASSIGN_RETRY_MS = MINUTE_MS;
+
+/** Matches the unassigned orders for which some on-duty courier has cash limit left, if any. */
+async function buildAssignableFilter(executor: Executor): Promise<SQL | undefined> {
+  const waitingOrigins = await executor
+    .selectDistinct({ origin: orders.origin })
+    .from(orders)
+    .where(IS_UNASSIGNED);
+  const origins = waitingOrigins.map(({ origin }) => origin);
+  if (origins.length === 0) return undefined;
+
+  const candidates = await listOnDutyCouriers(executor, origins);
+  const originFilters = origins.flatMap((origin) => {
+    const availableLimits = candidates
+      .filter(({ governorates }) => governorates.includes(origin))
+      .map(calculateAvailableCashLimit);
+    if (availableLimits.length === 0) return [];
+    const fitsLimit = or(
+      eq(orders.payMethod, 'wallet'),
+      lte(orders.total, Math.max(...availableLimits))
+    );
+    return and(eq(orders.origin, origin), fitsLimit);
+  });
+  return originFilters.length === 0 ? undefined : and(IS_UNASSIGNED, or(...originFilters));
+}
+
+/** Locks both rows of each matching job, and skips the jobs that another transaction holds. */
+function lockAvailableJobs(
+  tx: Transaction,
+  filter: SQL | undefined,
+  limit: number
+): Promise<JobRows[]> {
+  return tx
+    .select({ order: orders, delivery: deliveries })
+    .from(orders)
+    .innerJoin(deliveries, eq(deliveries.orderId, orders.id))
+    .where(filter)
+    .limit(limit)
+    .for('no key update', { skipLocked: true });
+}
+
+/** Assigns waiting orders, oldest first, in one transaction for each batch. */
+export async function dispatchWaitingOrders(
+  context: Context,
+  { maxBatchCount = Infinity }: { maxBatchCount?: number } = {}
+): Promise<void> {
+  let lastOrderId: string | undefined;
+  for (let batchCount = 0; batchCount < maxBatchCount; batchCount += 1) {
+    const isAssignable = await buildAssignableFilter(context.db);
+    if (!isAssignable) return;
+
+    const batch = await context.db
+      .select({ id: orders.id })
+      .from(orders)
+      .where(and(isAssignable, lastOrderId ? gt(orders.id, lastOrderId) : undefined))
+      .orderBy(orders.id)
+      .limit(BATCH_SIZE);
+    const orderIds = batch.map(({ id }) => id);
+    await runTransaction(context, async (tx) => {
+      const jobs = await lockAvailableJobs(
+        tx,
+        and(IS_UNASSIGNED, inArray(orders.id, orderIds)),
+        BATCH_SIZE
+      );
+      await dispatchJobs(
+        tx,
+        jobs.sort((first, second) => first.order.number - second.order.number)
+      );
+    });
+    if (orderIds.length < BATCH_SIZE) return;
+    lastOrderId = orderIds.at(-1);
+  }
+}
+
+/** An on-duty courier keeps an overdue job until another courier can take it. */
+async function reassignOverdueJob(tx: Transaction, job: JobRows): Promise<void> {
+  // The order may have expired since it was assigned.
+  if (getJobStage(job) !== 'assigned') {
+    updateDelivery(tx, job, { reassignAt: null });
+    return;
+  }
+  const [courier] = await tx
+    .select({ onDuty: couriers.onDuty })
+    .from(couriers)
+    .where(eq(couriers.id, getCourierId(job.order)));
+  const overdueJob = courier?.onDuty
+    ? updateDelivery(tx, job, { reassignAt: addMilliseconds(tx.now, REASSIGN_RETRY_MS) })
+    : unassignJob(tx, job);
+  await dispatchJobs(tx, [overdueJob]);
+}
+
+export const sweeps: Sweep[] = [
+  { name: 'dispatch-waiting-orders', intervalMs: 2 * SECOND_MS, run: dispatchWaitingOrders },
+  {
+    name: 'reassign-overdue-jobs',
+    intervalMs: 30 * SECOND_MS,
+    run: (context) =>
+      processDueRows(
+        context,
+        (tx) => lockAvailableJobs(tx, lte(deliveries.reassignAt, tx.now), 1),
+        reassignOverdueJob
+      ),
+  },
+];
