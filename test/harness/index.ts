@@ -3,6 +3,7 @@ export { createApiClient } from '../../dev/server/api-client';
 export { advanceClock, waitForJobs } from '../../dev/server/background-work';
 export { drawIdCard, drawPicture } from '../../dev/server/pictures';
 export { getMainBranch } from '../../dev/server/reference-data/branches';
+export { getAd, publishAd, reportAd, submitAd } from './ads';
 export { createProduct, getStock } from './catalog';
 export * from './delivery';
 export {

@@ -1,4 +1,54 @@
 CREATE SEQUENCE "public"."order_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 10001 CACHE 1;--> statement-breakpoint
+CREATE TABLE "ad_daily_counts" (
+	"ad_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"impressions" integer NOT NULL,
+	"clicks" integer NOT NULL,
+	CONSTRAINT "ad_daily_counts_ad_id_date_pk" PRIMARY KEY("ad_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "ad_views" (
+	"date" date NOT NULL,
+	"user_id" uuid NOT NULL,
+	"ad_id" uuid NOT NULL,
+	"clicked" boolean NOT NULL,
+	CONSTRAINT "ad_views_user_id_date_ad_id_pk" PRIMARY KEY("user_id","date","ad_id")
+);
+--> statement-breakpoint
+CREATE TABLE "ads" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"advertiser_id" uuid NOT NULL,
+	"company_name" text NOT NULL,
+	"image_ref" uuid,
+	"title" text NOT NULL,
+	"folded_text" text NOT NULL,
+	"target" text NOT NULL,
+	"target_shop_id" uuid,
+	"target_product_id" uuid,
+	"start" date NOT NULL,
+	"end" date NOT NULL,
+	"audience" text NOT NULL,
+	"budget" bigint NOT NULL,
+	"price_per_thousand" bigint NOT NULL,
+	"impressions" integer DEFAULT 0 NOT NULL,
+	"clicks" integer DEFAULT 0 NOT NULL,
+	"status" text NOT NULL,
+	"end_cause" text,
+	"reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"approved_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone,
+	"charged_amount" bigint,
+	CONSTRAINT "ads_within_budget" CHECK ("ads"."impressions" * "ads"."price_per_thousand" <= "ads"."budget" * 1000)
+);
+--> statement-breakpoint
+CREATE TABLE "advertisers" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"registration_number" text NOT NULL,
+	"governorate" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "audit_events" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"operator_id" uuid NOT NULL,
@@ -399,6 +449,11 @@ CREATE TABLE "verification_cases" (
 	"decided_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+ALTER TABLE "ad_daily_counts" ADD CONSTRAINT "ad_daily_counts_ad_id_ads_id_fk" FOREIGN KEY ("ad_id") REFERENCES "public"."ads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ad_views" ADD CONSTRAINT "ad_views_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ad_views" ADD CONSTRAINT "ad_views_ad_id_ads_id_fk" FOREIGN KEY ("ad_id") REFERENCES "public"."ads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ads" ADD CONSTRAINT "ads_advertiser_id_users_id_fk" FOREIGN KEY ("advertiser_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "advertisers" ADD CONSTRAINT "advertisers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_subject_user_id_users_id_fk" FOREIGN KEY ("subject_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -431,6 +486,11 @@ ALTER TABLE "remittances" ADD CONSTRAINT "remittances_collector_id_users_id_fk" 
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verification_cases" ADD CONSTRAINT "verification_cases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "ad_views_date_index" ON "ad_views" USING btree ("date");--> statement-breakpoint
+CREATE INDEX "ads_advertiser_id_created_at_id_index" ON "ads" USING btree ("advertiser_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "ads_status_id_index" ON "ads" USING btree ("status","id");--> statement-breakpoint
+CREATE INDEX "ads_folded_text_index" ON "ads" USING gin ("folded_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "ads_end_index" ON "ads" USING btree ("end") WHERE "ads"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "audit_events_created_at_id_index" ON "audit_events" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_events_subject_user_id_created_at_index" ON "audit_events" USING btree ("subject_user_id","created_at");--> statement-breakpoint
 CREATE INDEX "audit_events_operator_id_created_at_index" ON "audit_events" USING btree ("operator_id","created_at");--> statement-breakpoint

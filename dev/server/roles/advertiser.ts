@@ -1,8 +1,14 @@
-import { grantRole } from '@qamariya/server/modules/identity';
-import { runTransaction } from '@qamariya/server/platform';
+import { adEndpoints } from '@qamariya/contracts/ads';
+import { generateCode } from '@qamariya/server/platform';
 
 import type { RoleSetup } from './role-setup';
 
-export function setUpAdvertiser({ server, account }: RoleSetup): Promise<void> {
-  return runTransaction(server.context, (tx) => grantRole(tx, account.id, 'advertiser'));
+export async function setUpAdvertiser({ account }: RoleSetup): Promise<void> {
+  await account.call(adEndpoints.saveCompany, {
+    body: {
+      name: 'مؤسسة جبال حراز للتجارة',
+      registrationNumber: generateCode(6),
+      governorate: 'YE-SA',
+    },
+  });
 }

@@ -1,4 +1,104 @@
+import { type Ad, adEndpoints, adQueue } from '@qamariya/contracts/ads';
+import { mediaEndpoints } from '@qamariya/contracts/media';
+import { addDays, DAY_MS, getAdenDate, HOUR_MS } from '@qamariya/contracts/time';
+
 import type { DevServer } from '../dev-server';
+import { drawPicture } from '../pictures';
 import type { People } from './people';
 
-export async function loadAds(_server: DevServer, _people: People): Promise<void> {}
+interface SampleAd {
+  title: string;
+  icon: string;
+  background: string;
+  target: string;
+  budget: number;
+}
+
+const LIVE_ADS: SampleAd[] = [
+  {
+    title: 'وصل محصول البن الحرازي',
+    icon: 'hot-beverage',
+    background: '#F3DFC1',
+    target: '/store',
+    budget: 1000,
+  },
+  {
+    title: 'عسل سدر دوعني يصلك إلى باب البيت',
+    icon: 'honey-pot',
+    background: '#FFE7A8',
+    target: '/store',
+    budget: 40_000,
+  },
+];
+const REJECTED_AD: SampleAd = {
+  title: 'أرخص أسعار في اليمن',
+  icon: 'label',
+  background: '#DCEBFA',
+  target: '/store',
+  budget: 10_000,
+};
+const PENDING_AD: SampleAd = {
+  title: 'زبيب ولوز العيد بأسعار الجملة',
+  icon: 'grapes',
+  background: '#EBDDF5',
+  target: '/store',
+  budget: 25_000,
+};
+
+/** How many people saw the live ads on each of the past days, oldest first. */
+const DAILY_VIEWER_COUNTS = [3, 5, 4, 6, 5, 7, 4, 6, 8, 7, 8, 6];
+
+async function submitAd(
+  server: DevServer,
+  { advertiser }: People,
+  { icon, background, ...ad }: SampleAd
+): Promise<Ad> {
+  const image = await advertiser.call(mediaEndpoints.uploadPhoto, {
+    file: await drawPicture(icon, { background, width: 400, height: 400 }),
+  });
+  const start = getAdenDate(server.clock.now());
+  return advertiser.call(adEndpoints.create, {
+    body: {
+      ...ad,
+      imageRef: image.id,
+      start,
+      end: addDays(start, 90),
+      pinDigest: advertiser.pinDigest,
+    },
+  });
+}
+
+async function reportPastViews(server: DevServer, people: People, adIds: string[]): Promise<void> {
+  const viewers = Object.values(people).filter((person) => person !== people.subscriber);
+  for (const [dayIndex, viewerCount] of DAILY_VIEWER_COUNTS.entries()) {
+    const ageMs = (DAILY_VIEWER_COUNTS.length - 1 - dayIndex) * DAY_MS;
+    await server.clock.runInPast(ageMs, () =>
+      Promise.all(
+        viewers.slice(0, viewerCount).map((viewer, viewerIndex) => {
+          const clicked = viewerIndex === 0 && dayIndex % 2 === 0;
+          const reports = adIds.map((adId) => ({ adId, clicked }));
+          return viewer.call(adEndpoints.report, { body: { reports } });
+        })
+      )
+    );
+  }
+}
+
+export async function loadAds(server: DevServer, people: People): Promise<void> {
+  const { operator } = people;
+  const liveAdIds: string[] = [];
+  await server.clock.runInPast((DAILY_VIEWER_COUNTS.length - 1) * DAY_MS, async () => {
+    const rejectedAd = await submitAd(server, people, REJECTED_AD);
+    await operator.call(adQueue.reject, {
+      params: { id: rejectedAd.id },
+      body: { reason: 'العنوان يدّعي ما لا يمكن التحقق منه' },
+    });
+    for (const sampleAd of LIVE_ADS) {
+      const { id } = await submitAd(server, people, sampleAd);
+      await operator.call(adQueue.approve, { params: { id } });
+      liveAdIds.push(id);
+    }
+  });
+  await reportPastViews(server, people, liveAdIds);
+  await server.clock.runInPast(2 * HOUR_MS, () => submitAd(server, people, PENDING_AD));
+}

@@ -13,6 +13,7 @@ export { defineBatchLoader } from './database/batch-loader';
 export { defineCachedQuery } from './database/cached-query';
 export { connectDatabase, type Database } from './database/connection';
 export { getViolatedConstraint } from './database/errors';
+export { buildContainsPattern } from './database/like-pattern';
 export { migrateDatabase } from './database/migrate';
 export { buildPage, buildSinglePage, decodeCursor, encodeCursor } from './database/paging';
 export { createPlaceholders, prepareStatement, requireRow } from './database/statements';

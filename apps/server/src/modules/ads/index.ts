@@ -1,3 +1,20 @@
 import type { Feature } from '#platform';
 
-export const adsFeature: Feature = {};
+import { activitySources, holdings } from './accounting';
+import { expiredAdsSweep } from './close-ad';
+import { personalData } from './personal-data';
+import { queue } from './queue';
+import { pastViewsSweep } from './record-reports';
+import { routes } from './routes';
+
+export { listOpenAds } from './ad-rows';
+export { findCompany } from './companies';
+
+export const adsFeature: Feature = {
+  routes,
+  queues: [queue],
+  sweeps: [expiredAdsSweep, pastViewsSweep],
+  activitySources,
+  holdings,
+  personalData,
+};

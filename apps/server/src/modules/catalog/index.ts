@@ -4,7 +4,7 @@ import { routes } from './routes';
 import { queue } from './shop-queue';
 
 export { insertCategory } from './categories';
-export { isLowInStock } from './columns';
+export { isLowInStock, isShopOpen } from './columns';
 export { getOwnShop, recordDeliveredOrder } from './shops';
 export { type CatalogLine, lockCartLines, readCartLines, returnStock, takeStock } from './stock';
 
