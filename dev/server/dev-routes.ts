@@ -9,6 +9,7 @@ import { z } from 'zod';
 import { createAccount } from './accounts';
 import { advanceClock, waitForJobs } from './background-work';
 import type { DevServer } from './dev-server';
+import { createFakePartnerRouter } from './stand-ins/fake-partner-routes';
 import { TEST_ACCOUNTS, TEST_PIN } from './test-accounts';
 
 const CONSOLE_DIRECTORY = fileURLToPath(new URL('../console', import.meta.url));
@@ -39,6 +40,7 @@ export function createDevRouter(server: DevServer): Router {
         : commonRefusals.notFound()
     );
   });
+  router.use('/partner', createFakePartnerRouter(server.partner));
   router.use(serveStatic(CONSOLE_DIRECTORY), json());
 
   router.get('/sms', async (request, response) => {

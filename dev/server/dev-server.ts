@@ -12,6 +12,8 @@ import { type CallEndpoint, createApiClient } from './api-client';
 import { ensureDatabase } from './database';
 import { createDevRouter } from './dev-routes';
 import { loadReferenceData } from './reference-data';
+import { connectFakePartner } from './reference-data/partners';
+import { FakePartner } from './stand-ins/fake-partner';
 import { MovableClock } from './stand-ins/movable-clock';
 import { SmsInbox } from './stand-ins/sms-inbox';
 
@@ -36,6 +38,7 @@ export interface DevServer {
   url: string;
   options: DevServerOptions;
   context: Context;
+  partner: FakePartner;
   clock: MovableClock;
   smsInbox: SmsInbox;
   /** Calls the API signed out. */
@@ -73,6 +76,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     url,
     options,
     context,
+    partner: new FakePartner(),
     clock,
     smsInbox,
     call: createApiClient(url),
@@ -84,5 +88,6 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   };
   devMiddleware.use('/dev', createDevRouter(devServer));
   await loadReferenceData(devServer);
+  await connectFakePartner(devServer);
   return devServer;
 }

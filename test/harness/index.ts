@@ -15,4 +15,5 @@ export {
   runConcurrently,
 } from './helpers';
 export * from './orders';
+export * from './remittances';
 export { setUpTestServer } from './test-server';

@@ -61,6 +61,9 @@ export const remittances = pgTable(
     return [
       uniqueIndex(TRACKING_CODE_INDEX).on(table.trackingCode),
       uniqueIndex().on(table.partnerId, table.partnerReference).where(isInbound),
+      index()
+        .on(table.partnerReference)
+        .where(sql`${table.partnerReference} is not null`),
       index().on(table.senderId, table.createdAt, table.id),
       index()
         .on(table.collectorId, table.paidAt, table.id)

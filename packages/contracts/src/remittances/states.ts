@@ -1,3 +1,4 @@
+import type { LocalizedText } from '../language';
 import type { Transition } from '../state-machine';
 
 export const REMITTANCE_CHANNELS = ['own', 'partner'] as const;
@@ -12,7 +13,22 @@ export const REMITTANCE_STATUSES = [
 ] as const;
 export type RemittanceStatus = (typeof REMITTANCE_STATUSES)[number];
 
-export const OPEN_REMITTANCE_STATUSES: RemittanceStatus[] = ['created', 'sent', 'available'];
+export const REMITTANCE_STATUS_NAMES: Record<RemittanceStatus, LocalizedText> = {
+  created: { en: 'Being prepared', ar: 'قيد التجهيز' },
+  sent: { en: 'Sent', ar: 'أُرسلت' },
+  available: { en: 'Available', ar: 'جاهزة للاستلام' },
+  paid: { en: 'Paid', ar: 'مصروفة' },
+  cancelled: { en: 'Cancelled', ar: 'ملغاة' },
+  failed: { en: 'Failed', ar: 'تعذّر تسليمها' },
+};
+
+export function isRefundedStatus(status: RemittanceStatus): boolean {
+  return status === 'cancelled' || status === 'failed';
+}
+
+export function isOpenStatus(status: RemittanceStatus): boolean {
+  return status !== 'paid' && !isRefundedStatus(status);
+}
 
 export const REMITTANCE_ACTIONS = [
   'mark_sent',

@@ -31,6 +31,8 @@ export interface MovementSteps<Loaded, Reply> {
   /** Reads that share the first round trip. They run before the PIN check and must not refuse. */
   load?: (tx: Transaction) => Promise<Loaded>;
   execute: (tx: Transaction, user: LockedUser, loaded: Loaded) => Promise<Reply> | Reply;
+  /** When it returns false, the key stays unused and the reply is not stored. */
+  hasMovedMoney?: (reply: NoInfer<Reply>) => boolean;
 }
 
 const selectRecord = prepareStatement((db) =>
@@ -76,7 +78,7 @@ function computeFingerprint({ endpoint, params, body }: IdempotentRequest): stri
  */
 export function runIdempotent<Reply, Loaded = undefined>(
   request: IdempotentRequest,
-  { load, execute }: MovementSteps<Loaded, Reply>
+  { load, execute, hasMovedMoney = () => true }: MovementSteps<Loaded, Reply>
 ): Promise<Reply> {
   const { context, session, idempotencyKey: key } = request;
   const fingerprint = computeFingerprint(request);
@@ -92,7 +94,7 @@ export function runIdempotent<Reply, Loaded = undefined>(
     assertRegistered(user);
 
     const reply = await execute(tx, user, loaded as Loaded);
-    if (key !== undefined)
+    if (key !== undefined && hasMovedMoney(reply))
       tx.defer(insertRecord(tx, { userId: user.id, key, fingerprint, reply, createdAt: tx.now }));
     return reply;
   });

@@ -1,3 +1,6 @@
 import type { Feature } from '#platform';
 
-export const partnerNetworkFeature: Feature = {};
+import { queue } from './queue';
+import { routes } from './routes';
+
+export const partnerNetworkFeature: Feature = { routes, queues: [queue] };

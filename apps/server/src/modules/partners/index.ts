@@ -1,3 +1,15 @@
 import type { Feature } from '#platform';
 
-export const partnersFeature: Feature = {};
+import { routes } from './routes';
+
+export {
+  cachedPartners,
+  createPartner,
+  getActivePartner,
+  getPartner,
+  type PartnerRow,
+  updatePartner,
+} from './partners';
+export { sendPartnerMessage, verifyPartnerSignature } from './signed-messages';
+
+export const partnersFeature: Feature = { routes };

@@ -1,13 +1,12 @@
-import { formatMoney } from '@qamariya/contracts/money';
 import { remittanceRefusals } from '@qamariya/contracts/remittances';
 import { normalizeTrackingCode } from '@qamariya/contracts/text';
 import { eq } from 'drizzle-orm';
 
 import { postEntries } from '#modules/ledger';
-import { sendNotice } from '#modules/notices';
 import type { Executor, Transaction } from '#platform';
 import { remittances } from '#schema/remittances';
 
+import { describeAmount, notifySender } from './notifications';
 import {
   assertPayable,
   lockRemittance,
@@ -37,7 +36,7 @@ export async function payRemittanceInCash(
   const remittance = await lockRemittance(tx, remittanceId);
   assertPayable(remittance);
 
-  const { id, amount, currency, senderId } = remittance;
+  const { id, amount, currency } = remittance;
   postEntries(tx, {
     kind: 'remit_in',
     refId: id,
@@ -47,17 +46,11 @@ export async function payRemittanceInCash(
       { account: 'till', ownerId: branchId, amount },
     ],
   });
-  if (senderId !== null) {
-    sendNotice(tx, {
-      userId: senderId,
-      kind: 'remittance',
-      text: {
-        en: `The receiver collected your remittance of ${formatMoney(amount, currency, 'en')} in cash`,
-        ar: `صُرفت حوالتك بمبلغ ${formatMoney(amount, currency, 'ar')} نقداً للمستلم`,
-      },
-      path: `/remittances/${id}`,
-    });
-  }
+  const money = describeAmount(remittance);
+  notifySender(tx, remittance, {
+    en: `The receiver collected your remittance of ${money.en} in cash`,
+    ar: `صُرفت حوالتك بمبلغ ${money.ar} نقداً للمستلم`,
+  });
   return updateRemittance(tx, remittance, {
     status: 'paid',
     paidAt: tx.now,

@@ -1,33 +1,62 @@
 import {
+  isRefundedStatus,
   LOCAL_TRANSITIONS,
   OUTBOUND_TRANSITIONS,
   remittanceRefusals,
   type RemittanceTransition,
 } from '@qamariya/contracts/remittances';
-import { eq } from 'drizzle-orm';
+import { TRACKING_CODE_ALPHABET, TRACKING_CODE_LENGTH } from '@qamariya/contracts/text';
+import { and, eq, type SQL } from 'drizzle-orm';
 
-import { requireRow, type Transaction } from '#platform';
+import { createId, generateCode, requireRow, type Transaction } from '#platform';
 import { remittances } from '#schema/remittances';
 
 export type RemittanceRow = typeof remittances.$inferSelect;
 
+type NewRemittance = Omit<typeof remittances.$inferInsert, 'id' | 'trackingCode' | 'createdAt'>;
+
+const NULL_COLUMNS = {
+  partnerId: null,
+  partnerReference: null,
+  senderId: null,
+  collectorId: null,
+  payoutBranchId: null,
+  purpose: null,
+  refundedBy: null,
+  refundReason: null,
+  disputeStatus: null,
+  sentAt: null,
+  paidAt: null,
+  refundedAt: null,
+  cancelRequestedAt: null,
+  remindedAt: null,
+  nextPollAt: null,
+};
+
+/** Builds a complete row with a new id and a random tracking code. Does not insert it. */
+export function buildRemittance(now: Date, fields: NewRemittance): RemittanceRow {
+  return {
+    ...NULL_COLUMNS,
+    ...fields,
+    id: createId(),
+    trackingCode: generateCode(TRACKING_CODE_LENGTH, TRACKING_CODE_ALPHABET),
+    createdAt: now,
+    availableAt: fields.status === 'available' ? now : null,
+  };
+}
+
 /** Tests whether a partner, rather than the company, pays the remittance out. */
-export function isOutbound({
-  channel,
-  senderId,
-}: Pick<RemittanceRow, 'channel' | 'senderId'>): boolean {
+export function isOutbound({ channel, senderId }: RemittanceRow): boolean {
   return channel === 'partner' && senderId !== null;
 }
 
-export function getTransitions(
-  remittance: Pick<RemittanceRow, 'channel' | 'senderId'>
-): readonly RemittanceTransition[] {
+export function getTransitions(remittance: RemittanceRow): readonly RemittanceTransition[] {
   return isOutbound(remittance) ? OUTBOUND_TRANSITIONS : LOCAL_TRANSITIONS;
 }
 
-export function assertOpen({ status }: Pick<RemittanceRow, 'status'>): void {
+export function assertOpen({ status }: RemittanceRow): void {
   if (status === 'paid') throw remittanceRefusals.alreadyPaid();
-  if (status === 'cancelled' || status === 'failed') throw remittanceRefusals.alreadyCancelled();
+  if (isRefundedStatus(status)) throw remittanceRefusals.alreadyCancelled();
 }
 
 /** Refuses a remittance that the company cannot pay out now. */
@@ -36,10 +65,34 @@ export function assertPayable(remittance: RemittanceRow): void {
   if (isOutbound(remittance)) throw remittanceRefusals.paidOutByPartner();
 }
 
-export async function lockRemittance(tx: Transaction, id: string): Promise<RemittanceRow> {
+/** Locks a remittance. Throws the `not_found` refusal unless it also matches `scope`. */
+export async function lockRemittance(
+  tx: Transaction,
+  id: string,
+  scope?: SQL
+): Promise<RemittanceRow> {
   return requireRow(
-    await tx.select().from(remittances).where(eq(remittances.id, id)).for('no key update')
+    await tx
+      .select()
+      .from(remittances)
+      .where(and(eq(remittances.id, id), scope))
+      .for('no key update')
   );
+}
+
+/** Locks the due remittance that has waited longest by `dueAt`, for `processDueRows`. */
+export function lockNextDue(
+  tx: Transaction,
+  dueAt: SQL,
+  condition: SQL | undefined
+): Promise<RemittanceRow[]> {
+  return tx
+    .select()
+    .from(remittances)
+    .where(condition)
+    .orderBy(dueAt)
+    .limit(1)
+    .for('no key update', { skipLocked: true });
 }
 
 /** Writes `changes` to a locked remittance and returns the updated row. */

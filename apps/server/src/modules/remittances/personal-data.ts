@@ -1,0 +1,81 @@
+import { and, eq, not, or } from 'drizzle-orm';
+
+import type { ClosureBlocker, PersonalDataPolicy } from '#platform';
+import { remittances } from '#schema/remittances';
+
+import { remittanceFilters } from './filters';
+import { describeAmount } from './notifications';
+import { type CustomerView, presentToReceiver, presentToSender } from './present-remittance';
+import type { RemittanceRow } from './remittance-rows';
+
+const MAX_LISTED_BLOCKERS = 20;
+
+function describeBlocker(remittance: RemittanceRow, userId: string): ClosureBlocker {
+  const amount = describeAmount(remittance);
+  const text =
+    remittance.senderId === userId
+      ? {
+          en: `Your remittance of ${amount.en} is not collected yet. Wait for it or cancel it`,
+          ar: `حوالتك بمبلغ ${amount.ar} لم تُستلم بعد. انتظر استلامها أو ألغِها`,
+        }
+      : {
+          en: `Collect the remittance of ${amount.en} that was sent to you`,
+          ar: `استلم الحوالة المرسلة إليك بمبلغ ${amount.ar}`,
+        };
+  return { code: 'open_remittance', text, path: `/remittances/${remittance.id}` };
+}
+
+export const personalData: PersonalDataPolicy = {
+  name: 'remittances',
+  tables: [remittances],
+
+  async exportData(executor, user) {
+    const rows = await executor
+      .select()
+      .from(remittances)
+      .where(
+        or(
+          eq(remittances.senderId, user.id),
+          eq(remittances.collectorId, user.id),
+          and(eq(remittances.receiverPhone, user.phone), remittanceFilters.open)
+        )
+      )
+      .orderBy(remittances.id);
+    const views: CustomerView[] = [];
+    for (const row of rows) {
+      const present = row.senderId === user.id ? presentToSender : presentToReceiver;
+      views.push(await present(executor, row, 'en'));
+    }
+    return views;
+  },
+
+  async listClosureBlockers(tx, user) {
+    const involvesUser = or(
+      eq(remittances.senderId, user.id),
+      eq(remittances.receiverPhone, user.phone)
+    );
+    const rows = await tx
+      .select()
+      .from(remittances)
+      .where(and(involvesUser, remittanceFilters.open))
+      .limit(MAX_LISTED_BLOCKERS);
+    return rows.map((row) => describeBlocker(row, user.id));
+  },
+
+  async eraseData(tx, user) {
+    await tx
+      .update(remittances)
+      .set({ senderName: '', refundReason: null })
+      .where(eq(remittances.senderId, user.id));
+
+    // A remittance that arrives during the erasure keeps its receiver, so that a branch can pay it.
+    const isReceiver = or(
+      eq(remittances.collectorId, user.id),
+      eq(remittances.receiverPhone, user.phone)
+    );
+    await tx
+      .update(remittances)
+      .set({ receiverName: '', receiverPhone: '', refundReason: null })
+      .where(and(isReceiver, not(remittanceFilters.open)));
+  },
+};
