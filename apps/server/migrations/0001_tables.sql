@@ -539,6 +539,7 @@ CREATE INDEX "orders_unassigned_index" ON "orders" USING btree ("origin","id") W
 CREATE INDEX "rate_limit_windows_expires_at_index" ON "rate_limit_windows" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "remittances_tracking_code_index" ON "remittances" USING btree ("tracking_code");--> statement-breakpoint
 CREATE UNIQUE INDEX "remittances_partner_id_partner_reference_index" ON "remittances" USING btree ("partner_id","partner_reference") WHERE "remittances"."sender_id" is null;--> statement-breakpoint
+CREATE INDEX "remittances_partner_reference_index" ON "remittances" USING btree ("partner_reference") WHERE "remittances"."partner_reference" is not null;--> statement-breakpoint
 CREATE INDEX "remittances_sender_id_created_at_id_index" ON "remittances" USING btree ("sender_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "remittances_collector_id_paid_at_id_index" ON "remittances" USING btree ("collector_id","paid_at","id") WHERE "remittances"."collector_id" is not null;--> statement-breakpoint
 CREATE INDEX "remittances_receiver_phone_status_id_index" ON "remittances" USING btree ("receiver_phone","status","id");--> statement-breakpoint

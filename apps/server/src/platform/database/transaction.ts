@@ -8,6 +8,7 @@ import { type Database, wrapClient } from './connection';
 import { getDatabaseError } from './errors';
 
 const DEADLOCK_CODE = '40P01';
+const ABORTED_TRANSACTION_CODE = '25P02';
 const MAX_ATTEMPTS = 5;
 
 export interface Transaction extends NodePgDatabase {
@@ -79,8 +80,11 @@ async function attemptTransaction<Result>(
       () => client.release(),
       (rollbackError: Error) => client.release(rollbackError)
     );
-    // Statements after a failed write report only "transaction is aborted". Prefer the cause.
-    throw writeErrors[0] ?? error;
+    // Statements after a failed write report "transaction is aborted", and may reject before it does.
+    const cause = writeErrors.find(
+      (writeError) => getDatabaseError(writeError)?.code !== ABORTED_TRANSACTION_CODE
+    );
+    throw cause ?? error;
   }
 }
 
