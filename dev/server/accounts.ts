@@ -34,12 +34,17 @@ export interface DevAccount {
   call: CallEndpoint;
 }
 
+type OperatorName = 'operator' | 'secondOperator';
+
 export function computePinDigest(pin: string): string {
   return hashSha256(buildPinPreimage(pin));
 }
 
 const pinDigest = computePinDigest(TEST_PIN);
-const operatorsByServer = new WeakMap<DevServer['context'], Promise<UserRow>>();
+const operatorsByServer = new WeakMap<
+  DevServer['context'],
+  Partial<Record<OperatorName, Promise<UserRow>>>
+>();
 
 async function openSession(
   server: DevServer,
@@ -81,16 +86,20 @@ export async function findAccount(
   return user && openSession(server, user);
 }
 
-async function ensureOperator({ context }: DevServer): Promise<UserRow> {
-  const operator = await findUserByPhone(context.db, TEST_ACCOUNTS.operator.phone);
-  return operator ?? createOperator(context, { ...TEST_ACCOUNTS.operator, pinDigest });
+async function ensureOperator({ context }: DevServer, name: OperatorName): Promise<UserRow> {
+  const operator = await findUserByPhone(context.db, TEST_ACCOUNTS[name].phone);
+  return operator ?? createOperator(context, { ...TEST_ACCOUNTS[name], pinDigest });
 }
 
-/** Returns the operator who approves and funds the other accounts, with a fresh session. */
-export async function getOperator(server: DevServer): Promise<DevAccount> {
-  const operator = operatorsByServer.get(server.context) ?? ensureOperator(server);
-  operatorsByServer.set(server.context, operator);
-  return openSession(server, await operator);
+/** Returns an operator who approves and funds the other accounts, with a fresh session. */
+export async function getOperator(
+  server: DevServer,
+  name: OperatorName = 'operator'
+): Promise<DevAccount> {
+  const operators = operatorsByServer.get(server.context) ?? {};
+  operatorsByServer.set(server.context, operators);
+  operators[name] ??= ensureOperator(server, name);
+  return openSession(server, await operators[name]);
 }
 
 /** Creates an account through the real use cases. */

@@ -1,24 +1,22 @@
+import { cashApprovalsQueue, cashDeskEndpoints } from '@qamariya/contracts/cash-desk';
 import type { Money } from '@qamariya/contracts/money';
-import { postEntries } from '@qamariya/server/modules/ledger';
-import { createId, runTransaction } from '@qamariya/server/platform';
 
-import type { DevAccount } from './accounts';
+import { type DevAccount, getOperator } from './accounts';
 import type { DevServer } from './dev-server';
+import { getMainBranch } from './reference-data/branches';
 
-export function fundAccount(
+/** Deposits cash at the main branch. The second operator approves it when it is large. */
+export async function fundAccount(
   server: DevServer,
-  account: DevAccount,
-  { amount, currency }: Money
+  account: Pick<DevAccount, 'id'>,
+  money: Money
 ): Promise<void> {
-  return runTransaction(server.context, (tx) =>
-    postEntries(tx, {
-      kind: 'deposit',
-      refId: createId(),
-      currency,
-      entries: [
-        { account: 'till', amount: -amount },
-        { account: 'wallet', ownerId: account.id, amount },
-      ],
-    })
-  );
+  const [teller, branch] = await Promise.all([getOperator(server), getMainBranch(server)]);
+  const { id, status } = await teller.call(cashDeskEndpoints.createDeposit, {
+    body: { ...money, userId: account.id, branchId: branch.id },
+  });
+  if (status === 'completed') return;
+
+  const approver = await getOperator(server, 'secondOperator');
+  await approver.call(cashApprovalsQueue.approve, { params: { id } });
 }

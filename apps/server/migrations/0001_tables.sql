@@ -61,6 +61,39 @@ CREATE TABLE "audit_events" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "ledger_checks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"entry_count" bigint NOT NULL,
+	"wallet_count" integer NOT NULL,
+	"difference_count" integer NOT NULL,
+	"differences" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_day_totals" (
+	"account" text NOT NULL,
+	"owner_id" uuid,
+	"date" date NOT NULL,
+	"currency" text NOT NULL,
+	"kind" text NOT NULL,
+	"credits" bigint NOT NULL,
+	"debits" bigint NOT NULL,
+	"entry_count" bigint NOT NULL,
+	"last_entry_id" bigint NOT NULL,
+	CONSTRAINT "ledger_day_totals_key" UNIQUE NULLS NOT DISTINCT("account","owner_id","date","currency","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "settlements" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"account" text NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"direction" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"reference" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "branches" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" jsonb NOT NULL,
@@ -68,6 +101,29 @@ CREATE TABLE "branches" (
 	"address" jsonb NOT NULL,
 	"hours" jsonb NOT NULL,
 	"active" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "cash_operations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"type" text NOT NULL,
+	"status" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"user_id" uuid,
+	"branch_id" uuid,
+	"teller_id" uuid,
+	"requires_approval" boolean DEFAULT false NOT NULL,
+	"decider_id" uuid,
+	"rejection_reason" text,
+	"deposit_id" uuid,
+	"reversal_reason" text,
+	"voucher_code" text,
+	"expires_at" timestamp (3) with time zone,
+	"remittance_id" uuid,
+	"payee_id_type" text,
+	"encrypted_payee_id_number" "bytea",
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"effective_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "categories" (
@@ -456,6 +512,11 @@ ALTER TABLE "ads" ADD CONSTRAINT "ads_advertiser_id_users_id_fk" FOREIGN KEY ("a
 ALTER TABLE "advertisers" ADD CONSTRAINT "advertisers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_subject_user_id_users_id_fk" FOREIGN KEY ("subject_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_operations" ADD CONSTRAINT "cash_operations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_operations" ADD CONSTRAINT "cash_operations_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_operations" ADD CONSTRAINT "cash_operations_teller_id_users_id_fk" FOREIGN KEY ("teller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_operations" ADD CONSTRAINT "cash_operations_decider_id_users_id_fk" FOREIGN KEY ("decider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_operations" ADD CONSTRAINT "cash_operations_remittance_id_remittances_id_fk" FOREIGN KEY ("remittance_id") REFERENCES "public"."remittances"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shops" ADD CONSTRAINT "shops_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "courier_cash_movements" ADD CONSTRAINT "courier_cash_movements_courier_id_users_id_fk" FOREIGN KEY ("courier_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -495,6 +556,16 @@ CREATE INDEX "audit_events_created_at_id_index" ON "audit_events" USING btree ("
 CREATE INDEX "audit_events_subject_user_id_created_at_index" ON "audit_events" USING btree ("subject_user_id","created_at");--> statement-breakpoint
 CREATE INDEX "audit_events_operator_id_created_at_index" ON "audit_events" USING btree ("operator_id","created_at");--> statement-breakpoint
 CREATE INDEX "audit_events_folded_summary_detail_index" ON "audit_events" USING gin ("folded_summary" gin_trgm_ops,"detail" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "ledger_day_totals_last_entry_id_index" ON "ledger_day_totals" USING btree ("last_entry_id");--> statement-breakpoint
+CREATE INDEX "settlements_owner_id_id_index" ON "settlements" USING btree ("owner_id","id");--> statement-breakpoint
+CREATE INDEX "cash_operations_user_id_type_created_at_id_index" ON "cash_operations" USING btree ("user_id","type","created_at","id");--> statement-breakpoint
+CREATE INDEX "cash_operations_branch_id_effective_at_id_index" ON "cash_operations" USING btree ("branch_id","effective_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "cash_operations_voucher_code_index" ON "cash_operations" USING btree ("voucher_code") WHERE "cash_operations"."voucher_code" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "cash_operations_remittance_id_index" ON "cash_operations" USING btree ("remittance_id") WHERE "cash_operations"."remittance_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "cash_operations_deposit_id_index" ON "cash_operations" USING btree ("deposit_id") WHERE "cash_operations"."deposit_id" is not null and "cash_operations"."status" <> 'rejected';--> statement-breakpoint
+CREATE INDEX "cash_operations_expires_at_index" ON "cash_operations" USING btree ("expires_at") WHERE "cash_operations"."type" = 'withdrawal' and "cash_operations"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "cash_operations_case_index" ON "cash_operations" USING btree ("id") WHERE "cash_operations"."requires_approval";--> statement-breakpoint
+CREATE INDEX "cash_operations_open_case_index" ON "cash_operations" USING btree ("id") WHERE "cash_operations"."requires_approval" and "cash_operations"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "products_shop_id_id_index" ON "products" USING btree ("shop_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "products_shop_id_request_id_index" ON "products" USING btree ("shop_id","request_id") WHERE "products"."request_id" is not null;--> statement-breakpoint
 CREATE INDEX "products_price_id_index" ON "products" USING btree ("price","id") WHERE "products"."active";--> statement-breakpoint

@@ -5,6 +5,7 @@
 export const ACCOUNTS = [
   'wallet', // user
   'till', // branch
+  'treasury',
   'partner', // partner
   'courier_cash', // courier's user
   'trader_debt', // trader's user

@@ -1,6 +1,7 @@
 export { foldName, foldText, isSameName, isShortenedName, maskName, nameSchema } from './names';
 export { cleanText, normalizeDigits, stripDirectionMarks } from './normalize';
 export { formatPhone, getPhoneCountry, parsePhone, phoneSchema } from './phone';
+export { formatReference } from './reference';
 export { createDigitsSchema, createLocalizedInputSchema, createTextSchema } from './schemas';
 export {
   formatTrackingCode,

@@ -1,5 +1,37 @@
-import type { Feature } from '#platform';
+import { booksEndpoints } from '@qamariya/contracts/books';
 
-export function createBooksFeature(_features: readonly Feature[]): Feature {
-  return {};
+import { defineRoute, type Feature } from '#platform';
+
+import { dayTotalsSweep } from './day-totals-sweep';
+import { createLedgerChecks } from './ledger-checks';
+import {
+  getDailyFigures,
+  getIncome,
+  getTillReport,
+  getTrialBalance,
+  listPartnerPositions,
+} from './reports';
+import { listSettlements, recordSettlement } from './settlements';
+import { createStatementRoutes } from './statement-routes';
+
+export { formatLedgerDifference, formatLedgerReport } from './format-report';
+export { verifyLedger } from './verify-ledger';
+
+export function createBooksFeature(features: readonly Feature[]): Feature {
+  const checks = createLedgerChecks(features);
+  return {
+    routes: [
+      ...createStatementRoutes(features.flatMap((feature) => feature.activitySources ?? [])),
+      defineRoute(booksEndpoints.getDailyFigures, getDailyFigures),
+      defineRoute(booksEndpoints.getTrialBalance, getTrialBalance),
+      defineRoute(booksEndpoints.getIncome, getIncome),
+      defineRoute(booksEndpoints.getTillReport, getTillReport),
+      defineRoute(booksEndpoints.listPartnerPositions, listPartnerPositions),
+      defineRoute(booksEndpoints.listSettlements, listSettlements),
+      defineRoute(booksEndpoints.recordSettlement, recordSettlement),
+      ...checks.routes,
+    ],
+    jobs: checks.jobs,
+    sweeps: [dayTotalsSweep, ...checks.sweeps],
+  };
 }

@@ -6,6 +6,7 @@ import type { PoolClient } from 'pg';
 import type { Context } from '../context';
 import { type Database, wrapClient } from './connection';
 import { getDatabaseError } from './errors';
+import type { Snapshot } from './snapshot';
 
 const DEADLOCK_CODE = '40P01';
 const ABORTED_TRANSACTION_CODE = '25P02';
@@ -25,7 +26,7 @@ export interface Transaction extends NodePgDatabase {
 }
 
 /** Inside a transaction, always pass the transaction: a second connection can exhaust the pool. */
-export type Executor = Database | Transaction;
+export type Executor = Database | Transaction | Snapshot;
 
 /** Thrown by a transaction body to run itself again in a new transaction. */
 export class TransactionRestart extends Error {}

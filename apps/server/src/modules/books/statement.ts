@@ -1,0 +1,130 @@
+import type { statementEndpoints, StatementQuery } from '@qamariya/contracts/books';
+import type { Page } from '@qamariya/contracts/http';
+import { CLOSED_ACCOUNT_NAME } from '@qamariya/contracts/identity';
+import type { Language } from '@qamariya/contracts/language';
+import { maskName } from '@qamariya/contracts/text';
+import { addDays, getAdenDayStart } from '@qamariya/contracts/time';
+import { and, eq, gte, inArray, lt, type SQL, sql } from 'drizzle-orm';
+import { z } from 'zod';
+
+import {
+  type ActivitySource,
+  buildPage,
+  type Database,
+  decodeCursor,
+  encodeCursor,
+  requireRow,
+  type RouteReply,
+} from '#platform';
+import { ledgerEntries, wallets } from '#schema/ledger';
+
+export type StatementSummary = RouteReply<typeof statementEndpoints.getSummary>;
+export type Line = RouteReply<typeof statementEndpoints.listLines>['items'][number];
+
+export interface StatementScope extends StatementQuery {
+  db: Database;
+  userId: string;
+  language: Language;
+  /** They name the counterparty of each line. */
+  sources: readonly ActivitySource[];
+}
+
+const STREAM_BATCH_SIZE = 1000;
+
+/** The time, id and balance of the previous line. */
+const cursorSchema = z.tuple([z.iso.datetime().startsWith('2'), z.int(), z.int()]);
+
+const { id, account, ownerId, currency, amount, kind, refId, createdAt } = ledgerEntries;
+
+function buildSinceStartFilter(scope: StatementScope): SQL | undefined {
+  return and(
+    eq(ownerId, scope.userId),
+    eq(account, 'wallet'),
+    eq(currency, scope.currency),
+    gte(createdAt, getAdenDayStart(scope.from))
+  );
+}
+
+function buildBeforeEndFilter({ to }: StatementScope): SQL {
+  return lt(createdAt, getAdenDayStart(addDays(to, 1)));
+}
+
+/** Works back from the current balance, so entries older than the period are never read. */
+export async function getStatementSummary(scope: StatementScope): Promise<StatementSummary> {
+  const isInPeriod = buildBeforeEndFilter(scope);
+  const sumAmounts = (condition: SQL): SQL =>
+    sql`coalesce(sum(${amount}) filter (where ${condition}), 0)`;
+
+  const totals = requireRow(
+    await scope.db
+      .select({
+        openingBalance: sql`${wallets.balance} - coalesce(sum(${amount}), 0)`.mapWith(Number),
+        moneyIn: sumAmounts(sql`${isInPeriod} and ${amount} > 0`).mapWith(Number),
+        moneyOut: sql`-${sumAmounts(sql`${isInPeriod} and ${amount} < 0`)}`.mapWith(Number),
+        lineCount: sql`count(*) filter (where ${isInPeriod})`.mapWith(Number),
+      })
+      .from(wallets)
+      .leftJoin(ledgerEntries, buildSinceStartFilter(scope))
+      .where(and(eq(wallets.userId, scope.userId), eq(wallets.currency, scope.currency)))
+      .groupBy(wallets.balance)
+  );
+  return { ...totals, closingBalance: totals.openingBalance + totals.moneyIn - totals.moneyOut };
+}
+
+/** Maps each of `refIds` to the counterparty that the user's activity list shows for it. */
+async function findCounterparties(
+  { db, userId, language, sources }: StatementScope,
+  refIds: string[]
+): Promise<Map<string, string>> {
+  const selects = sources.map((source) => {
+    const name = source.selectCounterparty?.(language) ?? sql`null`;
+    const condition = and(eq(source.userId, userId), inArray(source.id, refIds), source.filter);
+    return sql`select ${source.id} as id, (${name})::text as name,
+      ${source.masksCounterparty ?? false}::boolean as masked from ${source.table} where ${condition}`;
+  });
+  const { rows } = await db.execute<{ id: string; name: string; masked: boolean }>(
+    sql`select * from (${sql.join(selects, sql` union all `)}) counterparties where name <> ''`
+  );
+  return new Map(
+    rows.map((row) => [
+      row.id,
+      row.masked && row.name !== CLOSED_ACCOUNT_NAME[language] ? maskName(row.name) : row.name,
+    ])
+  );
+}
+
+export async function listStatementLines(
+  scope: StatementScope,
+  { cursor, limit }: { cursor?: string; limit: number }
+): Promise<Page<Line>> {
+  const [afterTime, afterId, startBalance] = cursor
+    ? decodeCursor(cursor, cursorSchema)
+    : ['-infinity', 0, (await getStatementSummary(scope)).openingBalance];
+  const isAfterCursor = sql`(${createdAt}, ${id}) > (${afterTime}::timestamptz, ${afterId})`;
+  const entries = await scope.db
+    .select({ id, kind, refId, amount, createdAt })
+    .from(ledgerEntries)
+    .where(and(buildSinceStartFilter(scope), buildBeforeEndFilter(scope), isAfterCursor))
+    .orderBy(createdAt, id)
+    .limit(limit + 1);
+  const counterparties = await findCounterparties(
+    scope,
+    entries.map((entry) => entry.refId)
+  );
+
+  let balance = startBalance;
+  const lines = entries.map((entry) => {
+    balance += entry.amount;
+    return { ...entry, balance, counterparty: counterparties.get(entry.refId) ?? null };
+  });
+  return buildPage(lines, limit, (line) => encodeCursor([line.createdAt, line.id, line.balance]));
+}
+
+export async function* streamStatementLines(scope: StatementScope): AsyncGenerator<Line> {
+  let cursor: string | undefined;
+  do {
+    const page = await listStatementLines(scope, { cursor, limit: STREAM_BATCH_SIZE });
+    yield* page.items;
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+}

@@ -1,0 +1,22 @@
+export { ACCOUNT_NAMES, ENTRY_KIND_NAMES } from './names';
+export { MAX_PERIOD_DAYS, type Period } from './period';
+export {
+  booksEndpoints,
+  type DayFigures,
+  type KindTotal,
+  type LedgerCheck,
+  type LedgerDifference,
+  type PartnerPosition,
+  SETTLED_ACCOUNTS,
+  type Settlement,
+  SETTLEMENT_DIRECTIONS,
+} from './reports';
+export {
+  type BalanceSummary,
+  MAX_PRINTED_LINES,
+  STATEMENT_LABELS,
+  statementEndpoints,
+  type StatementLine,
+  type StatementQuery,
+  statementRefusals,
+} from './statement';
