@@ -23,7 +23,15 @@ function renderRows(elementId, rows) {
   }
 }
 
+async function refreshBiller() {
+  const { outcome } = await requestJson('biller');
+  for (const button of document.querySelectorAll('[data-biller-outcome]')) {
+    button.ariaPressed = String(button.dataset.billerOutcome === outcome);
+  }
+}
+
 async function refreshPage() {
+  await refreshBiller();
   const [messages, clock] = await Promise.all([requestJson('sms'), requestJson('clock')]);
   renderRows(
     'messages',
@@ -37,6 +45,13 @@ for (const button of document.querySelectorAll('[data-advance-seconds]')) {
   button.addEventListener('click', async () => {
     await requestJson('clock', { advanceSeconds: Number(button.dataset.advanceSeconds) });
     await refreshPage();
+  });
+}
+
+for (const button of document.querySelectorAll('[data-biller-outcome]')) {
+  button.addEventListener('click', async () => {
+    await requestJson('biller', { outcome: button.dataset.billerOutcome });
+    await refreshBiller();
   });
 }
 

@@ -19,6 +19,18 @@
           </table>
         </section>
         <section>
+          <h2>Biller</h2>
+          <p>
+            Its answer to payments and status checks from now on. A number that ends in an odd digit
+            has an amount due, one that ends in 4 or 8 has a loan, and one that ends in 404404 does
+            not exist.
+          </p>
+          <button data-biller-outcome="success">Success</button>
+          <button data-biller-outcome="failed">Failed</button>
+          <button data-biller-outcome="pending">Pending</button>
+          <button data-biller-outcome="timeout">Timeout</button>
+        </section>
+        <section>
           <h2>Clock</h2>
           <p id="clock"></p>
           <button data-advance-seconds="60">+1 minute</button>

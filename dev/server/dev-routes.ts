@@ -9,6 +9,7 @@ import { z } from 'zod';
 import { createAccount } from './accounts';
 import { advanceClock, waitForJobs } from './background-work';
 import type { DevServer } from './dev-server';
+import { BILLER_OUTCOMES } from './stand-ins/fake-biller';
 import { createFakePartnerRouter } from './stand-ins/fake-partner-routes';
 import { TEST_ACCOUNTS, TEST_PIN } from './test-accounts';
 
@@ -62,6 +63,13 @@ export function createDevRouter(server: DevServer): Router {
   router.post('/accounts', async (request, response) => {
     const { id, phone, pin } = await createAccount(server, parseInput(accountSchema, request.body));
     response.json({ id, phone, pin });
+  });
+
+  router.get('/biller', (_request, response) => response.json({ outcome: server.biller.outcome }));
+  router.post('/biller', (request, response) => {
+    const { outcome } = parseInput(z.object({ outcome: z.enum(BILLER_OUTCOMES) }), request.body);
+    server.biller.outcome = outcome;
+    response.json({ outcome });
   });
 
   router.get('/clock', (_request, response) => response.json({ now: server.clock.now() }));

@@ -13,6 +13,7 @@ import { ensureDatabase } from './database';
 import { createDevRouter } from './dev-routes';
 import { loadReferenceData } from './reference-data';
 import { connectFakePartner } from './reference-data/partners';
+import { FakeBiller } from './stand-ins/fake-biller';
 import { FakePartner } from './stand-ins/fake-partner';
 import { MovableClock } from './stand-ins/movable-clock';
 import { SmsInbox } from './stand-ins/sms-inbox';
@@ -41,6 +42,7 @@ export interface DevServer {
   partner: FakePartner;
   clock: MovableClock;
   smsInbox: SmsInbox;
+  biller: FakeBiller;
   /** Calls the API signed out. */
   call: CallEndpoint;
   stop(): Promise<void>;
@@ -51,6 +53,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const { databaseUrl, port = 0, host = '127.0.0.1', logger = createLogger('warn') } = options;
   const clock = new MovableClock();
   const smsInbox = new SmsInbox();
+  const biller = new FakeBiller();
   const fileStore = new Disk(
     new FSDriver({ location: options.fileDirectory, visibility: 'private' })
   );
@@ -60,7 +63,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const context = await createContext({
     databaseUrl,
     secrets: DEV_SECRETS,
-    adapters: { clock, sms: smsInbox, fileStore, logger },
+    adapters: { clock, sms: smsInbox, biller, fileStore, logger },
   });
   const server = createServer(context, {
     middleware: [devMiddleware, cors({ maxAge: 7200 })],
@@ -79,6 +82,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     partner: new FakePartner(),
     clock,
     smsInbox,
+    biller,
     call: createApiClient(url),
     async stop() {
       listener.close().closeAllConnections();

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 
 import { getDatabaseUrl } from './database';
 import { type DevServer, startDevServer } from './dev-server';
+import { republishRates } from './reference-data/rates';
 import { loadSampleData } from './sample-data';
 import { TEST_ACCOUNTS, TEST_PIN } from './test-accounts';
 
@@ -22,6 +23,7 @@ async function startWithData({
   // Data is loaded through a private port first, so that no client sees a partial data set.
   const loadingServer = await startDevServer({ databaseUrl, fileDirectory });
   if (!isEmpty) await loadSampleData(loadingServer);
+  await republishRates(loadingServer);
   await loadingServer.stop();
 
   return startDevServer({

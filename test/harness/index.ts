@@ -4,6 +4,7 @@ export { advanceClock, waitForJobs } from '../../dev/server/background-work';
 export { drawIdCard, drawPicture } from '../../dev/server/pictures';
 export { getMainBranch } from '../../dev/server/reference-data/branches';
 export { getAd, publishAd, reportAd, submitAd } from './ads';
+export * from './billing';
 export { createWithdrawal, openCounter } from './cash-desk';
 export { createProduct, getStock } from './catalog';
 export * from './delivery';

@@ -61,6 +61,56 @@ CREATE TABLE "audit_events" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "bill_payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"provider" text NOT NULL,
+	"provider_name" jsonb NOT NULL,
+	"account_no" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"bundle" jsonb,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"provider_ref" text,
+	"failure_reason" jsonb,
+	"check_count" integer DEFAULT 0 NOT NULL,
+	"last_reply" text,
+	"next_check_at" timestamp (3) with time zone NOT NULL,
+	"escalated_at" timestamp (3) with time zone,
+	"settled_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bundles" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"operator" text NOT NULL,
+	"code" text NOT NULL,
+	"name" jsonb NOT NULL,
+	"description" jsonb NOT NULL,
+	"kind" text NOT NULL,
+	"price" bigint NOT NULL,
+	"validity_days" integer NOT NULL,
+	"active" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "providers" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" jsonb NOT NULL,
+	"kind" text NOT NULL,
+	"patterns" text[] NOT NULL,
+	"min_amount" bigint NOT NULL,
+	"max_amount" bigint NOT NULL,
+	"active" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "saved_numbers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"provider" text NOT NULL,
+	"account_no" text NOT NULL,
+	"label" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "ledger_checks" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"entry_count" bigint NOT NULL,
@@ -253,6 +303,19 @@ CREATE TABLE "trips" (
 	"rating" integer,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "trips_orderId_unique" UNIQUE("order_id")
+);
+--> statement-breakpoint
+CREATE TABLE "exchanges" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"credit_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"from_currency" text NOT NULL,
+	"from_amount" bigint NOT NULL,
+	"to_currency" text NOT NULL,
+	"to_amount" bigint NOT NULL,
+	"buy_rate" integer,
+	"sell_rate" integer,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -512,6 +575,8 @@ ALTER TABLE "ads" ADD CONSTRAINT "ads_advertiser_id_users_id_fk" FOREIGN KEY ("a
 ALTER TABLE "advertisers" ADD CONSTRAINT "advertisers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_subject_user_id_users_id_fk" FOREIGN KEY ("subject_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_payments" ADD CONSTRAINT "bill_payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_numbers" ADD CONSTRAINT "saved_numbers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cash_operations" ADD CONSTRAINT "cash_operations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cash_operations" ADD CONSTRAINT "cash_operations_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cash_operations" ADD CONSTRAINT "cash_operations_teller_id_users_id_fk" FOREIGN KEY ("teller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -529,6 +594,7 @@ ALTER TABLE "delivery_exceptions" ADD CONSTRAINT "delivery_exceptions_courier_id
 ALTER TABLE "delivery_exceptions" ADD CONSTRAINT "delivery_exceptions_payee_id_users_id_fk" FOREIGN KEY ("payee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_courier_id_users_id_fk" FOREIGN KEY ("courier_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exchanges" ADD CONSTRAINT "exchanges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_records" ADD CONSTRAINT "idempotency_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -556,6 +622,13 @@ CREATE INDEX "audit_events_created_at_id_index" ON "audit_events" USING btree ("
 CREATE INDEX "audit_events_subject_user_id_created_at_index" ON "audit_events" USING btree ("subject_user_id","created_at");--> statement-breakpoint
 CREATE INDEX "audit_events_operator_id_created_at_index" ON "audit_events" USING btree ("operator_id","created_at");--> statement-breakpoint
 CREATE INDEX "audit_events_folded_summary_detail_index" ON "audit_events" USING gin ("folded_summary" gin_trgm_ops,"detail" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "bill_payments_user_id_kind_created_at_id_index" ON "bill_payments" USING btree ("user_id","kind","created_at","id");--> statement-breakpoint
+CREATE INDEX "bill_payments_account_no_index" ON "bill_payments" USING btree ("account_no");--> statement-breakpoint
+CREATE INDEX "bill_payments_next_check_at_index" ON "bill_payments" USING btree ("next_check_at") WHERE "bill_payments"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "bill_payments_escalated_index" ON "bill_payments" USING btree ("id") WHERE "bill_payments"."escalated_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "bundles_code_unique" ON "bundles" USING btree ("operator","code");--> statement-breakpoint
+CREATE UNIQUE INDEX "saved_numbers_user_id_provider_account_no_index" ON "saved_numbers" USING btree ("user_id","provider","account_no");--> statement-breakpoint
+CREATE INDEX "saved_numbers_account_no_index" ON "saved_numbers" USING btree ("account_no");--> statement-breakpoint
 CREATE INDEX "ledger_day_totals_last_entry_id_index" ON "ledger_day_totals" USING btree ("last_entry_id");--> statement-breakpoint
 CREATE INDEX "settlements_owner_id_id_index" ON "settlements" USING btree ("owner_id","id");--> statement-breakpoint
 CREATE INDEX "cash_operations_user_id_type_created_at_id_index" ON "cash_operations" USING btree ("user_id","type","created_at","id");--> statement-breakpoint
@@ -587,6 +660,7 @@ CREATE UNIQUE INDEX "delivery_exceptions_open_index" ON "delivery_exceptions" US
 CREATE INDEX "delivery_exceptions_payee_id_decided_at_id_index" ON "delivery_exceptions" USING btree ("payee_id","decided_at","id") WHERE "delivery_exceptions"."payee_id" is not null;--> statement-breakpoint
 CREATE INDEX "trips_courier_id_id_index" ON "trips" USING btree ("courier_id","id");--> statement-breakpoint
 CREATE INDEX "trips_courier_id_created_at_id_index" ON "trips" USING btree ("courier_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "exchanges_user_id_created_at_id_index" ON "exchanges" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_phone_index" ON "users" USING btree ("phone") WHERE "users"."closed_at" is null;--> statement-breakpoint
@@ -608,6 +682,7 @@ CREATE INDEX "orders_open_jobs_index" ON "orders" USING btree ("id") WHERE "orde
 CREATE INDEX "orders_courier_load_index" ON "orders" USING btree ("courier_id","id","pay_method","total") WHERE "orders"."status" in ('ready', 'picked_up');--> statement-breakpoint
 CREATE INDEX "orders_unassigned_index" ON "orders" USING btree ("origin","id") WHERE "orders"."status" = 'ready' and "orders"."courier_id" is null;--> statement-breakpoint
 CREATE INDEX "rate_limit_windows_expires_at_index" ON "rate_limit_windows" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "rate_snapshots_created_at_index" ON "rate_snapshots" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "remittances_tracking_code_index" ON "remittances" USING btree ("tracking_code");--> statement-breakpoint
 CREATE UNIQUE INDEX "remittances_partner_id_partner_reference_index" ON "remittances" USING btree ("partner_id","partner_reference") WHERE "remittances"."sender_id" is null;--> statement-breakpoint
 CREATE INDEX "remittances_partner_reference_index" ON "remittances" USING btree ("partner_reference") WHERE "remittances"."partner_reference" is not null;--> statement-breakpoint

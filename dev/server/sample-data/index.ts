@@ -6,6 +6,7 @@ import { loadCash } from './cash';
 import { loadCatalog } from './catalog';
 import { loadCoverage } from './coverage';
 import { loadDeliveries } from './deliveries';
+import { loadExchange } from './exchange';
 import { loadOrders } from './orders';
 import { loadPeople } from './people';
 import { loadPrivacy } from './privacy';
@@ -20,6 +21,7 @@ export function loadSampleData(server: DevServer): Promise<void> {
     const people = await loadPeople(server);
     await loadTransfers(server, people);
     await loadRemittances(server, people);
+    await loadExchange(server, people);
     await loadBilling(server, people);
     await loadCash(server, people);
     await loadCoverage(server);

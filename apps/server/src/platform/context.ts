@@ -1,5 +1,6 @@
 import type { Disk } from 'flydrive';
 
+import type { Biller } from './biller';
 import type { Clock } from './clock';
 import type { Keyring } from './crypto';
 import type { Database } from './database/connection';
@@ -14,6 +15,8 @@ export interface SmsSender {
 export interface Adapters {
   clock: Clock;
   sms: SmsSender;
+  /** Without one, bills and bundles are unavailable. */
+  biller?: Biller;
   fileStore: Disk;
   logger: Logger;
 }

@@ -1,3 +1,12 @@
+export {
+  type Biller,
+  type BillerAccount,
+  type BillerAccountKey,
+  billerAccountSchema,
+  type BillerOrder,
+  type BillerResult,
+  billerResultSchema,
+} from './biller';
 export { type Clock, systemClock } from './clock';
 export type { Adapters, Context, SmsSender } from './context';
 export {

@@ -1,3 +1,18 @@
-import type { Feature } from '#platform';
+import { eq } from 'drizzle-orm';
 
-export const exchangeFeature: Feature = {};
+import type { Feature } from '#platform';
+import { exchanges } from '#schema/exchange';
+
+import { activitySources } from './activity';
+import { routes } from './routes';
+
+export const exchangeFeature: Feature = {
+  routes,
+  activitySources,
+  personalData: {
+    name: 'exchanges',
+    tables: [exchanges],
+    exportData: (executor, user) =>
+      executor.select().from(exchanges).where(eq(exchanges.userId, user.id)),
+  },
+};

@@ -1,13 +1,15 @@
 import { CURRENCY_DECIMALS, divideHalfUp, type Money } from '@qamariya/contracts/money';
-import { RATE_DECIMALS, rateRefusals } from '@qamariya/contracts/rates';
+import { type Quotes, RATE_DECIMALS, rateRefusals } from '@qamariya/contracts/rates';
+import { addMilliseconds, HOUR_MS } from '@qamariya/contracts/time';
 import { desc } from 'drizzle-orm';
 
-import { type Context, createId, defineCachedQuery, type Executor } from '#platform';
+import { getSettings } from '#modules/settings';
+import { defineCachedQuery, type Executor } from '#platform';
 import { rateSnapshots } from '#schema/rates';
 
-type RateSnapshotRow = typeof rateSnapshots.$inferSelect;
+export type RateSnapshotRow = typeof rateSnapshots.$inferSelect;
 
-const latestSnapshot = defineCachedQuery((executor) =>
+export const latestSnapshot = defineCachedQuery((executor) =>
   executor.select().from(rateSnapshots).orderBy(desc(rateSnapshots.id)).limit(1)
 );
 
@@ -17,14 +19,20 @@ export async function getCurrentRates(executor: Executor): Promise<RateSnapshotR
   return snapshot;
 }
 
-export async function publishRates(
-  context: Context,
-  rates: Pick<RateSnapshotRow, 'zone' | 'quotes'>
-): Promise<void> {
-  await context.db
-    .insert(rateSnapshots)
-    .values({ ...rates, id: createId(), createdAt: context.clock.now() });
-  latestSnapshot.invalidate(context.db);
+export async function isSnapshotStale(
+  executor: Executor,
+  { createdAt }: RateSnapshotRow,
+  now: Date
+): Promise<boolean> {
+  const { rateMaxAgeHours } = await getSettings(executor);
+  return addMilliseconds(createdAt, rateMaxAgeHours * HOUR_MS) < now;
+}
+
+/** Returns the rates at which money may be exchanged. Refuses when they are stale at `now`. */
+export async function getTradableQuotes(executor: Executor, now: Date): Promise<Quotes> {
+  const snapshot = await getCurrentRates(executor);
+  if (await isSnapshotStale(executor, snapshot, now)) throw rateRefusals.ratesStale();
+  return snapshot.quotes;
 }
 
 /** Values `money` in YER at the current buy rate, for limits and thresholds. */

@@ -2,6 +2,7 @@ import type { Feature } from '#platform';
 
 import { routes } from './routes';
 
-export { convertToYer, getCurrentRates, publishRates } from './current-rates';
+export { convertToYer, getCurrentRates, getTradableQuotes } from './current-rates';
+export { publishRates } from './publish-rates';
 
 export const ratesFeature: Feature = { routes };

@@ -1,19 +1,36 @@
 import { FOREIGN_CURRENCIES, RATE_DECIMALS, rateEndpoints } from '@qamariya/contracts/rates';
 import { getAdenDate } from '@qamariya/contracts/time';
 
-import { defineRoute, type Route } from '#platform';
+import { buildSinglePage, type Context, defineRoute, type Route, type RouteReply } from '#platform';
 
-import { getCurrentRates } from './current-rates';
+import { getCurrentRates, isSnapshotStale } from './current-rates';
+import { assertSmallChange, publishRates } from './publish-rates';
+import { listRateHistory } from './rate-history';
+
+async function presentCurrentRates({
+  db,
+  clock,
+}: Context): Promise<RouteReply<typeof rateEndpoints.getCurrent>> {
+  const snapshot = await getCurrentRates(db);
+  const { zone, quotes, createdAt } = snapshot;
+  const rates = Object.fromEntries(
+    FOREIGN_CURRENCIES.map((currency) => [
+      currency,
+      (quotes[currency].buy + quotes[currency].sell) / 2 / 10 ** RATE_DECIMALS,
+    ])
+  );
+  const isStale = await isSnapshotStale(db, snapshot, clock.now());
+  return { base: 'YER', date: getAdenDate(createdAt), zone, rates, quotes, isStale, createdAt };
+}
 
 export const routes: Route[] = [
-  defineRoute(rateEndpoints.getCurrent, async ({ context }) => {
-    const { zone, quotes, createdAt } = await getCurrentRates(context.db);
-    const rates = Object.fromEntries(
-      FOREIGN_CURRENCIES.map((currency) => [
-        currency,
-        (quotes[currency].buy + quotes[currency].sell) / 2 / 10 ** RATE_DECIMALS,
-      ])
-    );
-    return { base: 'YER' as const, date: getAdenDate(createdAt), zone, rates, quotes, createdAt };
+  defineRoute(rateEndpoints.getCurrent, ({ context }) => presentCurrentRates(context)),
+  defineRoute(rateEndpoints.listHistory, async ({ context, query }) =>
+    buildSinglePage(await listRateHistory(context, query.days))
+  ),
+  defineRoute(rateEndpoints.publish, async ({ context, session, body }) => {
+    if (!body.confirmed) await assertSmallChange(context.db, body.quotes);
+    await publishRates(context, body, session.userId);
+    return presentCurrentRates(context);
   }),
 ];
