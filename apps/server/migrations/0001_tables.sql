@@ -183,11 +183,25 @@ CREATE TABLE "categories" (
 	"active" boolean NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "favourites" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "product_search" (
+	"product_id" uuid PRIMARY KEY NOT NULL,
+	"title_word_count" integer NOT NULL,
+	"title_vector" "tsvector" NOT NULL,
+	"full_vector" "tsvector" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "products" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"shop_id" uuid NOT NULL,
 	"category_id" uuid NOT NULL,
 	"title" text NOT NULL,
+	"folded_title" text NOT NULL,
 	"description" text NOT NULL,
 	"price" bigint NOT NULL,
 	"previous_price" bigint,
@@ -196,7 +210,7 @@ CREATE TABLE "products" (
 	"options" jsonb NOT NULL,
 	"photos" jsonb NOT NULL,
 	"active" boolean NOT NULL,
-	"removal_reason" text,
+	"removal_reason" jsonb,
 	"rating_sum" integer DEFAULT 0 NOT NULL,
 	"rating_count" integer DEFAULT 0 NOT NULL,
 	"rating_score" integer GENERATED ALWAYS AS ((rating_sum + 6)::bigint * 1000 / (rating_count + 2)) STORED NOT NULL,
@@ -205,10 +219,15 @@ CREATE TABLE "products" (
 	CONSTRAINT "products_stock_not_negative" CHECK ("products"."stock" >= 0 and not "products"."options" @@ '$[*].stock < 0')
 );
 --> statement-breakpoint
+CREATE TABLE "search_terms" (
+	"term" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "shops" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
 	"name" text NOT NULL,
+	"name_vector" "tsvector" DEFAULT '' NOT NULL,
 	"description" text DEFAULT '' NOT NULL,
 	"logo_ref" uuid,
 	"status" text NOT NULL,
@@ -582,6 +601,9 @@ ALTER TABLE "cash_operations" ADD CONSTRAINT "cash_operations_branch_id_branches
 ALTER TABLE "cash_operations" ADD CONSTRAINT "cash_operations_teller_id_users_id_fk" FOREIGN KEY ("teller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cash_operations" ADD CONSTRAINT "cash_operations_decider_id_users_id_fk" FOREIGN KEY ("decider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cash_operations" ADD CONSTRAINT "cash_operations_remittance_id_remittances_id_fk" FOREIGN KEY ("remittance_id") REFERENCES "public"."remittances"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "product_search" ADD CONSTRAINT "product_search_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shops" ADD CONSTRAINT "shops_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "courier_cash_movements" ADD CONSTRAINT "courier_cash_movements_courier_id_users_id_fk" FOREIGN KEY ("courier_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -639,6 +661,9 @@ CREATE UNIQUE INDEX "cash_operations_deposit_id_index" ON "cash_operations" USIN
 CREATE INDEX "cash_operations_expires_at_index" ON "cash_operations" USING btree ("expires_at") WHERE "cash_operations"."type" = 'withdrawal' and "cash_operations"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "cash_operations_case_index" ON "cash_operations" USING btree ("id") WHERE "cash_operations"."requires_approval";--> statement-breakpoint
 CREATE INDEX "cash_operations_open_case_index" ON "cash_operations" USING btree ("id") WHERE "cash_operations"."requires_approval" and "cash_operations"."status" = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX "favourites_user_id_product_id_index" ON "favourites" USING btree ("user_id","product_id");--> statement-breakpoint
+CREATE INDEX "favourites_user_id_id_index" ON "favourites" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "product_search_full_vector_index" ON "product_search" USING gin ("full_vector") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "products_shop_id_id_index" ON "products" USING btree ("shop_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "products_shop_id_request_id_index" ON "products" USING btree ("shop_id","request_id") WHERE "products"."request_id" is not null;--> statement-breakpoint
 CREATE INDEX "products_price_id_index" ON "products" USING btree ("price","id") WHERE "products"."active";--> statement-breakpoint
@@ -648,6 +673,7 @@ CREATE INDEX "products_category_id_price_id_index" ON "products" USING btree ("c
 CREATE INDEX "products_category_id_rating_score_id_index" ON "products" USING btree ("category_id","rating_score","id") WHERE "products"."active";--> statement-breakpoint
 CREATE INDEX "shops_status_id_index" ON "shops" USING btree ("status","id");--> statement-breakpoint
 CREATE INDEX "shops_governorate_index" ON "shops" USING btree ("governorate");--> statement-breakpoint
+CREATE INDEX "shops_name_vector_index" ON "shops" USING gin ("name_vector") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "courier_cash_movements_courier_id_id_index" ON "courier_cash_movements" USING btree ("courier_id","id");--> statement-breakpoint
 CREATE INDEX "courier_wallet_hand_ins_index" ON "courier_cash_movements" USING btree ("courier_id","created_at","id") WHERE "courier_cash_movements"."kind" = 'wallet_hand_in';--> statement-breakpoint
 CREATE INDEX "couriers_status_application_id_index" ON "couriers" USING btree ("status","application_id");--> statement-breakpoint

@@ -6,6 +6,7 @@ import {
   bigint,
   boolean,
   check,
+  customType,
   index,
   integer,
   jsonb,
@@ -17,6 +18,8 @@ import {
 
 import { amountColumn, timestampColumn } from './columns';
 import { users } from './identity';
+
+const vectorColumn = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
 export const categories = pgTable('categories', {
   id: uuid().primaryKey(),
@@ -34,6 +37,7 @@ export const shops = pgTable(
       .unique()
       .references(() => users.id),
     name: text().notNull(),
+    nameVector: vectorColumn().notNull().default(''),
     description: text().notNull().default(''),
     logoRef: uuid(),
     status: text({ enum: SHOP_STATUSES }).notNull(),
@@ -51,7 +55,11 @@ export const shops = pgTable(
     /** The time of the latest application. */
     appliedAt: timestampColumn().notNull(),
   },
-  (table) => [index().on(table.status, table.id), index().on(table.governorate)]
+  (table) => [
+    index().on(table.status, table.id),
+    index().on(table.governorate),
+    index().using('gin', table.nameVector).with({ fastupdate: false }),
+  ]
 );
 
 /** No index covers `stock`, `orderedCount` or `options`, so a checkout updates no index. */
@@ -65,6 +73,8 @@ export const products = pgTable(
     /** The id of a row of `categories`, or `OTHER_CATEGORY.id`. */
     categoryId: uuid().notNull(),
     title: text().notNull(),
+    /** `foldText(title)`, by which a sheet row without an id finds its product. */
+    foldedTitle: text().notNull(),
     description: text().notNull(),
     /** With options, their lowest price. */
     price: amountColumn().notNull(),
@@ -77,7 +87,7 @@ export const products = pgTable(
     photos: jsonb().$type<string[]>().notNull(),
     /** False once archived by the trader or removed by an operator. */
     active: boolean().notNull(),
-    removalReason: text(),
+    removalReason: jsonb().$type<LocalizedText>(),
     ratingSum: integer().notNull().default(0),
     ratingCount: integer().notNull().default(0),
     /** The sort key of "top rated": the mean after adding two 3-star reviews, in thousandths. */
@@ -105,4 +115,37 @@ export const products = pgTable(
       index().on(table.categoryId, table.ratingScore, table.id).where(isActive),
     ];
   }
+);
+
+/** Search documents. They are apart from `products`, so that ranking scans narrow, stable rows. */
+export const productSearch = pgTable(
+  'product_search',
+  {
+    productId: uuid()
+      .primaryKey()
+      .references(() => products.id),
+    titleWordCount: integer().notNull(),
+    titleVector: vectorColumn().notNull(),
+    /** The title, description and option names. */
+    fullVector: vectorColumn().notNull(),
+  },
+  // Every search would have to scan the pending list of `fastupdate`.
+  (table) => [index().using('gin', table.fullVector).with({ fastupdate: false })]
+);
+
+/** The vocabulary of product titles and shop names, against which typos are corrected. */
+export const searchTerms = pgTable('search_terms', { term: text().primaryKey() });
+
+export const favourites = pgTable(
+  'favourites',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    productId: uuid()
+      .notNull()
+      .references(() => products.id),
+  },
+  (table) => [uniqueIndex().on(table.userId, table.productId), index().on(table.userId, table.id)]
 );

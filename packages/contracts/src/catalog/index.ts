@@ -1,16 +1,16 @@
 export { type Category, categoryEndpoints, OTHER_CATEGORY } from './categories';
+export { favouriteEndpoints, MAX_FAVOURITES } from './favourites';
 export {
   INVENTORY_FILTERS,
   type InventoryFilter,
-  MAX_SEARCH_LENGTH,
   PRODUCT_SORTS,
   productEndpoints,
   type ProductQuery,
   type ProductSort,
 } from './product-endpoints';
+export { productSheetEndpoints } from './product-sheet';
 export {
   LOW_STOCK_THRESHOLD,
-  MAX_PRICE,
   MAX_PRODUCT_OPTIONS,
   MAX_PRODUCT_PHOTOS,
   MAX_STOCK,
@@ -30,10 +30,10 @@ export {
   SHOP_STATUSES,
   SHOP_TRANSITIONS,
   type ShopAction,
-  type ShopCaseDetails,
   shopEndpoints,
   shopInputSchema,
   shopQueue,
   type ShopStatus,
   type ShopSummary,
 } from './shops';
+export { typedOptionalPriceSchema, typedPriceSchema, typedStockSchema } from './typed-numbers';

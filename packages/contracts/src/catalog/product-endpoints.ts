@@ -19,8 +19,6 @@ import {
 } from './products';
 import { shopSummarySchema } from './shops';
 
-export const MAX_SEARCH_LENGTH = 100;
-
 /** `relevance` ranks exact matches of `q` first, and is `newest` without `q`. */
 export const PRODUCT_SORTS = ['relevance', 'newest', 'price_asc', 'price_desc', 'rating'] as const;
 export type ProductSort = (typeof PRODUCT_SORTS)[number];
@@ -28,7 +26,7 @@ export type ProductSort = (typeof PRODUCT_SORTS)[number];
 export const INVENTORY_FILTERS = ['active', 'low_stock', 'archived'] as const;
 export type InventoryFilter = (typeof INVENTORY_FILTERS)[number];
 
-const searchTextSchema = createTextSchema({ min: 0, max: MAX_SEARCH_LENGTH }).optional();
+const searchTextSchema = createTextSchema({ min: 0, max: 100 }).optional();
 const priceBoundSchema = z.coerce.number<number>().int().min(0).max(MAX_PRICE).optional();
 
 const productQuerySchema = pageQuerySchema.extend({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, type Wire } from '../http';
+import { localizedTextSchema } from '../language';
 import { createTextSchema, foldText } from '../text';
 import { describeIssue } from '../validation';
 import { ratingFields, shopSummarySchema } from './shops';
@@ -45,12 +46,12 @@ export const ownProductSchema = describedProductSchema.extend({
   options: z.array(optionSchema.extend({ orderedCount: z.int() })),
   orderedCount: z.int(),
   /** Why an operator removed the product from the store. */
-  removalReason: z.string().nullable(),
+  removalReason: localizedTextSchema.nullable(),
 });
 export type OwnProduct = Wire<typeof ownProductSchema>;
 
-const priceSchema = z.int().min(1).max(MAX_PRICE);
-const stockSchema = z.int().min(0).max(MAX_STOCK);
+export const priceSchema = z.int().min(1).max(MAX_PRICE);
+export const stockSchema = z.int().min(0).max(MAX_STOCK);
 
 /**
  * The `orderedCount` that the trader read together with the stock being edited. Units ordered since

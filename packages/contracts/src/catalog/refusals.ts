@@ -1,4 +1,5 @@
 import { defineRefusal } from '../http';
+import { MAX_FAVOURITES } from './favourites';
 
 export const catalogRefusals = {
   shopExists: defineRefusal('shop_exists', 409, {
@@ -16,6 +17,10 @@ export const catalogRefusals = {
   previousPriceTooLow: defineRefusal('previous_price_too_low', 422, {
     en: 'The earlier price must be higher than the current price',
     ar: 'يجب أن يكون السعر السابق أعلى من السعر الحالي',
+  }),
+  tooManyFavourites: defineRefusal('too_many_favourites', 422, {
+    en: `You can keep up to ${MAX_FAVOURITES} favourites. Remove one first`,
+    ar: `تتسع المفضلة لـ ${MAX_FAVOURITES} منتج. احذف أحدها أولاً`,
   }),
   productRemoved: defineRefusal('product_removed', 409, {
     en: 'This product was removed after a report and cannot be changed',

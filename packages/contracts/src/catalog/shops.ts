@@ -127,6 +127,5 @@ export const shopEndpoints = {
 export const shopQueue = defineQueue({
   name: 'shops',
   title: { en: 'Shops', ar: 'المتاجر' },
-  details: z.object({ shop: shopSchema, ownerName: z.string() }),
+  details: shopSchema,
 });
-export type ShopCaseDetails = Wire<typeof shopQueue.details>;

@@ -9,6 +9,17 @@ function selectRating(table: typeof products | typeof shops): SQL<number | null>
 
 export const isShopOpen = sql<boolean>`(${shops.status} = 'approved' and not ${shops.paused})`;
 
+/** Matches a product that has a public page. A paused shop keeps its pages. */
+export const isPublished = sql<boolean>`(${products.active} and ${shops.status} = 'approved')`;
+
+/** Matches a product that is listed and can be ordered. */
+export const isOnSale = sql<boolean>`(${products.active} and ${isShopOpen})`;
+
+/** Builds a subquery for the id of the shop that `ownerId` owns. */
+export function selectShopId(ownerId: string): SQL<string> {
+  return sql`(select id from ${shops} where owner_id = ${ownerId})`;
+}
+
 /** Matches a product that has at most `LOW_STOCK_THRESHOLD` units in total or of any option. */
 export const isLowInStock = sql<boolean>`(${products.stock} <= ${LOW_STOCK_THRESHOLD}
   or ${products.options} @@ ${`$[*].stock <= ${LOW_STOCK_THRESHOLD}`})`;

@@ -4,20 +4,14 @@ import { and, eq, sql } from 'drizzle-orm';
 import { type Context, defineBatchLoader, prepareStatement, requireRow } from '#platform';
 import { products, shops } from '#schema/catalog';
 
-import { productColumns, shopSummaryColumns } from './columns';
+import { isPublished, productColumns, shopSummaryColumns } from './columns';
 
 const selectProducts = prepareStatement((db) =>
   db
     .select({ ...productColumns, shop: shopSummaryColumns })
     .from(products)
     .innerJoin(shops, eq(shops.id, products.shopId))
-    .where(
-      and(
-        sql`${products.id} = any(${sql.placeholder('ids')})`,
-        eq(products.active, true),
-        eq(shops.status, 'approved')
-      )
-    )
+    .where(and(sql`${products.id} = any(${sql.placeholder('ids')})`, isPublished))
 );
 
 const loadProduct = defineBatchLoader(

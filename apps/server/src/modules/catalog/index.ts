@@ -1,11 +1,15 @@
 import type { Feature } from '#platform';
 
+import { personalData } from './personal-data';
 import { routes } from './routes';
 import { queue } from './shop-queue';
 
 export { insertCategory } from './categories';
-export { isLowInStock, isShopOpen } from './columns';
+export { isLowInStock, isPublished, isShopOpen, selectShopId } from './columns';
+export { removeProduct } from './moderation';
+export { applyRatingChanges } from './ratings';
 export { getOwnShop, recordDeliveredOrder } from './shops';
 export { type CatalogLine, lockCartLines, readCartLines, returnStock, takeStock } from './stock';
+export { bulkLoadProducts } from './write-products';
 
-export const catalogFeature: Feature = { routes, queues: [queue] };
+export const catalogFeature: Feature = { routes, queues: [queue], personalData };

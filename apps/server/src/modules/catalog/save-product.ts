@@ -7,9 +7,11 @@ import { products } from '#schema/catalog';
 
 import { listActiveCategories } from './categories';
 import { ownProductColumns } from './columns';
+import { getOwnProduct } from './inventory';
 import { replacePhotos } from './photos';
 import { applyProductChanges, createBlankProduct, type ProductState } from './product-changes';
 import { getOwnShop, type ShopRow } from './shops';
+import { writeProducts } from './write-products';
 
 /** Locks the trader's user row, which serializes that trader's catalog edits. */
 export async function lockTraderShop(tx: Transaction, ownerId: string): Promise<ShopRow> {
@@ -39,15 +41,11 @@ async function saveProduct(
   changes: ProductChanges & { requestId?: string }
 ): Promise<OwnProduct> {
   const next = applyProductChanges(current, changes, await listActiveCategories(tx));
-  const product = requireRow(
-    await tx
-      .insert(products)
-      .values({ ...next, requestId: changes.requestId, createdAt: tx.now })
-      .onConflictDoUpdate({ target: products.id, set: next })
-      .returning(ownProductColumns)
-  );
-  await replacePhotos(tx, shop, { previous: current.photos, next: next.photos });
-  return product;
+  await writeProducts(tx, [{ ...next, requestId: changes.requestId }]);
+  // Order lines show the photo that they were placed with, so an ordered product releases none.
+  const releasablePhotos = current.orderedCount > 0 ? [] : current.photos;
+  await replacePhotos(tx, shop, { previous: releasablePhotos, next: next.photos });
+  return getOwnProduct(tx, shop.ownerId, next.id);
 }
 
 export function createProduct({

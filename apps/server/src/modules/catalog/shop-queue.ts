@@ -1,8 +1,8 @@
 import { SHOP_TRANSITIONS, type ShopAction, shopQueue } from '@qamariya/contracts/catalog';
-import type { LocalizedText } from '@qamariya/contracts/language';
-import type { CaseStatus } from '@qamariya/contracts/queues';
+import type { Language, LocalizedText } from '@qamariya/contracts/language';
+import type { QueueQuery } from '@qamariya/contracts/queues';
 import { getNextState } from '@qamariya/contracts/state-machine';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, or, type SQL } from 'drizzle-orm';
 
 import { recordAudit } from '#modules/audit';
 import { buildUserSearch, grantRole, selectUserName } from '#modules/identity';
@@ -18,14 +18,17 @@ import {
 import {
   buildPage,
   type Context,
+  type Executor,
   type Queue,
   requireRow,
+  type RouteReply,
   runTransaction,
   type Transaction,
 } from '#platform';
 import { shops } from '#schema/catalog';
 import { users } from '#schema/identity';
 
+import { matchesSearchText } from './search/conditions';
 import { selectShops, type ShopRow } from './shops';
 
 interface ShopDecision {
@@ -107,38 +110,54 @@ const caseColumns: CaseColumns = {
   isOpen: eq(shops.status, 'pending'),
 };
 
-const caseFields = {
-  id: shops.id,
-  title: shops.name,
-  status: sql<CaseStatus>`case when ${shops.status} = 'suspended' then 'approved' else ${shops.status} end`,
-  reason: shops.reason,
-  createdAt: shops.appliedAt,
-};
+const SUSPENDED_LABEL: LocalizedText = { en: 'Suspended', ar: 'موقوف' };
+
+async function selectCases(
+  executor: Executor,
+  condition: SQL | undefined,
+  query: QueueQuery,
+  language: Language
+): Promise<RouteReply<typeof shopQueue.list>['items']> {
+  const rows = await executor
+    .select({ shop: shops, ownerName: selectUserName(shops.ownerId, language) })
+    .from(shops)
+    .innerJoin(users, eq(users.id, shops.ownerId))
+    .where(condition)
+    .orderBy(buildCaseOrder(caseColumns, query))
+    .limit(query.limit + 1);
+  return rows.map(({ shop, ownerName }) => ({
+    id: shop.id,
+    title: shop.name,
+    subtitle:
+      shop.status === 'suspended' ? `${SUSPENDED_LABEL[language]} · ${ownerName}` : ownerName,
+    status: shop.status === 'suspended' ? 'approved' : shop.status,
+    reason: shop.reason,
+    createdAt: shop.appliedAt,
+  }));
+}
 
 export const queue: Queue = createQueue(shopQueue, {
   summarize: (executor) => summarizeCases(executor, caseColumns),
 
   async list({ db }, query, { language }) {
-    const rows = await db
-      .select({ ...caseFields, subtitle: selectUserName(shops.ownerId, language) })
-      .from(shops)
-      .innerJoin(users, eq(users.id, shops.ownerId))
-      .where(and(buildCaseFilter(caseColumns, query), buildUserSearch(query.q)))
-      .orderBy(buildCaseOrder(caseColumns, query))
-      .limit(query.limit + 1);
-    return buildPage(rows, query.limit, (row) => row.id);
+    const search = query.q
+      ? or(matchesSearchText(shops.nameVector, query.q), buildUserSearch(query.q))
+      : undefined;
+    const cases = await selectCases(
+      db,
+      and(buildCaseFilter(caseColumns, query), search),
+      query,
+      language
+    );
+    return buildPage(cases, query.limit, (shopCase) => shopCase.id);
   },
 
   async get({ db }, id, { language }) {
-    const [caseRows, shopRows] = await Promise.all([
-      db
-        .select({ ...caseFields, subtitle: selectUserName(shops.ownerId, language) })
-        .from(shops)
-        .where(eq(shops.id, id)),
+    const [cases, shopRows] = await Promise.all([
+      selectCases(db, eq(shops.id, id), { state: 'open', limit: 1 }, language),
       selectShops(db, eq(shops.id, id), 'operator'),
     ]);
-    const shopCase = requireRow(caseRows);
-    return { ...shopCase, details: { shop: requireRow(shopRows), ownerName: shopCase.subtitle } };
+    return { ...requireRow(cases), details: requireRow(shopRows) };
   },
 
   async decide(tx, { status, ...decision }) {

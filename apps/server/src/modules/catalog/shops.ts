@@ -16,6 +16,7 @@ import { shops } from '#schema/catalog';
 
 import { publicShopColumns, shopColumns } from './columns';
 import { replacePhotos } from './photos';
+import { indexShop } from './search/indexing';
 
 export type ShopRow = RouteReply<typeof shopEndpoints.update>;
 
@@ -72,6 +73,7 @@ export function applyForShop({
       .values({ ...application, id: createId(), ownerId, createdAt: tx.now })
       .onConflictDoUpdate({ target: shops.ownerId, set: application });
     const shop = await getOwnShop(tx, ownerId);
+    await indexShop(tx, shop);
     await replacePhotos(tx, shop, { previous: [previousShop?.logoRef], next: [shop.logoRef] });
     return shop;
   });
@@ -96,6 +98,7 @@ export function updateShop({
       .set({ ...body, status })
       .where(eq(shops.id, previousShop.id));
     const shop = await getOwnShop(tx, session.userId);
+    await indexShop(tx, shop);
     await replacePhotos(tx, shop, { previous: [previousShop.logoRef], next: [shop.logoRef] });
     return shop;
   });

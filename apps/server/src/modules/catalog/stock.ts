@@ -4,14 +4,14 @@ import { and, eq, sql } from 'drizzle-orm';
 import { type Executor, prepareStatement, type Transaction } from '#platform';
 import { products, shops } from '#schema/catalog';
 
-import { isShopOpen } from './columns';
+import { isOnSale } from './columns';
 
-export interface CartLineKey {
+interface CartLineKey {
   productId: string;
   optionId?: string | null;
 }
 
-export interface StockLine extends CartLineKey {
+interface StockLine extends CartLineKey {
   qty: number;
 }
 
@@ -36,7 +36,7 @@ const cartColumns = {
   stock: products.stock,
   options: products.options,
   photoRef: sql<string | null>`${products.photos} ->> 0`,
-  isOnSale: sql<boolean>`${products.active} and ${isShopOpen}`,
+  isOnSale,
   shop: { id: shops.id, name: shops.name, ownerId: shops.ownerId, governorate: shops.governorate },
 };
 const isInCart = sql`${products.id} = any(${sql.placeholder('productIds')})`;
@@ -126,12 +126,15 @@ const subtractStock = prepareStatement((db) => {
     );
 });
 
+export function sortInLockOrder<Line extends { productId: string }>(
+  lines: readonly Line[]
+): Line[] {
+  return lines.toSorted((first, second) => (first.productId < second.productId ? -1 : 1));
+}
+
 /** Reserves stock as a deferred write. Check the quantities against `lockCartLines` first. */
 export function takeStock(tx: Transaction, lines: readonly StockLine[]): void {
-  const linesInLockOrder = lines.toSorted((first, second) =>
-    first.productId < second.productId ? -1 : 1
-  );
-  for (const { productId, optionId = null, qty } of linesInLockOrder) {
+  for (const { productId, optionId = null, qty } of sortInLockOrder(lines)) {
     tx.defer(subtractStock(tx, { productId, optionId, qty }));
   }
 }
