@@ -1,4 +1,5 @@
 import { orderEndpoints } from '@qamariya/contracts/orders';
+import { refundEndpoints } from '@qamariya/contracts/refunds';
 
 export const TEST_ADDRESS = {
   governorate: 'YE-SA',
@@ -42,4 +43,21 @@ export function setOrderStatus(account, { id }, status, fields = {}) {
 export async function prepareOrder(trader, order) {
   await setOrderStatus(trader, order, 'accepted');
   return setOrderStatus(trader, order, 'ready');
+}
+
+/** Takes a new order to delivery. `courier` must be the only one on duty. */
+export async function deliverOrder(
+  { trader, courier },
+  order,
+  { codCollected = order.total } = {}
+) {
+  await prepareOrder(trader, order);
+  await setOrderStatus(courier, order, 'picked_up');
+  const proof = order.payMethod === 'cod' ? { codCollected } : { handoverCode: order.handoverCode };
+  return setOrderStatus(courier, order, 'delivered', proof);
+}
+
+export function requestRefund(buyer, { id }, fields = {}) {
+  const body = { reason: 'The jar arrived broken', ...fields };
+  return buyer.call(refundEndpoints.create, { params: { id }, body });
 }

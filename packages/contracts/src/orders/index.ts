@@ -24,7 +24,15 @@ export {
   type PayMethod,
   sumLines,
 } from './order';
-export { type CartItem, getLineKey, type LineChange, type Quote } from './quote';
+export {
+  type CartItem,
+  createLinesSchema,
+  getLineKey,
+  type LineChange,
+  type LineIdentity,
+  lineQuantitySchema,
+  type Quote,
+} from './quote';
 export { orderRefusals } from './refusals';
 export {
   CANCEL_CAUSES,

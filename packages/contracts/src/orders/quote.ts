@@ -5,33 +5,38 @@ import { amountSchema } from '../money';
 import { describeIssue } from '../validation';
 import { MAX_CART_LINES, MAX_LINE_QUANTITY } from './limits';
 
-const cartItemSchema = z.object({
+export const lineQuantitySchema = z.object({
   productId: idSchema,
   optionId: idSchema.nullable().default(null),
   qty: z.int().min(1).max(MAX_LINE_QUANTITY),
-  /** The unit price that the buyer agreed to. */
-  price: amountSchema,
 });
-export type CartItem = z.output<typeof cartItemSchema>;
+export type LineIdentity = Omit<z.output<typeof lineQuantitySchema>, 'qty'>;
 
-export function getLineKey({
-  productId,
-  optionId,
-}: Pick<CartItem, 'productId' | 'optionId'>): string {
+export function getLineKey({ productId, optionId }: LineIdentity): string {
   return `${productId}:${optionId ?? ''}`;
 }
 
-export const cartItemsSchema = z
-  .array(cartItemSchema)
-  .min(1)
-  .max(MAX_CART_LINES)
-  .refine(
-    (items) => new Set(items.map(getLineKey)).size === items.length,
-    describeIssue({
-      en: 'List each product or option once, with its whole quantity',
-      ar: 'اذكر كل منتج أو خيار مرة واحدة بكامل كميته',
-    })
-  );
+export function createLinesSchema<Line extends z.ZodType<LineIdentity>>(
+  line: Line
+): z.ZodArray<Line> {
+  return z
+    .array(line)
+    .min(1)
+    .max(MAX_CART_LINES)
+    .refine(
+      (lines) => new Set(lines.map(getLineKey)).size === lines.length,
+      describeIssue({
+        en: 'List each product or option once, with its whole quantity',
+        ar: 'اذكر كل منتج أو خيار مرة واحدة بكامل كميته',
+      })
+    );
+}
+
+/** `price` is the unit price that the buyer agreed to. */
+export const cartItemsSchema = createLinesSchema(
+  lineQuantitySchema.extend({ price: amountSchema })
+);
+export type CartItem = z.output<typeof cartItemsSchema>[number];
 
 /** A line that cannot be ordered as the buyer last saw it. */
 const lineChangeSchema = z.object({

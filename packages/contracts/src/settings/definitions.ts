@@ -111,6 +111,17 @@ export const SETTING_DEFINITIONS = {
     min: 1,
     max: 30,
   },
+  refundResponseHours: {
+    group: 'market',
+    label: {
+      en: 'Pass an unanswered refund request to staff after',
+      ar: 'إحالة طلب الاسترداد إلى الموظفين إذا لم يردّ التاجر خلال',
+    },
+    unit: 'hours',
+    defaultValue: 48,
+    min: 1,
+    max: 720,
+  },
   orderAcceptanceHours: {
     group: 'market',
     label: { en: 'Cancel an unaccepted order after', ar: 'إلغاء الطلب غير المقبول بعد' },

@@ -1,3 +1,15 @@
 import type { Feature } from '#platform';
 
-export const refundsFeature: Feature = {};
+import { activitySources } from './activity';
+import { unansweredRefundsSweep } from './answer-refund';
+import { personalData } from './personal-data';
+import { queue } from './queue';
+import { routes } from './routes';
+
+export const refundsFeature: Feature = {
+  routes,
+  queues: [queue],
+  sweeps: [unansweredRefundsSweep],
+  activitySources,
+  personalData,
+};

@@ -1,0 +1,33 @@
+import { sql } from 'drizzle-orm';
+
+import type { ActivitySource } from '#platform';
+import { shops } from '#schema/catalog';
+import { refunds } from '#schema/refunds';
+
+const commonColumns = {
+  table: refunds,
+  id: refunds.id,
+  refId: refunds.orderId,
+  createdAt: refunds.closedAt,
+  currency: sql`'YER'`,
+};
+
+export const activitySources: ActivitySource[] = [
+  {
+    ...commonColumns,
+    kind: 'refund_received',
+    filter: sql`${refunds.status} = 'refunded'`,
+    userId: refunds.buyerId,
+    amount: refunds.amount,
+    selectCounterparty: () =>
+      sql`(select ${shops.name} from ${shops} where ${shops.ownerId} = ${refunds.traderId})`,
+  },
+  {
+    ...commonColumns,
+    kind: 'refund_paid',
+    filter: sql`${refunds.decidedBy} = 'trader'`,
+    userId: refunds.traderId,
+    amount: sql`-${refunds.traderShare}`,
+    selectCounterparty: () => refunds.orderNumber,
+  },
+];
