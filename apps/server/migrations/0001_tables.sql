@@ -520,6 +520,27 @@ CREATE TABLE "rate_snapshots" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"order_number" bigint NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"trader_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"items" jsonb NOT NULL,
+	"amount" bigint NOT NULL,
+	"trader_share" bigint NOT NULL,
+	"reason" text NOT NULL,
+	"photos" jsonb NOT NULL,
+	"trader_note" text,
+	"operator_note" text,
+	"decided_by" text,
+	"is_escalated" boolean DEFAULT false NOT NULL,
+	"escalates_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "remittances" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"tracking_code" text NOT NULL,
@@ -629,6 +650,9 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_shop_id_shops_id_fk" FOREIGN KEY ("s
 ALTER TABLE "orders" ADD CONSTRAINT "orders_courier_id_users_id_fk" FOREIGN KEY ("courier_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trader_debts" ADD CONSTRAINT "trader_debts_trader_id_users_id_fk" FOREIGN KEY ("trader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "partner_messages" ADD CONSTRAINT "partner_messages_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_trader_id_users_id_fk" FOREIGN KEY ("trader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "remittances" ADD CONSTRAINT "remittances_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "remittances" ADD CONSTRAINT "remittances_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "remittances" ADD CONSTRAINT "remittances_collector_id_users_id_fk" FOREIGN KEY ("collector_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -709,6 +733,13 @@ CREATE INDEX "orders_courier_load_index" ON "orders" USING btree ("courier_id","
 CREATE INDEX "orders_unassigned_index" ON "orders" USING btree ("origin","id") WHERE "orders"."status" = 'ready' and "orders"."courier_id" is null;--> statement-breakpoint
 CREATE INDEX "rate_limit_windows_expires_at_index" ON "rate_limit_windows" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "rate_snapshots_created_at_index" ON "rate_snapshots" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "refunds_order_id_id_index" ON "refunds" USING btree ("order_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "refunds_order_id_index" ON "refunds" USING btree ("order_id") WHERE "refunds"."closed_at" is null;--> statement-breakpoint
+CREATE INDEX "refunds_buyer_id_closed_at_id_index" ON "refunds" USING btree ("buyer_id","closed_at","id");--> statement-breakpoint
+CREATE INDEX "refunds_trader_id_closed_at_id_index" ON "refunds" USING btree ("trader_id","closed_at","id");--> statement-breakpoint
+CREATE INDEX "refunds_status_id_index" ON "refunds" USING btree ("status","id");--> statement-breakpoint
+CREATE INDEX "refunds_id_index" ON "refunds" USING btree ("id") WHERE "refunds"."is_escalated";--> statement-breakpoint
+CREATE INDEX "refunds_escalates_at_index" ON "refunds" USING btree ("escalates_at") WHERE "refunds"."escalates_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "remittances_tracking_code_index" ON "remittances" USING btree ("tracking_code");--> statement-breakpoint
 CREATE UNIQUE INDEX "remittances_partner_id_partner_reference_index" ON "remittances" USING btree ("partner_id","partner_reference") WHERE "remittances"."sender_id" is null;--> statement-breakpoint
 CREATE INDEX "remittances_partner_reference_index" ON "remittances" USING btree ("partner_reference") WHERE "remittances"."partner_reference" is not null;--> statement-breakpoint

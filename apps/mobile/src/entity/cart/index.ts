@@ -7,6 +7,7 @@ export {
   updateCartLine,
   useCartLines,
   useCartQuantity,
+  useIsCartRestored,
 } from './model/cartStore';
 export { CartButton } from './ui/CartButton';
 export { QuantityStepper } from './ui/QuantityStepper';

@@ -1,10 +1,16 @@
-import { getLineKey, MAX_CART_LINES, MAX_LINE_QUANTITY } from '@qamariya/contracts/orders';
+import {
+  getLineKey,
+  type LineIdentity,
+  MAX_CART_LINES,
+  MAX_LINE_QUANTITY,
+  type OrderLine,
+} from '@qamariya/contracts/orders';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { getLanguage } from '~/shared/i18n';
-import { durableStorage } from '~/shared/storage';
+import { durableStorage, useHasHydrated } from '~/shared/storage';
 import { showToast } from '~/shared/ui';
 
 const CART_FULL = {
@@ -12,30 +18,20 @@ const CART_FULL = {
   ar: 'سلّتك ممتلئة. أتمم الطلب أو احذف منها أولاً',
 };
 
-/** It holds what the cart shows, so that the cart is readable offline. */
-export interface CartLine {
-  productId: string;
-  optionId: string | null;
-  qty: number;
-  /** The unit price that the buyer has agreed to. */
-  price: number;
-  title: string;
-  optionName: string | null;
-  photo: string | null;
+/** It holds what the cart shows, for offline use. `price` is what the buyer has agreed to. */
+export interface CartLine extends OrderLine {
   shopId: string;
   shopName: string;
 }
 
-type LineIdentity = Pick<CartLine, 'productId' | 'optionId'>;
-
 interface CartState {
   lines: CartLine[];
-  /** The latest checkout attempt, with its quantity for each line key. */
-  submission: { id: string; quantities: Record<string, number> } | null;
+  /** The checkout attempts since the last successful one, with their quantities by line key. */
+  submissions: { id: string; quantities: Record<string, number> }[];
 }
 
 const useCartStore = create<CartState>()(
-  persist((): CartState => ({ lines: [], submission: null }), {
+  persist((): CartState => ({ lines: [], submissions: [] }), {
     name: 'cart',
     storage: createJSONStorage(() => durableStorage),
   })
@@ -43,6 +39,10 @@ const useCartStore = create<CartState>()(
 
 function isSameLine(first: LineIdentity, second: LineIdentity): boolean {
   return getLineKey(first) === getLineKey(second);
+}
+
+export function useIsCartRestored(): boolean {
+  return useHasHydrated(useCartStore);
 }
 
 export function useCartLines(): CartLine[] {
@@ -86,21 +86,19 @@ export function removeFromCart(target: LineIdentity): void {
 /** Saves the quantities of a checkout attempt and returns its id for `removeSubmittedLines`. */
 export function markCartSubmitted(): string {
   const id = randomUUID();
-  useCartStore.setState(({ lines }) => ({
-    submission: {
-      id,
-      quantities: Object.fromEntries(lines.map((line) => [getLineKey(line), line.qty])),
-    },
-  }));
+  const { lines, submissions } = useCartStore.getState();
+  const quantities = Object.fromEntries(lines.map((line) => [getLineKey(line), line.qty]));
+  useCartStore.setState({ submissions: [...submissions, { id, quantities }] });
   return id;
 }
 
 /** Removes what a successful checkout ordered, once. Units added since then stay in the cart. */
 export function removeSubmittedLines(submissionId: string): void {
-  const { lines, submission } = useCartStore.getState();
-  if (submission?.id !== submissionId) return;
+  const { lines, submissions } = useCartStore.getState();
+  const submission = submissions.find(({ id }) => id === submissionId);
+  if (!submission) return;
   const remainingLines = lines
     .map((line) => ({ ...line, qty: line.qty - (submission.quantities[getLineKey(line)] ?? 0) }))
     .filter((line) => line.qty > 0);
-  useCartStore.setState({ lines: remainingLines, submission: null });
+  useCartStore.setState({ lines: remainingLines, submissions: [] });
 }

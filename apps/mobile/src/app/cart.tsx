@@ -1,0 +1,2 @@
+export { CartPage as default } from '~/view/checkout';
+export { ErrorBoundary } from '~/widget/access';

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { ShopSalesPage } from '~/view/shop-dashboard';
+import { RequireAccess } from '~/widget/access';
+
+export { ErrorBoundary } from '~/widget/access';
+
+export default function ShopSalesRoute(): ReactNode {
+  return (
+    <RequireAccess>
+      <ShopSalesPage />
+    </RequireAccess>
+  );
+}

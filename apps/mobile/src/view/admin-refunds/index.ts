@@ -1,0 +1,1 @@
+export { AdminRefundsPage } from './ui/AdminRefundsPage';

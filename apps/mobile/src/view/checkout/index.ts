@@ -1,0 +1,3 @@
+export { CartPage } from './ui/CartPage';
+export { CheckoutPage } from './ui/CheckoutPage';
+export { OrderPlacedPage } from './ui/OrderPlacedPage';

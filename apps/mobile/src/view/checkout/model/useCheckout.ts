@@ -1,0 +1,59 @@
+import type { EndpointInput } from '@qamariya/contracts/http';
+import {
+  type Address,
+  type CartItem,
+  MAX_CART_LINES,
+  orderEndpoints,
+  type PayMethod,
+} from '@qamariya/contracts/orders';
+
+import { markCartSubmitted } from '~/entity/cart';
+import { cacheOrder } from '~/entity/order';
+import { type Payment, usePayment } from '~/entity/payment';
+import { setEndpointData } from '~/shared/api';
+import { useFormatters } from '~/shared/i18n';
+
+import { useMessages } from './messages';
+
+interface CheckoutBody {
+  items: CartItem[];
+  payMethod: PayMethod;
+  address: Address;
+  note: string;
+  expectedTotal: number;
+}
+
+export function useCheckout(): {
+  payment: Payment<typeof orderEndpoints.create>;
+  submitCheckout: (body: CheckoutBody) => void;
+} {
+  const t = useMessages();
+  const { formatMoney } = useFormatters();
+  const payment = usePayment(orderEndpoints.create, {
+    onSuccess({ checkoutId, ...page }) {
+      setEndpointData(orderEndpoints.list, getCheckoutInput(checkoutId), page);
+      page.items.forEach(cacheOrder);
+    },
+  });
+
+  function submitCheckout(body: CheckoutBody): void {
+    const requiresPin = body.payMethod === 'wallet';
+    payment.mutate({
+      body,
+      requiresPin,
+      description: t(requiresPin ? 'walletDescription' : 'cashDescription', {
+        total: formatMoney(body.expectedTotal),
+      }),
+      confirmLabel: t('placeOrder'),
+      // The result screen empties the cart, because it also opens for a checkout resolved after a restart.
+      receiptPath: `/checkout/:checkoutId?submissionId=${markCartSubmitted()}`,
+    });
+  }
+
+  return { payment, submitCheckout };
+}
+
+/** The input of `orderEndpoints.list` that selects every order of a checkout. */
+export function getCheckoutInput(checkoutId: string): EndpointInput<typeof orderEndpoints.list> {
+  return { query: { checkoutId, limit: MAX_CART_LINES } };
+}

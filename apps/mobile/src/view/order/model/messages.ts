@@ -1,0 +1,62 @@
+import type { OrderStatus } from '@qamariya/contracts/orders';
+
+import { defineMessages } from '~/shared/i18n';
+
+export const useBuyerHeadlines = defineMessages<OrderStatus>({
+  placed: { en: 'Waiting for the shop', ar: 'طلبك بانتظار قبول المتجر' },
+  accepted: { en: 'Your order is being prepared', ar: 'المتجر يجهّز طلبك' },
+  ready: { en: 'Your order is ready to go', ar: 'طلبك جاهز للتوصيل' },
+  picked_up: { en: 'Your order is on its way', ar: 'طلبك في الطريق إليك' },
+  delivered: { en: 'Your order has arrived', ar: 'وصل طلبك' },
+  cancelled: { en: 'This order was cancelled', ar: 'أُلغي هذا الطلب' },
+});
+
+export const useShopHeadlines = defineMessages<OrderStatus>({
+  placed: { en: 'New order', ar: 'طلب جديد' },
+  accepted: { en: 'Being prepared', ar: 'الطلب قيد التجهيز' },
+  ready: { en: 'Waiting for the courier', ar: 'بانتظار المندوب' },
+  picked_up: { en: 'Out for delivery', ar: 'خرج الطلب للتوصيل' },
+  delivered: { en: 'The buyer has it', ar: 'استلم المشتري طلبه' },
+  cancelled: { en: 'Order cancelled', ar: 'أُلغي الطلب' },
+});
+
+export const useStepLabels = defineMessages<OrderStatus>({
+  placed: { en: 'Ordered', ar: 'تم الطلب' },
+  accepted: { en: 'Accepted by the shop', ar: 'قبله المتجر' },
+  ready: { en: 'Ready for delivery', ar: 'جاهز للتوصيل' },
+  picked_up: { en: 'With the courier', ar: 'مع المندوب' },
+  delivered: { en: 'Delivered', ar: 'تم التسليم' },
+  cancelled: { en: 'Cancelled', ar: 'تم الإلغاء' },
+});
+
+export const useMessages = defineMessages({
+  title: { en: 'Order', ar: 'الطلب' },
+  handoverCode: { en: 'Hand-over code', ar: 'رمز التسليم' },
+  handoverHint: {
+    en: 'Give it to the courier once you have your order',
+    ar: 'أعطه للمندوب بعد استلام طلبك',
+  },
+  acceptDeadline: {
+    en: 'Accept it within {{duration}}, or it is cancelled automatically.',
+    ar: 'اقبل الطلب خلال {{duration}} وإلا أُلغي تلقائياً.',
+  },
+  pickupDeadline: {
+    en: 'It is cancelled automatically unless a courier has it within {{duration}}.',
+    ar: 'يُلغى الطلب تلقائياً إن لم يستلمه المندوب خلال {{duration}}.',
+  },
+  returnedToWallet: { en: '{{total}} is back in your wallet', ar: 'أعدنا {{total}} إلى محفظتك' },
+  held: { en: 'Held from your wallet', ar: 'محجوز من محفظتك' },
+  paidInCash: { en: 'Paid in cash', ar: 'مدفوع نقداً' },
+  note: { en: 'Note for the shop', ar: 'ملاحظة للمتجر' },
+  callBuyer: { en: 'Call the buyer', ar: 'الاتصال بالمشتري' },
+  cancel: { en: 'Cancel order', ar: 'إلغاء الطلب' },
+  cancelQuestion: { en: 'Cancel this order?', ar: 'هل تريد إلغاء الطلب؟' },
+  cancelRefund: {
+    en: '{{total}} returns to your wallet at once.',
+    ar: 'يعود {{total}} إلى محفظتك فوراً.',
+  },
+  orderAgain: { en: 'Order again', ar: 'اطلب مجدداً' },
+  review: { en: 'Write a review', ar: 'قيّم المنتجات' },
+  requestRefund: { en: 'Something wrong? Ask for a refund', ar: 'في الطلب مشكلة؟ اطلب الاسترداد' },
+  refundDeadline: { en: 'Possible until {{time}}', ar: 'متاح حتى {{time}}' },
+});

@@ -1,0 +1,1 @@
+export { RefundRequestPage } from './ui/RefundRequestPage';

@@ -1,0 +1,3 @@
+export { ShopDashboardPage } from './ui/ShopDashboardPage';
+export { ShopOrdersPage } from './ui/ShopOrdersPage';
+export { ShopSalesPage } from './ui/ShopSalesPage';

@@ -1,0 +1,82 @@
+import type { Shop } from '@qamariya/contracts/catalog';
+import type { ShopDashboard } from '@qamariya/contracts/orders';
+import { getAdenDate } from '@qamariya/contracts/time';
+import { router } from 'expo-router';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useFormatters } from '~/shared/i18n';
+import {
+  Amount,
+  Banner,
+  BarChart,
+  Card,
+  DetailRow,
+  Divider,
+  StatTile,
+  Text,
+  Touchable,
+} from '~/shared/ui';
+
+import { useMessages } from '../model/messages';
+
+export function ShopFigures({
+  shop,
+  dashboard,
+}: {
+  shop: Shop;
+  dashboard: ShopDashboard;
+}): ReactNode {
+  const t = useMessages();
+  const { formatDate, formatMoney } = useFormatters();
+  const { earnings, heldAmount, debt, productCount, lowStockCount } = dashboard;
+  const today = getAdenDate(new Date());
+  const tiles = [
+    { label: t('products'), value: productCount, tone: 'ink', path: '/shop/products' },
+    {
+      label: t('lowStock'),
+      value: lowStockCount,
+      tone: lowStockCount > 0 ? 'amber' : 'ink',
+      path: '/shop/products?filter=low_stock',
+    },
+    {
+      label: t('rating'),
+      value: shop.rating?.toFixed(1) ?? '–',
+      tone: 'ink',
+      path: '/shop/reviews',
+    },
+  ] as const;
+
+  return (
+    <View className="gap-2.5">
+      <Card>
+        <View>
+          <Text variant="small" tone="muted">
+            {t('earned', { days: earnings.length })}
+          </Text>
+          <Amount amount={earnings.reduce((sum, day) => sum + day.amount, 0)} variant="title" />
+        </View>
+        <BarChart
+          label={t('chart')}
+          bars={earnings.map(({ date, amount }) => ({
+            label: date === today ? t('today') : formatDate(date, 'D MMM'),
+            value: amount,
+          }))}
+        />
+        <Divider />
+        <DetailRow label={t('held')}>{formatMoney(heldAmount)}</DetailRow>
+      </Card>
+      {debt > 0 && (
+        <Banner tone="amber" icon={Undo} message={t('debt', { amount: formatMoney(debt) })} />
+      )}
+      <View className="flex-row gap-2">
+        {tiles.map(({ path, ...tile }) => (
+          <Touchable key={path} className="flex-1 flex-row" onPress={() => router.push(path)}>
+            <StatTile {...tile} />
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import type { LineChange } from '@qamariya/contracts/orders';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { type CartLine, removeFromCart, updateCartLine } from '~/entity/cart';
+import { useOrderMessages } from '~/entity/order';
+import { useFormatters } from '~/shared/i18n';
+import { Banner, Button } from '~/shared/ui';
+
+import { useMessages } from '../model/messages';
+
+/** Says what changed in a line. The button applies only the change that the message names. */
+export function LineChangePrompt({
+  line,
+  change,
+}: {
+  line: CartLine;
+  change: LineChange;
+}): ReactNode {
+  const t = useMessages();
+  const orderText = useOrderMessages();
+  const { formatMoney } = useFormatters();
+  const { cause, qty, price } = change;
+
+  function getResolution(): { label: string; onPress: () => void } {
+    if (qty === 0) return { label: t('removeLine'), onPress: () => removeFromCart(line) };
+    if (cause === 'shortage')
+      return { label: t('acceptQuantity'), onPress: () => updateCartLine(line, { qty }) };
+    return { label: t('acceptPrice'), onPress: () => updateCartLine(line, { price }) };
+  }
+
+  return (
+    <View className="gap-2">
+      <Banner
+        tone="amber"
+        icon={TriangleAlert}
+        message={
+          cause === 'shortage'
+            ? orderText('stockLeft', { count: qty })
+            : t(cause, { oldPrice: formatMoney(line.price), newPrice: formatMoney(price) })
+        }
+      />
+      <Button {...getResolution()} variant="neutral" compact />
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+export { RefundActions } from './ui/RefundActions';
+export { RefundCard } from './ui/RefundCard';

@@ -1,0 +1,38 @@
+import { defineMessages } from '~/shared/i18n';
+
+export const useMessages = defineMessages({
+  title: { en: 'Refund of {{amount}}', ar: 'استرداد {{amount}}' },
+  requested: { en: 'Waiting for the shop', ar: 'بانتظار المتجر' },
+  disputed: { en: 'With our staff', ar: 'لدى موظفينا' },
+  refunded: { en: 'Refunded', ar: 'تم الاسترداد' },
+  rejected: { en: 'Rejected', ar: 'مرفوض' },
+  withdrawn: { en: 'Withdrawn', ar: 'تم التراجع' },
+  reason: { en: 'The buyer’s reason', ar: 'سبب الاسترداد' },
+  traderNote: { en: 'The shop’s answer', ar: 'رد المتجر' },
+  operatorNote: { en: 'Our decision', ar: 'قرار قمرية' },
+  photo: { en: 'Photo {{number}}', ar: 'الصورة {{number}}' },
+  escalation: {
+    en: 'The shop can answer until {{time}}. After that our staff decide.',
+    ar: 'آخر موعد لرد المتجر: {{time}}. بعده يفصل موظفونا في الطلب.',
+  },
+  paidToBuyer: { en: 'The money is in your wallet.', ar: 'أُضيف المبلغ إلى محفظتك.' },
+  traderShare: { en: 'The shop’s share, after commission', ar: 'ما يتحمله المتجر بعد ردّ العمولة' },
+  debt: {
+    en: 'The shop’s share is taken from its next sales.',
+    ar: 'يُخصم ما يتحمله المتجر من مبيعاته التالية.',
+  },
+  agree: { en: 'Refund', ar: 'ردّ المبلغ' },
+  pinDescription: {
+    en: 'Pay {{amount}} to refund order {{number}}',
+    ar: 'دفع {{amount}} لردّ مبلغ الطلب {{number}}',
+  },
+  dispute: { en: 'Object', ar: 'اعتراض' },
+  disputeTitle: { en: 'Object to the refund', ar: 'الاعتراض على الاسترداد' },
+  disputeHint: { en: 'The buyer and our staff will read this', ar: 'سيطّلع عليه المشتري وموظفونا' },
+  disputeConfirm: { en: 'Send to our staff', ar: 'إرسال إلى موظفي قمرية' },
+  withdraw: { en: 'Withdraw the request', ar: 'التراجع عن الاسترداد' },
+  withdrawQuestion: {
+    en: 'Withdraw your refund request?',
+    ar: 'هل تريد التراجع عن طلب الاسترداد؟',
+  },
+});
