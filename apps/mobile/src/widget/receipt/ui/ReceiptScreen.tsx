@@ -26,6 +26,8 @@ interface ReceiptScreenProps {
   highlightText?: string;
   /** The route that starts the same payment again. */
   repeatPath?: string;
+  /** Stays visible above the share button and is never shared. */
+  notice?: ReactNode;
   /** Shown below the receipt and never shared. */
   children?: ReactNode;
 }
@@ -36,6 +38,7 @@ export function ReceiptScreen({
   highlight,
   highlightText,
   repeatPath,
+  notice,
   children,
 }: ReceiptScreenProps): ReactNode {
   const t = useMessages();
@@ -70,6 +73,7 @@ export function ReceiptScreen({
       tinted
       footer={
         <>
+          {notice}
           <ErrorBanner error={sharing.error} />
           <Button
             label={t('share')}

@@ -29,6 +29,8 @@ interface ReviewQueueProps<Details extends z.ZodType> extends CasePresentation<D
   searchLabel: string;
   /** Controls in the list's header. */
   actions?: ReactNode;
+  /** Shown above the search field, for example a link to a related page. */
+  header?: ReactNode;
 }
 
 /** The screen of every operator queue. The route's `case` parameter selects the open case. */
@@ -36,6 +38,7 @@ export function ReviewQueue<Details extends z.ZodType>({
   icon,
   searchLabel,
   actions,
+  header,
   ...presentation
 }: ReviewQueueProps<Details>): ReactNode {
   const t = useMessages();
@@ -81,6 +84,7 @@ export function ReviewQueue<Details extends z.ZodType>({
       }>
       <Screen title={queue.title[language]} topLevel={isWide} actions={actions} scroll={false}>
         <View className="gap-1 px-5 pb-1">
+          {header}
           <SearchField label={searchLabel} value={searchText} onChange={setSearchText} />
           <ChipGroup
             label={common('status')}
