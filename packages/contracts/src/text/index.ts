@@ -1,4 +1,12 @@
-export { foldName, foldText, isSameName, isShortenedName, maskName, nameSchema } from './names';
+export {
+  foldName,
+  foldText,
+  getFirstName,
+  isSameName,
+  isShortenedName,
+  maskName,
+  nameSchema,
+} from './names';
 export { cleanText, normalizeDigits, stripDirectionMarks } from './normalize';
 export { formatPhone, getPhoneCountry, parsePhone, phoneSchema } from './phone';
 export { formatReference } from './reference';

@@ -66,6 +66,13 @@ export function isShortenedName(typedName: string, fullName: string): boolean {
   return matchCount === typedRest.length;
 }
 
+/** Returns the first part of a name as it was written, such as فاطمة or عبد الله. */
+export function getFirstName(name: string): string {
+  const [first = '', second = ''] = cleanText(name).split(' ');
+  const isCompound = NAME_PREFIXES.has(foldText(first)) || NAME_SUFFIXES.has(foldText(second));
+  return isCompound ? `${first} ${second}` : first;
+}
+
 function maskWord(word: string, maxVisibleCount: number): string {
   const letters = [...word.replace(/^ال(?=.)/, '')];
   return `${letters.slice(0, Math.min(maxVisibleCount, letters.length - 1)).join('')}***`;

@@ -1,0 +1,2 @@
+export { OutboundQueuePage as default } from '~/view/admin-remittances';
+export { ErrorBoundary } from '~/widget/access';

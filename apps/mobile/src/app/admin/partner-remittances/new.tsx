@@ -1,0 +1,2 @@
+export { InboundFormPage as default } from '~/view/admin-remittances';
+export { ErrorBoundary } from '~/widget/access';

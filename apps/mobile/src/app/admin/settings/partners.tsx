@@ -1,0 +1,2 @@
+export { PartnersPage as default } from '~/view/admin-partners';
+export { ErrorBoundary } from '~/widget/access';

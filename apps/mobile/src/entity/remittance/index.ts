@@ -1,0 +1,4 @@
+export { useRemittanceLabels } from './model/messages';
+export { REMITTANCE_STATUS_TONES } from './model/statusTones';
+export { RemittanceTimeline } from './ui/RemittanceTimeline';
+export { TrackingCode } from './ui/TrackingCode';

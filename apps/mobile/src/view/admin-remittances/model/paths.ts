@@ -1,0 +1,2 @@
+export const QUEUE_PATH = '/admin/partner-remittances';
+export const INBOUND_PATH = `${QUEUE_PATH}/inbound`;

@@ -1,0 +1,1 @@
+export { RemittancePage } from './ui/RemittancePage';
