@@ -52,10 +52,11 @@ export async function chooseFile(
   await chooser.setFiles({ name, mimeType, buffer });
 }
 
-/** Draws a camera frame that shows a QR code, for the `cameraImage` option of `openApp`. */
+/** Draws a camera frame that shows `image`, for the `cameraImage` option of `openApp`. */
+export function drawCameraFrame(image) {
+  return sharp(image).resize(640, 480, { fit: 'contain', background: 'white' }).jpeg().toBuffer();
+}
+
 export async function drawQrFrame(content) {
-  return sharp(await QRCode.toBuffer(content, { width: 480 }))
-    .resize(640, 480, { fit: 'contain', background: 'white' })
-    .jpeg()
-    .toBuffer();
+  return drawCameraFrame(await QRCode.toBuffer(content, { width: 480 }));
 }
