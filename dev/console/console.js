@@ -30,7 +30,27 @@ async function refreshBiller() {
   }
 }
 
+const remittanceSelect = document.getElementById('partner-remittances');
+const partnerStatusButtons = document.querySelectorAll('[data-partner-status]');
+
+async function refreshPartner() {
+  const { items } = await requestJson('partner/remittances');
+  if (remittanceSelect.dataset.rendered === JSON.stringify(items)) return;
+  remittanceSelect.dataset.rendered = JSON.stringify(items);
+
+  const selectedId = remittanceSelect.value;
+  remittanceSelect.replaceChildren(
+    ...items.map(
+      ({ id, description, status }) =>
+        new Option(`${description}: ${status}`, id, false, id === selectedId)
+    )
+  );
+  for (const control of [remittanceSelect, ...partnerStatusButtons])
+    control.disabled = items.length === 0;
+}
+
 async function refreshPage() {
+  await refreshPartner();
   await refreshBiller();
   const [messages, clock] = await Promise.all([requestJson('sms'), requestJson('clock')]);
   renderRows(
@@ -54,6 +74,18 @@ for (const button of document.querySelectorAll('[data-biller-outcome]')) {
     await refreshBiller();
   });
 }
+
+for (const button of partnerStatusButtons) {
+  button.addEventListener('click', async () => {
+    await requestJson(`partner/remittances/${remittanceSelect.value}`, {
+      status: button.dataset.partnerStatus,
+    });
+    await refreshPartner();
+  });
+}
+document
+  .getElementById('partner-inbound')
+  .addEventListener('click', () => requestJson('partner/inbound', {}));
 
 const accounts = await requestJson('accounts');
 renderRows(

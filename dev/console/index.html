@@ -31,6 +31,17 @@
           <button data-biller-outcome="timeout">Timeout</button>
         </section>
         <section>
+          <h2>Partner: Gulf Bridge</h2>
+          <p>Sends a signed callback about one of the open remittances that it holds.</p>
+          <p><select id="partner-remittances" aria-label="Open remittances"></select></p>
+          <button data-partner-status="available">Available</button>
+          <button data-partner-status="paid">Paid</button>
+          <button data-partner-status="failed">Failed</button>
+          <p>
+            <button id="partner-inbound">Send 500 SAR to the account with a long history</button>
+          </p>
+        </section>
+        <section>
           <h2>Clock</h2>
           <p id="clock"></p>
           <button data-advance-seconds="60">+1 minute</button>

@@ -18,6 +18,7 @@ export { useCommonMessages } from './messages';
 export { Overlay } from './Overlay';
 export { PinPad } from './PinPad';
 export { ProgressBar } from './ProgressBar';
+export { RadioCard } from './RadioCard';
 export { Screen, type ScreenProps } from './Screen';
 export { SearchField } from './SearchField';
 export { Section } from './Section';

@@ -1,5 +1,4 @@
 import type { PayMethod } from '@qamariya/contracts/orders';
-import { clsx } from 'clsx';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
@@ -7,7 +6,7 @@ import { View } from 'react-native';
 
 import { useOrderMessages } from '~/entity/order';
 import { useFormatters } from '~/shared/i18n';
-import { ListRow, Section, Touchable } from '~/shared/ui';
+import { RadioCard, Section } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
 
@@ -52,33 +51,15 @@ export function PayMethodSection({
   return (
     <Section title={t('payMethod')}>
       <View role="radiogroup" aria-label={t('payMethod')} className="mt-1 gap-2">
-        {options.map(({ payMethod, ...row }) => {
-          const isSelected = payMethod === value;
-          const isDisabled = payMethod === 'wallet' && walletRestriction !== undefined;
-          const markerClass = isSelected
-            ? 'border-[7px] border-brand-600'
-            : 'border-2 border-ink-400';
-          return (
-            <Touchable
-              key={payMethod}
-              role="radio"
-              aria-checked={isSelected}
-              disabled={isDisabled}
-              onPress={() => onChange(payMethod)}
-              className={clsx(
-                'rounded-2xl border-2 px-3 py-1',
-                isSelected ? 'border-brand-600' : 'border-ink-100',
-                isDisabled && 'bg-ink-50'
-              )}>
-              <ListRow
-                {...row}
-                trailing={
-                  !isDisabled && <View className={clsx('h-6 w-6 rounded-full', markerClass)} />
-                }
-              />
-            </Touchable>
-          );
-        })}
+        {options.map(({ payMethod, ...row }) => (
+          <RadioCard
+            key={payMethod}
+            {...row}
+            selected={payMethod === value}
+            disabled={payMethod === 'wallet' && walletRestriction !== undefined}
+            onPress={() => onChange(payMethod)}
+          />
+        ))}
       </View>
     </Section>
   );

@@ -25,5 +25,5 @@ export const useMessages = defineMessages({
     en: 'It was sent to another number, so it cannot go into your wallet. The receiver can take it in cash.',
     ar: 'الحوالة مرسلة إلى رقم غير رقمك فلا تُودع في محفظتك، ويمكن لصاحبها استلامها نقداً.',
   },
-  branches: { en: 'Find a branch', ar: 'عناوين الفروع' },
+  branches: { en: 'Our branches', ar: 'عناوين الفروع' },
 });

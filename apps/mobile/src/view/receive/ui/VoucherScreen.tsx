@@ -1,11 +1,10 @@
 import type { Money } from '@qamariya/contracts/money';
 import type { Voucher } from '@qamariya/contracts/remittances';
-import { router } from 'expo-router';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 
+import { BranchList } from '~/entity/branch';
 import { TrackingCode, useRemittanceLabels } from '~/entity/remittance';
-import { Banner, Button } from '~/shared/ui';
+import { Banner, Section } from '~/shared/ui';
 import { ReceiptScreen } from '~/widget/receipt';
 
 import { useMessages } from '../model/messages';
@@ -35,13 +34,9 @@ export function VoucherScreen({
       notice={
         voucher.reason === 'not_receiver' && <Banner tone="amber" message={t('notReceiver')} />
       }>
-      <Button
-        label={t('branches')}
-        icon={MapPin}
-        variant="text"
-        compact
-        onPress={() => router.push('/cash')}
-      />
+      <Section title={t('branches')}>
+        <BranchList />
+      </Section>
     </ReceiptScreen>
   );
 }

@@ -7,6 +7,7 @@ export const useMessages = defineMessages({
   readyAtOnce: { en: 'ready at once', ar: 'جاهزة للاستلام فوراً' },
   collectedInCash: { en: 'cash at their branches', ar: 'تُستلم نقداً من فروعها' },
   feeOf: { en: 'Fee {{fee}}', ar: 'الرسوم {{fee}}' },
+  feeAndTotal: { en: 'Fee {{fee}} · total {{total}}', ar: 'الرسوم {{fee}} · الإجمالي {{total}}' },
   feeWithRate: { en: 'Fee ({{rate}})', ar: 'الرسوم ({{rate}})' },
   minimumFee: { en: 'minimum', ar: 'الحد الأدنى' },
   recent: { en: 'Recent receivers', ar: 'أرسلت إليهم مؤخراً' },
@@ -18,7 +19,7 @@ export const useMessages = defineMessages({
   },
   amountQuestion: { en: 'How much for {{name}}?', ar: 'كم ترسل إلى {{name}}؟' },
   receives: { en: '{{name}} receives', ar: 'يصل إلى {{name}}' },
-  compare: { en: 'Compare the total', ar: 'قارن الإجمالي بين الشبكات' },
+  compare: { en: 'Compare networks', ar: 'قارن بين الشبكات' },
   overBalance: {
     en: 'The total is more than your balance',
     ar: 'الإجمالي مع الرسوم أكبر من رصيدك',

@@ -11,10 +11,14 @@ import { useRemittanceLabels } from '~/entity/remittance';
 import { useEndpointQuery } from '~/shared/api';
 import { useCountries } from '~/shared/form';
 
+import { useMessages } from './messages';
+
 /** The own network or a partner. */
 export interface Network {
   partnerId: string | null;
   name: string;
+  /** A short phrase on how the receiver gets the money. */
+  payout: string;
   countries: string[];
   feeBasisPoints: number;
   minimumFees?: Tariff['minimumFees'];
@@ -44,6 +48,7 @@ function listDestinations(countries: Country[], networks: Network[]): Destinatio
 }
 
 export function useDestinations(): DestinationsQuery {
+  const t = useMessages();
   const getLabel = useRemittanceLabels();
   const tariff = useEndpointQuery(remittanceEndpoints.getTariff, {}, { persist: true });
   const partners = useEndpointQuery(partnerEndpoints.list, {}, { persist: true });
@@ -57,11 +62,12 @@ export function useDestinations(): DestinationsQuery {
   const ownNetwork = {
     partnerId: null,
     name: getLabel('ownNetwork'),
+    payout: t('readyAtOnce'),
     countries: [OWN_NETWORK_COUNTRY],
     ...tariff.data,
   };
   const partnerNetworks = partners.data.items
-    .map((partner) => ({ ...partner, partnerId: partner.id }))
+    .map((partner) => ({ ...partner, partnerId: partner.id, payout: t('collectedInCash') }))
     .sort((first, second) => first.feeBasisPoints - second.feeBasisPoints);
   return {
     ...status,

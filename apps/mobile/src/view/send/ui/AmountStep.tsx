@@ -21,7 +21,7 @@ export function AmountStep({ position, draft, onContinue, ...choice }: SendStepP
     <StepScreen
       position={position}
       question={t('amountQuestion', { name: quote.firstName })}
-      hint={`${network.name} · ${t(network.partnerId === null ? 'readyAtOnce' : 'collectedInCash')}`}
+      hint={`${network.name} · ${network.payout}`}
       footer={
         <>
           {balance !== undefined && quote.total > balance && (
