@@ -24,6 +24,7 @@ export {
 export {
   calculateAdSpend,
   calculateMaxImpressions,
+  MAX_AD_BUDGET,
   MAX_SCHEDULE_DAYS,
   MIN_AD_BUDGET,
 } from './limits';

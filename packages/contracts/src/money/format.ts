@@ -11,10 +11,15 @@ export function formatDecimal(value: number, decimals: number): string {
 
 const groupingFormat = new Intl.NumberFormat('en-US');
 
+/** Formats an integer with Western digits and thousands separators, such as "12,500". */
+export function formatCount(count: number): string {
+  return groupingFormat.format(count);
+}
+
 /** Formats minor units with Western digits and thousands separators, such as "1,200.50". */
 export function formatAmount(amount: number, currency: Currency): string {
   return formatDecimal(amount, CURRENCY_DECIMALS[currency]).replace(/\d+/, (integerPart) =>
-    groupingFormat.format(Number(integerPart))
+    formatCount(Number(integerPart))
   );
 }
 

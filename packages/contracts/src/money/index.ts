@@ -11,5 +11,5 @@ export {
   type Money,
   moneySchema,
 } from './currency';
-export { formatAmount, formatBasisPoints, formatDecimal, formatMoney } from './format';
+export { formatAmount, formatBasisPoints, formatCount, formatDecimal, formatMoney } from './format';
 export { createTypedAmountSchema, parseAmount, parseDecimal, type ParsedNumber } from './parse';

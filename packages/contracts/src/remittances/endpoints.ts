@@ -59,7 +59,7 @@ export const remittanceEndpoints = {
     method: 'GET',
     path: '/remittances/tariff',
     summary: 'Get the fee of the own network',
-    access: 'subscriber',
+    access: 'public',
     response: tariffSchema,
   }),
   listRecentReceivers: defineEndpoint({

@@ -13,8 +13,6 @@ const boundedFields = Object.fromEntries(
 
 /** The settings that are terms of the service. The others are internal controls. */
 const publicSettingsSchema = z.object({
-  minimumFeeUsd: z.int(),
-  minimumFeeSar: z.int(),
   remittanceExpiryDays: z.int(),
   withdrawalExpiryHours: z.int(),
   maxOpenCashOrders: z.int(),

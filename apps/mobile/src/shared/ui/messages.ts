@@ -39,6 +39,7 @@ export const useControlMessages = defineMessages({
   deleteDigit: { en: 'Delete last digit', ar: 'حذف آخر رقم' },
   digitsEntered: { en: 'Digits entered: {{length}}', ar: 'عدد الأرقام المدخلة: {{length}}' },
   rating: { en: '{{rating}} out of 5', ar: '{{rating}} من 5' },
+  version: { en: 'Qamariya {{version}}', ar: 'قمرية، الإصدار {{version}}' },
   discardTitle: { en: 'Leave without saving?', ar: 'الخروج دون حفظ؟' },
   discardMessage: { en: 'What you entered will be lost.', ar: 'ستفقد ما أدخلته.' },
   discard: { en: 'Leave', ar: 'خروج' },

@@ -53,9 +53,9 @@ describe('PATCH /admin/settings', () => {
 
 describe('GET /company', () => {
   it('shows a changed setting to a visitor', async () => {
-    await updateSettings({ minimumFeeUsd: 40 });
+    await updateSettings({ withdrawalExpiryHours: 40 });
     const { settings } = await server.call(settingsEndpoints.getCompany);
-    expect(settings.minimumFeeUsd).toBe(40);
+    expect(settings.withdrawalExpiryHours).toBe(40);
   });
 
   it('omits internal controls', async () => {

@@ -5,6 +5,8 @@ export const useMessages = defineMessages({
   afternoon: { en: 'Good afternoon', ar: 'مساء الخير' },
   evening: { en: 'Good evening', ar: 'مساء الخير' },
   scan: { en: 'Scan a QR code', ar: 'مسح رمز QR' },
+  notices: { en: 'Notifications', ar: 'الإشعارات' },
+  nextAd: { en: 'Next ad', ar: 'الإعلان التالي' },
   send: { en: 'Send', ar: 'إرسال حوالة' },
   receive: { en: 'Receive', ar: 'استلام حوالة' },
   transfer: { en: 'Transfer', ar: 'تحويل لمشترك' },

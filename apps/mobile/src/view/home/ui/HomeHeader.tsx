@@ -10,6 +10,7 @@ import { useSessionUser } from '~/shared/session';
 import { IconButton, Mark, Text } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
+import { NoticeBell } from './NoticeBell';
 
 const SCANNABLE_PATHS = ['/transfer', '/receive'];
 
@@ -36,6 +37,7 @@ export function HomeHeader(): ReactNode {
         </Text>
       </View>
       <IconButton icon={ScanLine} label={t('scan')} onPress={() => setIsScanning(true)} />
+      <NoticeBell />
       {isScanning && (
         <QrScannerSheet
           paths={SCANNABLE_PATHS}

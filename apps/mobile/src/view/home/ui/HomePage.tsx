@@ -1,19 +1,22 @@
+import { adEndpoints } from '@qamariya/contracts/ads';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { RateStrip } from '~/entity/rate';
 import { useProfileRefresh } from '~/entity/user';
 import { BalanceCard, useWallets } from '~/entity/wallet';
-import { queryClient } from '~/shared/api';
+import { queryClient, useEndpointQuery } from '~/shared/api';
 import { OfflineBanner, QueryView } from '~/shared/query';
 import { Screen, Skeleton } from '~/shared/ui';
 
+import { AdCarousel } from './AdCarousel';
 import { HomeHeader } from './HomeHeader';
 import { RecentActivity } from './RecentActivity';
 import { ServiceTiles } from './ServiceTiles';
 
 export function HomePage(): ReactNode {
   const wallets = useWallets();
+  const ads = useEndpointQuery(adEndpoints.listFeed, {}).data?.items ?? [];
   useProfileRefresh();
 
   return (
@@ -25,6 +28,7 @@ export function HomePage(): ReactNode {
       </QueryView>
       <RateStrip />
       <ServiceTiles />
+      {ads.length > 0 && <AdCarousel ads={ads} />}
       <RecentActivity />
     </Screen>
   );

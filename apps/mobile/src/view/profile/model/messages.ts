@@ -38,5 +38,4 @@ export const useMessages = defineMessages({
     en: 'You will need a new SMS code and your PIN to sign in again.',
     ar: 'ستحتاج إلى رمز تحقق جديد ورمزك السري للدخول مرة أخرى.',
   },
-  version: { en: 'Qamariya {{version}}', ar: 'قمرية، الإصدار {{version}}' },
 });

@@ -1,5 +1,4 @@
 import { formatPhone } from '@qamariya/contracts/text';
-import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Bell from 'lucide-react-native/icons/bell';
@@ -18,6 +17,7 @@ import {
   Card,
   IconButton,
   ListRow,
+  ReleaseNumber,
   requestConfirmation,
   Screen,
   Section,
@@ -95,9 +95,7 @@ export function ProfilePage(): ReactNode {
         <LanguageChoice />
       </Section>
       <Button label={t('signOut')} variant="danger" onPress={confirmSignOut} />
-      <Text variant="caption" tone="muted" align="center">
-        {t('version', { version: Constants.expoConfig?.version ?? '' })}
-      </Text>
+      <ReleaseNumber />
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import { STACK_OPTIONS } from '~/shared/theme';
 import { ConfirmationSheet, DirectionView, ToastHost } from '~/shared/ui';
 
 import { useIsAppReady } from '../model/useIsAppReady';
+import { usePushMessages } from '../model/usePushMessages';
 
 void preventAutoHideAsync();
 
@@ -19,6 +20,7 @@ export function RootLayout(): ReactNode {
   const isReady = useIsAppReady();
   const isSignedOut = useSessionUser() === null;
   const direction = useIsRtl() ? 'rtl' : 'ltr';
+  usePushMessages();
 
   useEffect(() => {
     if (isReady) hideSplashScreen();

@@ -1,0 +1,2 @@
+export { AdminContactsPage as default } from '~/view/admin-settings';
+export { ErrorBoundary } from '~/widget/access';

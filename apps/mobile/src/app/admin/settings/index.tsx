@@ -1,0 +1,2 @@
+export { AdminSettingsPage as default } from '~/view/admin-settings';
+export { ErrorBoundary } from '~/widget/access';

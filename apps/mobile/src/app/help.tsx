@@ -1,0 +1,2 @@
+export { HelpPage as default } from '~/view/help';
+export { ErrorBoundary } from '~/widget/access';

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { NoticeSettingsPage } from '~/view/notices';
+import { RequireAccess } from '~/widget/access';
+
+export { ErrorBoundary } from '~/widget/access';
+
+export default function NoticeSettingsRoute(): ReactNode {
+  return (
+    <RequireAccess>
+      <NoticeSettingsPage />
+    </RequireAccess>
+  );
+}

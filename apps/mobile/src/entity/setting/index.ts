@@ -1,0 +1,1 @@
+export { useQuantityLabels } from './model/messages';

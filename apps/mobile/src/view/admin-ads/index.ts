@@ -1,0 +1,1 @@
+export { AdminAdsPage } from './ui/AdminAdsPage';

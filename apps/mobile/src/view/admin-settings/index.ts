@@ -1,0 +1,2 @@
+export { AdminContactsPage } from './ui/AdminContactsPage';
+export { AdminSettingsPage } from './ui/AdminSettingsPage';

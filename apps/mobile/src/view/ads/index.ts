@@ -1,0 +1,2 @@
+export { AdPage } from './ui/AdPage';
+export { AdsPage } from './ui/AdsPage';

@@ -1,0 +1,1 @@
+export { NewAdPage } from './ui/NewAdPage';

@@ -1,0 +1,2 @@
+export { NoticeSettingsPage } from './ui/NoticeSettingsPage';
+export { NoticesPage } from './ui/NoticesPage';

@@ -1,0 +1,56 @@
+import { adEndpoints, adQueue } from '@qamariya/contracts/ads';
+
+import { chooseFile, drawPicture, getButton, getField, getSheet, pressButton } from '../browser';
+import { defineScreen } from './capture';
+
+async function findAdPath(advertiser, status) {
+  const { items } = await advertiser.call(adEndpoints.list);
+  return `/ads/${items.findLast((ad) => ad.status === status).id}`;
+}
+
+async function fillContent({ page, pick }) {
+  await getField(page, pick('Title', 'العنوان')).fill(
+    pick('Adeni incense for Eid', 'بخور عدني أصلي للعيد')
+  );
+  await pressButton(page, pick(/^Opens/, /^وجهة الإعلان/));
+  await pressButton(getSheet(page), pick('Store', 'المتجر'));
+  await chooseFile(
+    page,
+    pick('Add photo', 'إضافة صورة'),
+    await drawPicture('amphora', { background: '#F3DFC1' })
+  );
+  await getButton(page, pick('Remove photo', 'حذف الصورة')).waitFor();
+}
+
+async function openScheduleStep({ page, pick }) {
+  await fillContent({ page, pick });
+  await pressButton(page, pick('Continue', 'متابعة'));
+  await page.getByRole('radiogroup').waitFor();
+}
+
+defineScreen('ads-register', { as: 'regular', path: '/ads' });
+defineScreen('ads-list', { as: 'advertiser', path: '/ads' });
+defineScreen('ad-live', { as: 'advertiser', path: ({ account }) => findAdPath(account, 'live') });
+defineScreen('ad-rejected', {
+  as: 'advertiser',
+  path: ({ account }) => findAdPath(account, 'rejected'),
+});
+defineScreen('new-ad-content', { as: 'advertiser', path: '/ads/new', prepare: fillContent });
+defineScreen('new-ad-schedule', { as: 'advertiser', path: '/ads/new', prepare: openScheduleStep });
+defineScreen('new-ad-budget', {
+  as: 'advertiser',
+  path: '/ads/new',
+  async prepare({ page, pick }) {
+    await openScheduleStep({ page, pick });
+    await pressButton(page, pick('Continue', 'متابعة'));
+    await getField(page, pick('Amount', 'المبلغ')).fill('25,000');
+  },
+});
+defineScreen('admin-ad-case', {
+  as: 'operator',
+  async path({ account }) {
+    const { items } = await account.call(adQueue.list);
+    return `/admin/ads?case=${items[0].id}`;
+  },
+  wide: true,
+});
