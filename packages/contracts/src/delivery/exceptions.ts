@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineEndpoint, emptySchema, idParamsSchema, idSchema, type Wire } from '../http';
 import type { LocalizedText } from '../language';
 import { ORDER_STATUSES } from '../orders';
-import { defineQueue, reasonSchema } from '../queues';
+import { defineQueue } from '../queues';
 
 export const EXCEPTION_KINDS = ['short_cash', 'proof_photo', 'conflict'] as const;
 export type ExceptionKind = (typeof EXCEPTION_KINDS)[number];
@@ -87,7 +87,7 @@ export const exceptionEndpoints = {
     summary: 'Close a delivery exception with one of its open resolutions',
     access: 'operator',
     params: idParamsSchema,
-    body: z.object({ resolution: resolutionSchema, reason: reasonSchema }),
+    body: exceptionQueue.reject.body.extend({ resolution: resolutionSchema }),
     response: emptySchema,
   }),
 };

@@ -14,7 +14,14 @@ import { couriers, deliveries } from '#schema/delivery';
 import { orders } from '#schema/orders';
 
 import { dispatchJobs, listOnDutyCouriers, unassignJob } from './dispatch';
-import { getCourierId, getJobStage, IS_UNASSIGNED, type JobRows, updateDelivery } from './job-rows';
+import {
+  getCourierId,
+  getJobStage,
+  IS_UNASSIGNED,
+  type JobRows,
+  lockAvailableJobs,
+  updateDelivery,
+} from './job-rows';
 
 const BATCH_SIZE = 100;
 const REASSIGN_RETRY_MS = MINUTE_MS;
@@ -41,21 +48,6 @@ async function buildAssignableFilter(executor: Executor): Promise<SQL | undefine
     return and(eq(orders.origin, origin), fitsLimit);
   });
   return originFilters.length === 0 ? undefined : and(IS_UNASSIGNED, or(...originFilters));
-}
-
-/** Locks both rows of each matching job, and skips the jobs that another transaction holds. */
-function lockAvailableJobs(
-  tx: Transaction,
-  filter: SQL | undefined,
-  limit: number
-): Promise<JobRows[]> {
-  return tx
-    .select({ order: orders, delivery: deliveries })
-    .from(orders)
-    .innerJoin(deliveries, eq(deliveries.orderId, orders.id))
-    .where(filter)
-    .limit(limit)
-    .for('no key update', { skipLocked: true });
 }
 
 /** Assigns waiting orders, oldest first, in one transaction for each batch. */

@@ -8,7 +8,8 @@ import { commonRefusals } from '@qamariya/contracts/http';
 import type { LocalizedText } from '@qamariya/contracts/language';
 import { isOrderOpen } from '@qamariya/contracts/orders';
 import { getNextState } from '@qamariya/contracts/state-machine';
-import { eq, sql } from 'drizzle-orm';
+import { normalizeDigits } from '@qamariya/contracts/text';
+import { eq, type SQL, sql } from 'drizzle-orm';
 
 import { sendNotice } from '#modules/notices';
 import { getOrderViewer, lockOrder, type OrderRow } from '#modules/orders';
@@ -26,6 +27,12 @@ export interface JobRows {
 // Literals instead of parameters, so that a prepared statement can use the partial indexes.
 export const IS_OPEN_JOB = sql`${orders.status} in ('ready', 'picked_up')`;
 export const IS_UNASSIGNED = sql`${orders.status} = 'ready' and ${orders.courierId} is null`;
+
+/** Builds a condition on the order number. Returns `undefined` unless `searchText` is a number. */
+export function buildNumberSearch(searchText = ''): SQL | undefined {
+  const digits = /^#?(\d{1,15})$/.exec(normalizeDigits(searchText))?.[1];
+  return digits === undefined ? undefined : eq(orders.number, Number(digits));
+}
 
 const selectDelivery = prepareStatement((db) =>
   db
@@ -50,6 +57,21 @@ export async function lockJob(tx: Transaction, orderId: string): Promise<JobRows
   const { order, delivery } = await lockOrderWithDelivery(tx, orderId);
   if (!delivery) throw commonRefusals.notFound();
   return { order, delivery };
+}
+
+/** Locks both rows of each matching job, and skips the jobs that another transaction holds. */
+export function lockAvailableJobs(
+  tx: Transaction,
+  filter: SQL | undefined,
+  limit: number
+): Promise<JobRows[]> {
+  return tx
+    .select({ order: orders, delivery: deliveries })
+    .from(orders)
+    .innerJoin(deliveries, eq(deliveries.orderId, orders.id))
+    .where(filter)
+    .limit(limit)
+    .for('no key update', { skipLocked: true });
 }
 
 export function getJobStage({ order, delivery }: JobRows): JobStage {

@@ -36,6 +36,6 @@ export const ACTIVITY_APPEARANCE: Record<
   refund_received: { icon: Undo, tone: 'amber', path: '/orders/:refId' },
   refund_paid: { icon: Undo, tone: 'amber', path: '/orders/:refId' },
   courier_earning: { icon: Bike, tone: 'sky', path: '/courier/history' },
-  courier_hand_in: { icon: Bike, tone: 'sky', path: '/courier/cash' },
+  courier_hand_in: { icon: Bike, tone: 'sky', path: '/courier/hand-ins/:refId' },
   ad: { icon: Megaphone, tone: 'amber', path: '/ads/:refId' },
 };

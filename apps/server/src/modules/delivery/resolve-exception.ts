@@ -1,0 +1,99 @@
+import { listJobActions, type Resolution, RESOLUTIONS } from '@qamariya/contracts/delivery';
+import { commonRefusals } from '@qamariya/contracts/http';
+import { eq } from 'drizzle-orm';
+
+import { fundEscrow } from '#modules/orders';
+import { assertCanDecide, type Decision } from '#modules/queues';
+import { requireRow, type Transaction } from '#platform';
+import { deliveryExceptions as exceptions } from '#schema/delivery';
+
+import { recordCashMovement } from './cash-movements';
+import { closeExceptions, type ExceptionRow } from './exception-rows';
+import { getJobStage, type JobRows, lockJob, notifyCourier, updateDelivery } from './job-rows';
+import { completeDelivery } from './job-steps';
+import { applyReport, payTrader, refundBuyer, reverseReportedCash } from './resolve-conflict';
+
+export function listResolutions(
+  { kind, status, amount }: ExceptionRow,
+  job: JobRows
+): Resolution[] {
+  if (status !== 'pending') return [];
+  if (kind === 'short_cash') return ['charge_courier', 'charge_company'];
+  if (kind === 'proof_photo') return ['confirm_delivery', 'reject_proof'];
+
+  const { order } = job;
+  const canReassign = listJobActions({ ...order, stage: getJobStage(job) }, 'operator').includes(
+    'assign'
+  );
+  if (canReassign) return ['apply_report', 'dismiss_report'];
+  if (amount === 0) return ['dismiss_report'];
+  return order.status === 'cancelled'
+    ? ['pay_trader', 'refund_buyer', 'dismiss_report']
+    : ['refund_buyer', 'dismiss_report'];
+}
+
+async function applyResolution(
+  tx: Transaction,
+  resolution: Resolution,
+  exception: ExceptionRow,
+  job: JobRows
+): Promise<unknown> {
+  const { order } = job;
+  const { courierId, orderId, amount } = exception;
+  switch (resolution) {
+    case 'charge_company':
+      return fundEscrow(tx, order, { source: 'company_loss', amount });
+    case 'charge_courier':
+      recordCashMovement(tx, { kind: 'charge', courierId, orderId, amount });
+      return fundEscrow(tx, order, { source: 'courier_charge', courierId, amount });
+    case 'confirm_delivery':
+      return completeDelivery(tx, order);
+    case 'reject_proof':
+      return updateDelivery(tx, job, { proofPhotoRef: null });
+    case 'apply_report':
+      return applyReport(tx, exception, job);
+    case 'pay_trader':
+      return payTrader(tx, exception, order);
+    case 'refund_buyer':
+      return refundBuyer(tx, exception, order);
+    case 'dismiss_report':
+      return reverseReportedCash(tx, exception);
+    default:
+      throw new Error(`Resolution ${resolution} cannot be chosen by an operator`);
+  }
+}
+
+/** Closes an exception with the first open resolution for which `isChosen` holds. */
+export async function resolveException(
+  tx: Transaction,
+  decision: Omit<Decision, 'status'>,
+  isChosen: (resolution: Resolution) => boolean
+): Promise<{ subjectUserId: string }> {
+  const { id, reason, version } = decision;
+  const matchesId = eq(exceptions.id, id);
+  const { orderId } = requireRow(
+    await tx.select({ orderId: exceptions.orderId }).from(exceptions).where(matchesId)
+  );
+  // The lock on the order guards its exceptions, so the exception is read again under it.
+  const job = await lockJob(tx, orderId);
+  const exception = requireRow(await tx.select().from(exceptions).where(matchesId));
+  const { buyerId, traderId, number } = job.order;
+  assertCanDecide(decision, {
+    isOpen: exception.status === 'pending',
+    involvedUserIds: [exception.courierId, buyerId, traderId],
+  });
+
+  const resolution = listResolutions(exception, job).find(isChosen);
+  const hasAmountChanged = version !== undefined && version !== String(exception.amount);
+  if (!resolution || hasAmountChanged) throw commonRefusals.invalidTransition();
+
+  closeExceptions(tx, matchesId, resolution, reason);
+  await applyResolution(tx, resolution, exception, job);
+  const { label } = RESOLUTIONS[resolution];
+  const reasonSuffix = reason ? `. ${reason}` : '';
+  notifyCourier(tx, exception.courierId, {
+    en: `Decision on order ${number}: ${label.en}${reasonSuffix}`,
+    ar: `القرار بشأن الطلب ${number}: ${label.ar}${reasonSuffix}`,
+  });
+  return { subjectUserId: exception.courierId };
+}
