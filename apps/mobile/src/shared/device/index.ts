@@ -1,2 +1,2 @@
 export { callPhone, copyText } from './actions';
-export { printHtml, shareFile, shareText, shareViewImage } from './share';
+export { printHtml, printViewImage, shareFile, shareText, shareViewImage } from './share';

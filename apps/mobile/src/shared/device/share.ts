@@ -4,6 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { Share, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
+import { buildImagePage } from './buildImagePage';
 import type { SharedFile } from './types';
 
 function createCacheFile(filename: string): File {
@@ -32,4 +33,8 @@ export async function shareViewImage(view: View, filename: string): Promise<void
 export async function printHtml(html: string): Promise<void> {
   // On iOS the promise rejects when the user closes the print dialog.
   await printAsync({ html }).catch(() => undefined);
+}
+
+export async function printViewImage(view: View): Promise<void> {
+  await printHtml(buildImagePage(await captureRef(view, { format: 'png', result: 'data-uri' })));
 }

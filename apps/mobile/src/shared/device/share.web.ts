@@ -1,6 +1,7 @@
 import type { View } from 'react-native';
 
 import { copyText } from './actions';
+import { buildImagePage } from './buildImagePage';
 import type { SharedFile } from './types';
 
 function downloadUrl(href: string, filename: string): void {
@@ -16,10 +17,14 @@ export function shareFile({ filename, mimeType, content }: SharedFile): Promise<
   return Promise.resolve();
 }
 
-export async function shareViewImage(view: View, filename: string): Promise<void> {
+async function captureDataUri(view: View): Promise<string> {
   // It draws through the browser's own layout, which shapes Arabic correctly.
   const { toPng } = await import('html-to-image');
-  downloadUrl(await toPng(view as unknown as HTMLElement, { pixelRatio: 2 }), filename);
+  return toPng(view as unknown as HTMLElement, { pixelRatio: 2 });
+}
+
+export async function shareViewImage(view: View, filename: string): Promise<void> {
+  downloadUrl(await captureDataUri(view), filename);
 }
 
 export function printHtml(html: string): Promise<void> {
@@ -31,4 +36,8 @@ export function printHtml(html: string): Promise<void> {
   });
   document.body.append(frame);
   return Promise.resolve();
+}
+
+export async function printViewImage(view: View): Promise<void> {
+  await printHtml(buildImagePage(await captureDataUri(view)));
 }

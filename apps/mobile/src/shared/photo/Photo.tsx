@@ -1,3 +1,4 @@
+import type { Endpoint } from '@qamariya/contracts/http';
 import { mediaEndpoints, type PhotoSize } from '@qamariya/contracts/media';
 import { clsx } from 'clsx';
 import { Image } from 'expo-image';
@@ -53,15 +54,16 @@ export function Photo({
 /** An encrypted photo. It is fetched with the session and never cached. */
 export function PrivatePhoto({
   id,
+  endpoint = mediaEndpoints.getDocument,
   label = '',
   className,
-}: PhotoProps & { id: string }): ReactNode {
+}: PhotoProps & { id: string; endpoint?: Endpoint }): ReactNode {
   const source = useMemo(
     () => ({
-      uri: buildEndpointUrl(mediaEndpoints.getDocument, { id }),
+      uri: buildEndpointUrl(endpoint, { id }),
       headers: getAuthHeaders(),
     }),
-    [id]
+    [endpoint, id]
   );
   return (
     <View className={clsx('overflow-hidden bg-ink-50', className)}>

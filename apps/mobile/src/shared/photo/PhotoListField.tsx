@@ -12,7 +12,7 @@ import { defineMessages } from '~/shared/i18n';
 import { useErrorMessage } from '~/shared/query';
 import { FieldFrame, Icon, IconButton, ProgressBar, Text, Touchable } from '~/shared/ui';
 
-import { pickPhotos } from './localPhoto';
+import { pickPhotos, takePhoto } from './localPhoto';
 import { Photo, PrivatePhoto } from './Photo';
 import { usePhotoUploads } from './usePhotoUploads';
 
@@ -39,6 +39,7 @@ interface PhotoListFieldProps {
   onPendingChange?: (isPending: boolean) => void;
   maxCount: number;
   visibility?: 'public' | 'private';
+  source?: 'gallery' | 'camera';
   hint?: string;
   error?: string;
 }
@@ -56,6 +57,7 @@ export function PhotoListField({
   onPendingChange,
   maxCount,
   visibility = 'public',
+  source = 'gallery',
   ...frame
 }: PhotoListFieldProps): ReactNode {
   const t = useMessages();
@@ -63,7 +65,10 @@ export function PhotoListField({
     onChange([...value, id])
   );
   const freeCount = maxCount - value.length - uploads.length;
-  const picker = useMutation({ mutationFn: async () => addPhotos(await pickPhotos(freeCount)) });
+  const picker = useMutation({
+    mutationFn: async () =>
+      addPhotos(await (source === 'camera' ? takePhoto() : pickPhotos(freeCount))),
+  });
   const uploadError = useErrorMessage(uploads.find((upload) => upload.error)?.error);
   const UploadedPhoto = visibility === 'public' ? Photo : PrivatePhoto;
 

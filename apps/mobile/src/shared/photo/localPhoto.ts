@@ -1,6 +1,10 @@
 import { MAX_PHOTO_BYTES } from '@qamariya/contracts/media';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 
 import type { UploadFile } from '~/shared/api';
 
@@ -47,4 +51,12 @@ export async function pickPhotos(maxCount = 1): Promise<LocalPhoto[]> {
     selectionLimit: maxCount,
   });
   return Promise.all((assets ?? []).slice(0, maxCount).map((asset) => compressPhoto(asset)));
+}
+
+/** Opens the system camera for one photo, or the gallery when camera access is denied. */
+export async function takePhoto(): Promise<LocalPhoto[]> {
+  const { granted } = await requestCameraPermissionsAsync();
+  if (!granted) return pickPhotos();
+  const { assets } = await launchCameraAsync({ mediaTypes: 'images' });
+  return Promise.all((assets ?? []).map((asset) => compressPhoto(asset)));
 }

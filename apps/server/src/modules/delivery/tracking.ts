@@ -7,11 +7,12 @@ import { commonRefusals } from '@qamariya/contracts/http';
 import { getFirstName } from '@qamariya/contracts/text';
 import { and, eq, sql } from 'drizzle-orm';
 
-import { readDocument } from '#modules/media';
+import { readFileContent } from '#modules/media';
 import { getOrderViewer, lockOrder } from '#modules/orders';
 import { type FileReply, requireRow, type RouteRequest, runTransaction } from '#platform';
 import { couriers, deliveries, deliveryExceptions as exceptions, trips } from '#schema/delivery';
 import { users } from '#schema/identity';
+import { files } from '#schema/media';
 import { orders } from '#schema/orders';
 
 import { getShortfall } from './cash-delivery';
@@ -67,13 +68,15 @@ export async function getProofPhoto({
   session,
   params,
 }: RouteRequest<typeof trackingEndpoints.getProofPhoto>): Promise<FileReply> {
-  const [proof] = await context.db
-    .select({ photoRef: deliveries.proofPhotoRef })
-    .from(orders)
-    .innerJoin(deliveries, eq(deliveries.orderId, orders.id))
-    .where(and(eq(orders.id, params.id), eq(orders.buyerId, session.userId), IS_OPEN_JOB));
-  if (!proof?.photoRef) throw commonRefusals.notFound();
-  return { contentType: 'image/jpeg', content: await readDocument(context, proof.photoRef) };
+  const { file } = requireRow(
+    await context.db
+      .select({ file: files })
+      .from(orders)
+      .innerJoin(deliveries, eq(deliveries.orderId, orders.id))
+      .innerJoin(files, eq(files.id, deliveries.proofPhotoRef))
+      .where(and(eq(orders.id, params.id), eq(orders.buyerId, session.userId), IS_OPEN_JOB))
+  );
+  return { contentType: file.contentType, content: await readFileContent(context, file) };
 }
 
 /** A later rating of the same order replaces the earlier one. */
