@@ -53,14 +53,6 @@ function splitNameParts(name: string): string[] {
   return parts;
 }
 
-/** Returns the first part of a name as written, keeping a compound such as عبد الله whole. */
-export function getFirstName(name: string): string {
-  const words = cleanText(name).split(' ').slice(0, 2);
-  const [first = '', second = ''] = words.map(foldText);
-  const isCompound = NAME_PREFIXES.has(first) || NAME_SUFFIXES.has(second);
-  return words.slice(0, isCompound ? 2 : 1).join(' ');
-}
-
 /** Tests whether `typedName` is the first part of `fullName` and at least one more, in order. */
 export function isShortenedName(typedName: string, fullName: string): boolean {
   const [typedFirst, ...typedRest] = splitNameParts(typedName);
