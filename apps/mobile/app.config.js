@@ -72,6 +72,7 @@ module.exports = ({ projectRoot }) => {
         'expo-splash-screen',
         { image: resolveAsset('splash-icon.png'), imageWidth: 200, backgroundColor },
       ],
+      // Its `supportsRTL` option stays unset: on iOS it resets the direction at every launch.
       ['expo-localization', { supportedLocales: ['ar', 'en'] }],
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-camera', cameraPermissions],
