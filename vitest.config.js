@@ -5,10 +5,21 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '#test': fileURLToPath(new URL('./test/harness', import.meta.url)) } },
   test: {
-    include: ['{packages,apps/server,dev/server,test}/**/*.test.ts'],
     // Each file has its own database and server, so files can share loaded modules.
     isolate: false,
-    testTimeout: 60_000,
-    hookTimeout: 120_000,
+    testTimeout: 120_000,
+    hookTimeout: 180_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['{packages,apps/server,dev/server,test}/**/*.test.ts'],
+          exclude: ['**/node_modules/**', 'test/production/**'],
+        },
+      },
+      // These need `npm run build`, Kannel and SeaweedFS.
+      { extends: true, test: { name: 'production', include: ['test/production/*.test.ts'] } },
+    ],
   },
 });

@@ -61,7 +61,11 @@ function assertMatchesContract(endpoint: Endpoint, reply: unknown): void {
   deepStrictEqual(reply, declaredReply);
 }
 
-export function createApiClient(baseUrl: string, token?: string): CallEndpoint {
+export function createApiClient(
+  baseUrl: string,
+  token?: string,
+  extraHeaders?: Record<string, string>
+): CallEndpoint {
   return async <E extends Endpoint>(endpoint: E, options?: CallOptions<E>) => {
     const { params, query, body } = (options ?? {}) as Record<
       'params' | 'query' | 'body',
@@ -71,6 +75,7 @@ export function createApiClient(baseUrl: string, token?: string): CallEndpoint {
     const response = await fetch(url, {
       method: endpoint.method,
       headers: {
+        ...extraHeaders,
         'Accept-Language': options?.language ?? 'en',
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(endpoint.idempotency && { 'Idempotency-Key': options?.idempotencyKey ?? randomUUID() }),
