@@ -444,6 +444,13 @@ CREATE TABLE "addresses" (
 	"is_default" boolean NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "debt_payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"trader_id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "orders" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"number" bigint NOT NULL,
@@ -645,6 +652,7 @@ ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("ow
 ALTER TABLE "inbox_states" ADD CONSTRAINT "inbox_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "debt_payments" ADD CONSTRAINT "debt_payments_trader_id_users_id_fk" FOREIGN KEY ("trader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_courier_id_users_id_fk" FOREIGN KEY ("courier_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -721,11 +729,12 @@ CREATE INDEX "files_content_hash_index" ON "files" USING btree ("content_hash");
 CREATE INDEX "files_expires_at_index" ON "files" USING btree ("expires_at") WHERE "files"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "notices_mentioned_user_id_index" ON "notices" USING btree ("mentioned_user_id") WHERE "notices"."mentioned_user_id" is not null;--> statement-breakpoint
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "orders_buyer_id_id_index" ON "orders" USING btree ("buyer_id","id");--> statement-breakpoint
-CREATE INDEX "orders_open_index" ON "orders" USING btree ("buyer_id","id") WHERE "orders"."status" not in ('delivered', 'cancelled');--> statement-breakpoint
-CREATE INDEX "orders_purchases_index" ON "orders" USING btree ("buyer_id","created_at","id") WHERE "orders"."pay_method" = 'wallet';--> statement-breakpoint
-CREATE INDEX "orders_trader_id_id_index" ON "orders" USING btree ("trader_id","id");--> statement-breakpoint
-CREATE INDEX "orders_trader_id_status_id_index" ON "orders" USING btree ("trader_id","status","id");--> statement-breakpoint
+CREATE INDEX "debt_payments_trader_id_created_at_id_index" ON "debt_payments" USING btree ("trader_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_buyer_id_created_at_id_index" ON "orders" USING btree ("buyer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_open_index" ON "orders" USING btree ("buyer_id","created_at","id") WHERE "orders"."status" not in ('delivered', 'cancelled');--> statement-breakpoint
+CREATE INDEX "orders_checkout_id_index" ON "orders" USING btree ("checkout_id");--> statement-breakpoint
+CREATE INDEX "orders_trader_id_created_at_id_index" ON "orders" USING btree ("trader_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_trader_id_status_created_at_id_index" ON "orders" USING btree ("trader_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_sales_index" ON "orders" USING btree ("trader_id","settled_at","id") WHERE "orders"."status" <> 'cancelled';--> statement-breakpoint
 CREATE INDEX "orders_expires_at_index" ON "orders" USING btree ("expires_at") WHERE "orders"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "orders_open_jobs_index" ON "orders" USING btree ("id") WHERE "orders"."status" in ('ready', 'picked_up');--> statement-breakpoint

@@ -80,15 +80,13 @@ export const orders = pgTable(
     settledAt: timestampColumn(),
   },
   (table) => [
-    index().on(table.buyerId, table.id),
+    index().on(table.buyerId, table.createdAt, table.id),
     index('orders_open_index')
-      .on(table.buyerId, table.id)
-      .where(sql`${table.status} not in ('delivered', 'cancelled')`),
-    index('orders_purchases_index')
       .on(table.buyerId, table.createdAt, table.id)
-      .where(sql`${table.payMethod} = 'wallet'`),
-    index().on(table.traderId, table.id),
-    index().on(table.traderId, table.status, table.id),
+      .where(sql`${table.status} not in ('delivered', 'cancelled')`),
+    index().on(table.checkoutId),
+    index().on(table.traderId, table.createdAt, table.id),
+    index().on(table.traderId, table.status, table.createdAt, table.id),
     index('orders_sales_index')
       .on(table.traderId, table.settledAt, table.id)
       .where(sql`${table.status} <> 'cancelled'`),
@@ -118,6 +116,20 @@ export const traderDebts = pgTable(
     amount: amountColumn().notNull(),
   },
   (table) => [check('trader_debts_amount_non_negative', sql`${table.amount} >= 0`)]
+);
+
+/** Debt that a trader repaid from their wallet instead of from proceeds. */
+export const debtPayments = pgTable(
+  'debt_payments',
+  {
+    id: uuid().primaryKey(),
+    traderId: uuid()
+      .notNull()
+      .references(() => users.id),
+    amount: amountColumn().notNull(),
+    createdAt: timestampColumn().notNull(),
+  },
+  (table) => [index().on(table.traderId, table.createdAt, table.id)]
 );
 
 export const addresses = pgTable(

@@ -40,6 +40,7 @@ export const ACTIVITY_TYPE_BY_KIND = {
   sale: 'market',
   refund_received: 'market',
   refund_paid: 'market',
+  debt_payment: 'market',
   courier_earning: 'delivery',
   courier_hand_in: 'delivery',
   ad: 'ad',

@@ -35,6 +35,8 @@ const productSummarySchema = z.object({
 const dashboardSchema = z.object({
   /** Goods less commission, by the Asia/Aden date on which they were paid. Oldest first. */
   earnings: z.array(z.object({ date: dateSchema, amount: z.int() })),
+  /** The trader's share of the refunds paid in the days of `earnings`. */
+  refundedAmount: z.int(),
   /** What open and unsettled orders will earn. */
   heldAmount: z.int(),
   /** What the company refunded for the trader and has not yet recovered. */
@@ -122,5 +124,14 @@ export const orderEndpoints = {
     summary: 'Get the earnings, open orders and stock warnings of the signed-in trader',
     access: 'trader',
     response: dashboardSchema,
+  }),
+  payDebt: defineEndpoint({
+    method: 'POST',
+    path: '/shop/debt-payments',
+    summary: 'Repay the whole refund debt of the signed-in trader from their wallet',
+    access: 'trader',
+    idempotency: 'required',
+    body: z.object(paymentFields),
+    response: z.object({ id: idSchema, amount: z.int() }),
   }),
 };

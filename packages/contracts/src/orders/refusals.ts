@@ -32,6 +32,10 @@ export const orderRefusals = {
     en: `The limit of open cash orders is ${limit}. Wait for a delivery, or pay from your wallet`,
     ar: `الحد الأقصى للطلبات النقدية المفتوحة ${limit}. انتظر وصول طلباتك أو ادفع من محفظتك`,
   })),
+  noDebt: defineRefusal('no_debt', 409, {
+    en: 'Your shop owes nothing',
+    ar: 'ليس على متجرك أي مبلغ',
+  }),
   tooManyAddresses: defineRefusal('too_many_addresses', 422, {
     en: `You can save ${MAX_SAVED_ADDRESSES} addresses. Remove one first`,
     ar: `يمكنك حفظ ${MAX_SAVED_ADDRESSES} عناوين. احذف أحدها أولاً`,

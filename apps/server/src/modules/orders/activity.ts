@@ -2,7 +2,7 @@ import { and, isNotNull, sql } from 'drizzle-orm';
 
 import type { ActivitySource } from '#platform';
 import { shops } from '#schema/catalog';
-import { orders } from '#schema/orders';
+import { debtPayments, orders } from '#schema/orders';
 
 import { EARNINGS } from './escrow';
 import { IS_NOT_CANCELLED } from './order-rows';
@@ -30,5 +30,14 @@ export const activitySources: ActivitySource[] = [
     createdAt: orders.settledAt,
     amount: sql`${EARNINGS} - ${orders.debtRepaid}`,
     selectCounterparty: () => orders.number,
+  },
+  {
+    kind: 'debt_payment',
+    table: debtPayments,
+    id: debtPayments.id,
+    userId: debtPayments.traderId,
+    createdAt: debtPayments.createdAt,
+    amount: sql`-${debtPayments.amount}`,
+    currency: commonColumns.currency,
   },
 ];

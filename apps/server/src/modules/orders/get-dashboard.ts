@@ -3,9 +3,10 @@ import { addDays, getAdenDate, getAdenDayStart } from '@qamariya/contracts/time'
 import { and, count, desc, eq, gte, type SQL, sql } from 'drizzle-orm';
 
 import { isLowInStock } from '#modules/catalog';
-import type { Context, Database } from '#platform';
+import { type Context, type Database, requireRow } from '#platform';
 import { products, shops } from '#schema/catalog';
 import { orders } from '#schema/orders';
+import { refunds } from '#schema/refunds';
 
 import { EARNINGS } from './escrow';
 import { IS_NOT_CANCELLED, IS_UNSETTLED } from './order-rows';
@@ -56,6 +57,20 @@ function listBestSellers(
     .limit(LISTED_PRODUCT_COUNT);
 }
 
+async function sumRefunds(db: Database, traderId: string, since: Date): Promise<number> {
+  const rows = await db
+    .select({ amount: sql`coalesce(sum(${refunds.traderShare}), 0)`.mapWith(Number) })
+    .from(refunds)
+    .where(
+      and(
+        eq(refunds.traderId, traderId),
+        gte(refunds.closedAt, since),
+        eq(refunds.status, 'refunded')
+      )
+    );
+  return requireRow(rows).amount;
+}
+
 async function summarizeUnsettledOrders(
   db: Database,
   traderId: string
@@ -99,17 +114,19 @@ export async function getDashboard(
   traderId: string
 ): Promise<ShopDashboard> {
   const firstDate = addDays(getAdenDate(clock.now()), 1 - DASHBOARD_DAY_COUNT);
+  const periodStart = getAdenDayStart(firstDate);
   const isRecentSale = and(
     eq(orders.traderId, traderId),
     IS_NOT_CANCELLED,
-    gte(orders.settledAt, getAdenDayStart(firstDate))
+    gte(orders.settledAt, periodStart)
   );
-  const [earnings, bestSellers, debt, unsettledOrders, stock] = await Promise.all([
+  const [earnings, bestSellers, refundedAmount, debt, unsettledOrders, stock] = await Promise.all([
     listEarnings(db, isRecentSale, firstDate),
     listBestSellers(db, isRecentSale),
+    sumRefunds(db, traderId, periodStart),
     getTraderDebt(db, traderId),
     summarizeUnsettledOrders(db, traderId),
     summarizeStock(db, traderId),
   ]);
-  return { earnings, bestSellers, debt, ...unsettledOrders, ...stock };
+  return { earnings, bestSellers, refundedAmount, debt, ...unsettledOrders, ...stock };
 }

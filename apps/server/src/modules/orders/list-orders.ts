@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from '@qamariya/contracts/http';
 import type { Language } from '@qamariya/contracts/language';
 import type { orderEndpoints, OrderStatus, OrderViewer } from '@qamariya/contracts/orders';
-import { and, eq, gt, lt, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import { buildPage, type Context, type RouteRequest } from '#platform';
 import { orders } from '#schema/orders';
@@ -15,6 +15,11 @@ interface ListRequest {
   query: PageQuery & { status?: OrderStatus | 'open' };
 }
 
+function isOlderThan(orderId: string): SQL {
+  return sql`(${orders.createdAt}, ${orders.id}) <
+    ((select previous.created_at from ${orders} previous where previous.id = ${orderId}), ${orderId})`;
+}
+
 async function listOrders(
   { context, language, query }: ListRequest,
   viewer: OrderViewer,
@@ -24,7 +29,7 @@ async function listOrders(
   const filter = and(
     viewerFilter,
     status === 'open' ? IS_OPEN : status && eq(orders.status, status),
-    cursor ? lt(orders.id, cursor) : undefined
+    cursor ? isOlderThan(cursor) : undefined
   );
   const rows = await selectNamedOrders(context.db, { filter, limit: limit + 1, language });
   return buildPage(
@@ -38,10 +43,7 @@ export function listBuyerOrders(
   request: RouteRequest<typeof orderEndpoints.list>
 ): Promise<Page<OrderReply>> {
   const { checkoutId } = request.query;
-  // A checkout's id is created before its orders' ids, which bounds the index scan.
-  const checkoutFilter = checkoutId
-    ? and(eq(orders.checkoutId, checkoutId), gt(orders.id, checkoutId))
-    : undefined;
+  const checkoutFilter = checkoutId ? eq(orders.checkoutId, checkoutId) : undefined;
   return listOrders(
     request,
     'buyer',

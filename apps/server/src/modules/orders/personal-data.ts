@@ -2,7 +2,7 @@ import { formatMoney } from '@qamariya/contracts/money';
 import { and, eq, isNotNull } from 'drizzle-orm';
 
 import type { ClosureBlocker, PersonalDataPolicy } from '#platform';
-import { addresses, orders, traderDebts } from '#schema/orders';
+import { addresses, debtPayments, orders, traderDebts } from '#schema/orders';
 
 import { listAddresses } from './addresses';
 import { IS_UNSETTLED } from './order-rows';
@@ -13,7 +13,7 @@ const exportedColumns = { number, status, items, total, payMethod, cancelReason,
 
 export const personalData: PersonalDataPolicy = {
   name: 'orders',
-  tables: [orders, addresses, traderDebts],
+  tables: [orders, addresses, traderDebts, debtPayments],
 
   exportData: async (executor, user) => ({
     addresses: await listAddresses(executor, user.id),
@@ -26,6 +26,10 @@ export const personalData: PersonalDataPolicy = {
       .from(orders)
       .where(eq(orders.traderId, user.id)),
     debt: await getTraderDebt(executor, user.id),
+    debtPayments: await executor
+      .select()
+      .from(debtPayments)
+      .where(eq(debtPayments.traderId, user.id)),
   }),
 
   async listClosureBlockers(tx, user) {

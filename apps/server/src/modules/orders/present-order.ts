@@ -86,7 +86,7 @@ export function selectNamedOrders(
     .from(orders)
     .innerJoin(shops, eq(shops.id, orders.shopId))
     .where(filter)
-    .orderBy(desc(orders.id))
+    .orderBy(desc(orders.createdAt), desc(orders.id))
     .limit(limit);
 }
 

@@ -6,6 +6,7 @@ import { createAddress, deleteAddress, listAddresses, updateAddress } from './ad
 import { checkOut } from './check-out';
 import { getDashboard } from './get-dashboard';
 import { listBuyerOrders, listShopOrders } from './list-orders';
+import { payDebt } from './pay-debt';
 import { presentOrder } from './present-order';
 import { quoteCart } from './quote-cart';
 
@@ -21,6 +22,7 @@ export const routes: Route[] = [
   defineRoute(orderEndpoints.getDashboard, ({ context, session }) =>
     getDashboard(context, session.userId)
   ),
+  defineRoute(orderEndpoints.payDebt, payDebt),
   defineRoute(addressEndpoints.list, async ({ context, session }) =>
     buildSinglePage(await listAddresses(context.db, session.userId))
   ),

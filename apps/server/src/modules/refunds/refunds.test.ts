@@ -172,6 +172,11 @@ describe('a refund that the trader agrees to', () => {
     await expect(agreeToRefund(refund)).rejects.toMatchObject({ code: 'order_unsettled' });
   });
 
+  it('appears on the trader’s dashboard', async () => {
+    await agreeToRefund(await requestUnits(1));
+    expect((await trader.call(orderEndpoints.getDashboard)).refundedAmount).toBe(145);
+  });
+
   it('appears in the activity of both parties', async () => {
     await agreeToRefund(await requestUnits(1));
     const pages = await Promise.all(
@@ -219,6 +224,15 @@ describe('a dispute', () => {
     await approveRefund(await requestUnits(3));
     await sellUnits(1);
     expect([await getBalance(trader), await getDebt()]).toEqual([436, 436 - 145]);
+  });
+
+  it('lets the trader repay the debt from the wallet, once', async () => {
+    await approveRefund(await requestUnits(1));
+    const payments = runConcurrently(2, () =>
+      trader.call(orderEndpoints.payDebt, { body: { pinDigest: trader.pinDigest } })
+    );
+    expect(await countOutcomes(payments)).toEqual({ ok: 1, no_debt: 1 });
+    expect([await getBalance(trader), await getDebt()]).toEqual([436 - 145, 0]);
   });
 
   it('takes the debt once from concurrent deliveries', async () => {

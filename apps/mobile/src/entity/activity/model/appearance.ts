@@ -35,6 +35,7 @@ export const ACTIVITY_APPEARANCE: Record<
   sale: { icon: Store, tone: 'amber', path: '/orders/:refId' },
   refund_received: { icon: Undo, tone: 'amber', path: '/orders/:refId' },
   refund_paid: { icon: Undo, tone: 'amber', path: '/orders/:refId' },
+  debt_payment: { icon: Undo, tone: 'amber', path: '/shop' },
   courier_earning: { icon: Bike, tone: 'sky', path: '/courier/history' },
   courier_hand_in: { icon: Bike, tone: 'sky', path: '/courier/hand-ins/:refId' },
   ad: { icon: Megaphone, tone: 'amber', path: '/ads/:refId' },

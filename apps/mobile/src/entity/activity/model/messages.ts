@@ -18,6 +18,7 @@ export const useActivityTitles = defineMessages<ActivityKind>({
   sale: { en: 'Sale, order {{name}}', ar: 'مبيعات الطلب {{name}}' },
   refund_received: { en: 'Refund from {{name}}', ar: 'استرداد من {{name}}' },
   refund_paid: { en: 'Refund, order {{name}}', ar: 'رد مبلغ الطلب {{name}}' },
+  debt_payment: { en: 'Shop refunds repaid', ar: 'سداد استردادات المتجر' },
   courier_earning: { en: 'Delivery pay', ar: 'أجرة توصيل' },
   courier_hand_in: { en: 'Cash settled from wallet', ar: 'توريد عهدة من المحفظة' },
   ad: { en: 'Ad: {{name}}', ar: 'إعلان: {{name}}' },

@@ -4,7 +4,7 @@ export const useOrderMessages = defineMessages({
   order: { en: 'Order {{number}}', ar: 'الطلب {{number}}' },
   myOrders: { en: 'My orders', ar: 'طلباتي' },
   browse: { en: 'Browse the store', ar: 'تصفّح المتجر' },
-  placed: { en: 'Waiting for the shop', ar: 'بانتظار المتجر' },
+  placed: { en: 'Awaiting shop', ar: 'بانتظار المتجر' },
   accepted: { en: 'Preparing', ar: 'قيد التجهيز' },
   ready: { en: 'Ready', ar: 'جاهز' },
   picked_up: { en: 'On the way', ar: 'في الطريق' },

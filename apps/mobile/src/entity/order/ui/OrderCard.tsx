@@ -1,5 +1,5 @@
-import { isolateText } from '@qamariya/contracts/language';
-import type { Order, OrderStatus } from '@qamariya/contracts/orders';
+import { isolateText, type Language } from '@qamariya/contracts/language';
+import type { Order, OrderLine, OrderStatus } from '@qamariya/contracts/orders';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -21,6 +21,11 @@ const STATUS_TONES: Record<OrderStatus, Tone> = {
   delivered: 'brand',
   cancelled: 'ink',
 };
+
+function describeLine({ title, optionName, qty }: OrderLine, language: Language): string {
+  const name = isolateText(optionName ? `${title} (${optionName})` : title, language);
+  return qty > 1 ? `${qty} × ${name}` : name;
+}
 
 /** An order in a list. A trader can answer it in place. */
 export function OrderCard({ order, children }: { order: Order; children?: ReactNode }): ReactNode {
@@ -48,10 +53,11 @@ export function OrderCard({ order, children }: { order: Order; children?: ReactN
               <Amount amount={order.total} />
             </View>
             <Text variant="small" tone="muted" numberOfLines={2}>
-              {t('moreLines', {
-                title: isolateText(firstLine?.title ?? '', language),
-                count: otherLines.length,
-              })}
+              {firstLine &&
+                t('moreLines', {
+                  title: describeLine(firstLine, language),
+                  count: otherLines.length,
+                })}
             </Text>
           </View>
         </View>

@@ -22,7 +22,7 @@ export function OrderLineRow({
       title={isolateText(line.title, language)}
       subtitle={
         line.optionName
-          ? `${isolateText(line.optionName, language)} · ${quantityText}`
+          ? `${isolateText(line.optionName, language)}\n${quantityText}`
           : quantityText
       }
       trailing={null}

@@ -35,7 +35,8 @@ export const useMessages = defineMessages({
   },
   note: { en: 'Note for the shop (optional)', ar: 'ملاحظة للمتجر (اختياري)' },
   placeOrder: { en: 'Place order', ar: 'تأكيد الطلب' },
-  placeOrderFor: { en: 'Place order · {{total}}', ar: 'تأكيد الطلب · {{total}}' },
+  walletTotal: { en: 'From your wallet', ar: 'يُخصم من محفظتك' },
+  cashTotal: { en: 'In cash on delivery', ar: 'نقداً عند الاستلام' },
   walletDescription: { en: 'Pay {{total}} for your order', ar: 'دفع {{total}} قيمة طلبك' },
   cashDescription: {
     en: 'An order of {{total}}, cash on delivery',

@@ -6,10 +6,10 @@ import { OrderTotals } from '~/entity/order';
 import { useProfileRefresh } from '~/entity/user';
 import { useBalance } from '~/entity/wallet';
 import { hasRefusalCode } from '~/shared/api';
-import { useFormatters, useLanguage } from '~/shared/i18n';
+import { useLanguage } from '~/shared/i18n';
 import { QueryView, SubmitFooter } from '~/shared/query';
 import { useSessionUser } from '~/shared/session';
-import { Banner, Card, Screen, TextField } from '~/shared/ui';
+import { Amount, Banner, Card, DetailRow, Screen, TextField } from '~/shared/ui';
 import { CartShopCard, EmptyCart, useCartReview } from '~/widget/cart-review';
 
 import { useMessages } from '../model/messages';
@@ -20,7 +20,6 @@ import { PayMethodSection, type WalletRestriction } from './PayMethodSection';
 export function CheckoutPage(): ReactNode {
   const t = useMessages();
   const language = useLanguage();
-  const { formatMoney } = useFormatters();
   const user = useSessionUser();
   useProfileRefresh();
   const balance = useBalance('YER');
@@ -67,13 +66,14 @@ export function CheckoutPage(): ReactNode {
       hasUnsavedInput={note !== ''}
       footer={
         <>
+          {deliveryFee !== undefined && (
+            <DetailRow label={payMethod === 'wallet' ? t('walletTotal') : t('cashTotal')}>
+              <Amount amount={total} variant="heading" />
+            </DetailRow>
+          )}
           {blockingMessage !== undefined && <Banner tone="amber" message={blockingMessage} />}
           <SubmitFooter
-            label={
-              deliveryFee === undefined
-                ? t('placeOrder')
-                : t('placeOrderFor', { total: formatMoney(total) })
-            }
+            label={t('placeOrder')}
             action={{ isPending: payment.isPending, error: isShownByLine ? null : payment.error }}
             disabled={deliveryFee === undefined || blockingMessage !== undefined}
             onPress={() =>

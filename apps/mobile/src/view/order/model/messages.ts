@@ -8,7 +8,7 @@ export const useBuyerHeadlines = defineMessages<OrderStatus>({
   ready: { en: 'Your order is ready to go', ar: 'طلبك جاهز للتوصيل' },
   picked_up: { en: 'Your order is on its way', ar: 'طلبك في الطريق إليك' },
   delivered: { en: 'Your order has arrived', ar: 'وصل طلبك' },
-  cancelled: { en: 'This order was cancelled', ar: 'أُلغي هذا الطلب' },
+  cancelled: { en: 'This order was cancelled', ar: 'تم إلغاء طلبك' },
 });
 
 export const useShopHeadlines = defineMessages<OrderStatus>({
@@ -16,8 +16,8 @@ export const useShopHeadlines = defineMessages<OrderStatus>({
   accepted: { en: 'Being prepared', ar: 'الطلب قيد التجهيز' },
   ready: { en: 'Waiting for the courier', ar: 'بانتظار المندوب' },
   picked_up: { en: 'Out for delivery', ar: 'خرج الطلب للتوصيل' },
-  delivered: { en: 'The buyer has it', ar: 'استلم المشتري طلبه' },
-  cancelled: { en: 'Order cancelled', ar: 'أُلغي الطلب' },
+  delivered: { en: 'Order delivered', ar: 'استلم المشتري طلبه' },
+  cancelled: { en: 'Order cancelled', ar: 'تم إلغاء الطلب' },
 });
 
 export const useStepLabels = defineMessages<OrderStatus>({
@@ -37,12 +37,12 @@ export const useMessages = defineMessages({
     ar: 'أعطه للمندوب بعد استلام طلبك',
   },
   acceptDeadline: {
-    en: 'Accept it within {{duration}}, or it is cancelled automatically.',
-    ar: 'اقبل الطلب خلال {{duration}} وإلا أُلغي تلقائياً.',
+    en: 'Accept it by {{time}}, or it is cancelled automatically.',
+    ar: 'اقبل الطلب قبل {{time}} وإلا أُلغي تلقائياً.',
   },
   pickupDeadline: {
-    en: 'It is cancelled automatically unless a courier has it within {{duration}}.',
-    ar: 'يُلغى الطلب تلقائياً إن لم يستلمه المندوب خلال {{duration}}.',
+    en: 'It is cancelled automatically unless a courier has it by {{time}}.',
+    ar: 'يُلغى الطلب تلقائياً إن لم يستلمه المندوب قبل {{time}}.',
   },
   returnedToWallet: { en: '{{total}} is back in your wallet', ar: 'أعدنا {{total}} إلى محفظتك' },
   held: { en: 'Held from your wallet', ar: 'محجوز من محفظتك' },

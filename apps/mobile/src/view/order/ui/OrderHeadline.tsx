@@ -1,6 +1,5 @@
 import { GOVERNORATE_NAMES } from '@qamariya/contracts/geography';
 import type { Order } from '@qamariya/contracts/orders';
-import { MINUTE_MS } from '@qamariya/contracts/time';
 import Clock from 'lucide-react-native/icons/clock';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
@@ -8,7 +7,6 @@ import { View } from 'react-native';
 
 import { useAddressFormatter } from '~/entity/address';
 import { useFormatters, useLanguage } from '~/shared/i18n';
-import { useNow } from '~/shared/lib';
 import { Banner, Card, Text } from '~/shared/ui';
 
 import { useBuyerHeadlines, useMessages, useShopHeadlines } from '../model/messages';
@@ -42,9 +40,8 @@ export function OrderHeadline({ order }: { order: Order }): ReactNode {
   const buyerHeadline = useBuyerHeadlines();
   const shopHeadline = useShopHeadlines();
   const language = useLanguage();
-  const { formatMoney, formatDuration } = useFormatters();
+  const { formatMoney, formatDateTime } = useFormatters();
   const formatAddress = useAddressFormatter();
-  const now = useNow(MINUTE_MS);
   const { status, viewer, address, handoverCode, expiresAt } = order;
 
   return (
@@ -70,7 +67,7 @@ export function OrderHeadline({ order }: { order: Order }): ReactNode {
           tone={status === 'placed' ? 'amber' : 'ink'}
           icon={Clock}
           message={t(status === 'placed' ? 'acceptDeadline' : 'pickupDeadline', {
-            duration: formatDuration(Date.parse(expiresAt) - now),
+            time: formatDateTime(expiresAt),
           })}
         />
       )}

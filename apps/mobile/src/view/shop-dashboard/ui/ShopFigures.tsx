@@ -2,24 +2,14 @@ import type { Shop } from '@qamariya/contracts/catalog';
 import type { ShopDashboard } from '@qamariya/contracts/orders';
 import { getAdenDate } from '@qamariya/contracts/time';
 import { router } from 'expo-router';
-import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useFormatters } from '~/shared/i18n';
-import {
-  Amount,
-  Banner,
-  BarChart,
-  Card,
-  DetailRow,
-  Divider,
-  StatTile,
-  Text,
-  Touchable,
-} from '~/shared/ui';
+import { Amount, BarChart, Card, DetailRow, Divider, StatTile, Text, Touchable } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
+import { DebtCard } from './DebtCard';
 
 export function ShopFigures({
   shop,
@@ -30,7 +20,8 @@ export function ShopFigures({
 }): ReactNode {
   const t = useMessages();
   const { formatDate, formatMoney } = useFormatters();
-  const { earnings, heldAmount, debt, productCount, lowStockCount } = dashboard;
+  const { earnings, refundedAmount, heldAmount, debt, productCount, lowStockCount } = dashboard;
+  const earnedAmount = earnings.reduce((sum, day) => sum + day.amount, 0);
   const today = getAdenDate(new Date());
   const tiles = [
     { label: t('products'), value: productCount, tone: 'ink', path: '/shop/products' },
@@ -55,10 +46,11 @@ export function ShopFigures({
           <Text variant="small" tone="muted">
             {t('earned', { days: earnings.length })}
           </Text>
-          <Amount amount={earnings.reduce((sum, day) => sum + day.amount, 0)} variant="title" />
+          <Amount amount={earnedAmount} variant="title" />
         </View>
         <BarChart
           label={t('chart')}
+          height={earnedAmount > 0 ? undefined : 8}
           bars={earnings.map(({ date, amount }) => ({
             label: date === today ? t('today') : formatDate(date, 'D MMM'),
             value: amount,
@@ -66,10 +58,11 @@ export function ShopFigures({
         />
         <Divider />
         <DetailRow label={t('held')}>{formatMoney(heldAmount)}</DetailRow>
+        {refundedAmount > 0 && (
+          <DetailRow label={t('refunded')}>{formatMoney(refundedAmount)}</DetailRow>
+        )}
       </Card>
-      {debt > 0 && (
-        <Banner tone="amber" icon={Undo} message={t('debt', { amount: formatMoney(debt) })} />
-      )}
+      {debt > 0 && <DebtCard debt={debt} />}
       <View className="flex-row gap-2">
         {tiles.map(({ path, ...tile }) => (
           <Touchable key={path} className="flex-1 flex-row" onPress={() => router.push(path)}>

@@ -2,23 +2,21 @@ import { type Governorate, GOVERNORATE_NAMES } from '@qamariya/contracts/geograp
 import { getLineKey } from '@qamariya/contracts/orders';
 import { router } from 'expo-router';
 import Store from 'lucide-react-native/icons/store';
-import Trash from 'lucide-react-native/icons/trash';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { QuantityStepper, removeFromCart, updateCartLine } from '~/entity/cart';
+import { QuantityStepper, updateCartLine } from '~/entity/cart';
 import { useCoverageMessages } from '~/entity/coverage';
 import { OrderLineRow } from '~/entity/order';
 import { useFormatters, useLanguage } from '~/shared/i18n';
-import { Amount, Banner, Card, Divider, Icon, IconButton, Text } from '~/shared/ui';
+import { Amount, Banner, Card, Divider, Icon, Text } from '~/shared/ui';
 
-import { useMessages } from '../model/messages';
 import type { ReviewedLine, ReviewedShop } from '../model/useCartReview';
 import { LineChangePrompt } from './LineChangePrompt';
+import { RemoveLineButton } from './RemoveLineButton';
 
 function LineControls({ line }: { line: ReviewedLine }): ReactNode {
-  const t = useMessages();
   return (
     <View className="flex-row flex-wrap items-center">
       <QuantityStepper
@@ -27,13 +25,7 @@ function LineControls({ line }: { line: ReviewedLine }): ReactNode {
         max={line.stock}
         onChange={(qty) => updateCartLine(line, { qty })}
       />
-      <IconButton
-        icon={Trash}
-        label={t('remove', { title: line.title })}
-        tone="muted"
-        background="none"
-        onPress={() => removeFromCart(line)}
-      />
+      <RemoveLineButton line={line} />
       <Amount amount={line.qty * line.price} align="end" className="grow" />
     </View>
   );

@@ -9,6 +9,7 @@ import { useFormatters } from '~/shared/i18n';
 import { Banner, Button } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
+import { RemoveLineButton } from './RemoveLineButton';
 
 /** Says what changed in a line. The button applies only the change that the message names. */
 export function LineChangePrompt({
@@ -41,7 +42,10 @@ export function LineChangePrompt({
             : t(cause, { oldPrice: formatMoney(line.price), newPrice: formatMoney(price) })
         }
       />
-      <Button {...getResolution()} variant="neutral" compact />
+      <View className="flex-row items-center">
+        <Button {...getResolution()} variant="neutral" compact className="flex-1" />
+        {qty > 0 && <RemoveLineButton line={line} />}
+      </View>
     </View>
   );
 }
