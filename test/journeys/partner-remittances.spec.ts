@@ -86,7 +86,7 @@ test('a cancellation request is refunded when an operator confirms it', async ({
   await operator.call(partnerRemittanceQueue.approve, { params: { id } });
 
   const page = await openApp({ account: customer, path: `/remittances/${id}` });
-  await pressButton(page, 'Request cancellation');
+  await pressButton(page, 'Cancel it');
   await pressButton(getSheet(page), 'Request cancellation');
   await expect(getText(page, 'You asked to cancel it')).toBeVisible();
 
@@ -98,10 +98,7 @@ test('a cancellation request is refunded when an operator confirms it', async ({
   expect(await getBalance(customer, 'SAR')).toBe(100_000);
 });
 
-test('an inbound SAR remittance is collected, exchanged to YER and spent on a bill', async ({
-  server,
-  openApp,
-}) => {
+test('an inbound remittance is recorded by form and collected', async ({ server, openApp }) => {
   const receiver = await createAccount(server);
   const formPage = await openApp({ account: operator, path: QUEUE_PATH });
   await pressButton(formPage, /Inbound remittances/);

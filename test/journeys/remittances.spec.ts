@@ -124,7 +124,7 @@ test('a cancelled remittance is refunded in full and can be sent again', async (
   await sendRemittance(sender);
   const page = await openApp({ account: sender });
   await pressButton(page, /Remittance to Fatima/);
-  await pressButton(page, 'Cancel remittance');
+  await pressButton(page, 'Cancel it');
   await pressButton(getSheet(page), 'Cancel remittance');
   await expect(getText(page, 'Remittance to Fatima cancelled')).toBeVisible();
   expect(await getBalance(sender)).toBe(100_000);

@@ -51,7 +51,7 @@ defineRemittanceScreen('remittance-available', { status: 'available' });
 defineRemittanceScreen('remittance-paid', { status: 'paid', direction: 'sent', channel: 'own' });
 defineRemittanceScreen('remittance-cancelled', { status: 'cancelled' });
 defineRemittanceScreen('remittance-tracking', { status: 'sent' }, ({ page, pick }) =>
-  getButton(page, pick('Request cancellation', 'طلب إلغاء الحوالة')).scrollIntoViewIfNeeded()
+  getButton(page, pick('Do it again', 'كرّر العملية')).scrollIntoViewIfNeeded()
 );
 defineScreen('remittance-incoming', {
   as: 'regular',

@@ -13,7 +13,7 @@ export function RemittanceTimeline({ remittance }: { remittance: RemittanceProgr
   const steps = listMilestones(remittance).map(({ name, state, reachedAt }) => ({
     label: t(name),
     state,
-    time: reachedAt && formatRecent(reachedAt),
+    note: reachedAt && formatRecent(reachedAt),
   }));
   return <Timeline steps={steps} />;
 }

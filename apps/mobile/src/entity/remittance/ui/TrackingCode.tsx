@@ -1,13 +1,12 @@
 import { formatTrackingCode } from '@qamariya/contracts/text';
-import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { copyText } from '~/shared/device';
 import { buildQrLink, QrCode } from '~/shared/qr';
-import { IconButton, Text } from '~/shared/ui';
+import { Text } from '~/shared/ui';
 
 import { useMessages, useRemittanceLabels } from '../model/messages';
+import { CopyCodeButton } from './CopyCodeButton';
 
 /** A tracking code with its QR code and a copy button. */
 export function TrackingCode({ code }: { code: string }): ReactNode {
@@ -23,13 +22,7 @@ export function TrackingCode({ code }: { code: string }): ReactNode {
         <Text variant="heading" weight="bold" ltr selectable className="shrink tracking-[3px]">
           {formatTrackingCode(code)}
         </Text>
-        <IconButton
-          icon={Copy}
-          label={t('copyCode')}
-          tone="brand"
-          background="none"
-          onPress={() => copyText(code)}
-        />
+        <CopyCodeButton code={code} />
       </View>
     </View>
   );

@@ -88,7 +88,10 @@ export function AmountEntry({
             layout="center"
             options={CURRENCIES.map((code) => ({
               value: code,
-              label: language === 'ar' ? CURRENCY_NAMES[code].ar : code,
+              label:
+                language === 'ar' && code !== 'USD'
+                  ? CURRENCY_NAMES[code].ar
+                  : CURRENCY_SYMBOLS[code][language],
             }))}
             value={currency}
             onChange={onCurrencyChange}

@@ -18,8 +18,8 @@ export const useMessages = defineMessages({
   paidAt: { en: 'Paid in cash at', ar: 'صُرفت نقداً في' },
   refunded: { en: 'Back in your wallet', ar: 'أُعيد إلى محفظتك' },
   passOnName: {
-    en: 'Give the receiver the code, and your name exactly as here',
-    ar: 'أعطِ المستلم رقم الحوالة واسمك كما هو هنا',
+    en: 'Give the receiver the code and this name',
+    ar: 'أعطِ المستلم رقم الحوالة واسمك كما يظهر هنا',
   },
   tracking: { en: 'Tracking', ar: 'تتبّع الحوالة' },
   expiry: {
@@ -27,7 +27,8 @@ export const useMessages = defineMessages({
     ar: 'إن لم تُستلم حتى {{date}} تعود إلى المرسل مع رسومها.',
   },
   collect: { en: 'Collect it now', ar: 'استلمها الآن' },
-  cancel: { en: 'Cancel remittance', ar: 'إلغاء الحوالة' },
+  cancel: { en: 'Cancel it', ar: 'إلغاء الحوالة' },
+  confirmCancel: { en: 'Cancel remittance', ar: 'نعم، ألغِ الحوالة' },
   cancelQuestion: { en: 'Cancel this remittance?', ar: 'هل تريد إلغاء الحوالة؟' },
   cancelEffect: {
     en: '{{total}}, fee included, goes back to your wallet now.',

@@ -7,7 +7,6 @@ import { SECOND_MS } from '@qamariya/contracts/time';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { TrackingCode, useRemittanceLabels } from '~/entity/remittance';
 import { useEndpointQuery } from '~/shared/api';
 import { QueryView } from '~/shared/query';
 import { Screen } from '~/shared/ui';
@@ -15,38 +14,22 @@ import { ReceiptScreen } from '~/widget/receipt';
 
 import { useMessages } from '../model/messages';
 import { useReceipt } from '../model/useReceipt';
-import { CancelControl } from './CancelControl';
-import { NextStep } from './NextStep';
+import { OpenRemittance } from './OpenRemittance';
 import { TrackingCard } from './TrackingCard';
 
 const POLL_INTERVAL_MS = 10 * SECOND_MS;
 
-function RemittanceReceipt({ remittance }: { remittance: Remittance }): ReactNode {
-  const getLabel = useRemittanceLabels();
+function EndedRemittance({
+  remittance,
+  repeatPath,
+}: {
+  remittance: Remittance;
+  repeatPath?: string;
+}): ReactNode {
   const receipt = useReceipt(remittance);
-  const { id, trackingCode } = remittance;
-  const isSender = remittance.direction === 'sent';
-  const repeatPath =
-    isSender && remittance.receiverPhone !== null ? `/send?repeat=${id}` : undefined;
-
-  // The keys differ so that the screen scrolls back to the outcome when the remittance ends.
-  if (!isOpenStatus(remittance.status)) {
-    return (
-      <ReceiptScreen key="ended" receipt={receipt} repeatPath={repeatPath}>
-        <TrackingCard remittance={remittance} />
-      </ReceiptScreen>
-    );
-  }
   return (
-    <ReceiptScreen
-      key="open"
-      receipt={receipt}
-      repeatPath={repeatPath}
-      highlight={<TrackingCode code={trackingCode} />}
-      highlightText={`${getLabel('trackingCode')}: ${trackingCode}`}
-      notice={<NextStep remittance={remittance} />}>
+    <ReceiptScreen receipt={receipt} repeatPath={repeatPath}>
       <TrackingCard remittance={remittance} />
-      {isSender && <CancelControl remittance={remittance} />}
     </ReceiptScreen>
   );
 }
@@ -63,11 +46,23 @@ export function RemittancePage(): ReactNode {
       getPollInterval: (reply) => (reply && isOpenStatus(reply.status) ? POLL_INTERVAL_MS : false),
     }
   );
+  const remittance = query.data;
 
-  if (query.data) return <RemittanceReceipt remittance={query.data} />;
-  return (
-    <Screen title={t('title')}>
-      <QueryView query={query} />
-    </Screen>
+  if (!remittance) {
+    return (
+      <Screen title={t('title')}>
+        <QueryView query={query} />
+      </Screen>
+    );
+  }
+  const repeatPath = remittance.receiverPhone === null ? undefined : `/send?repeat=${id}`;
+  return isOpenStatus(remittance.status) ? (
+    <OpenRemittance
+      remittance={remittance}
+      repeatPath={repeatPath}
+      updatedAt={query.dataUpdatedAt}
+    />
+  ) : (
+    <EndedRemittance remittance={remittance} repeatPath={repeatPath} />
   );
 }

@@ -1,9 +1,9 @@
-import { isolateLtr } from '@qamariya/contracts/language';
 import { isOpenStatus, type Remittance } from '@qamariya/contracts/remittances';
-import { formatTrackingCode } from '@qamariya/contracts/text';
+import { formatPhone, formatTrackingCode } from '@qamariya/contracts/text';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { RemittanceTimeline, useRemittanceLabels } from '~/entity/remittance';
+import { CopyCodeButton, RemittanceTimeline, useRemittanceLabels } from '~/entity/remittance';
 import { useFormatters } from '~/shared/i18n';
 import { Card, DetailRow, Text } from '~/shared/ui';
 
@@ -13,7 +13,7 @@ export function TrackingCard({ remittance }: { remittance: Remittance }): ReactN
   const t = useMessages();
   const getLabel = useRemittanceLabels();
   const { formatDate } = useFormatters();
-  const { status, trackingCode, expiresAt } = remittance;
+  const { status, trackingCode, receiverPhone, expiresAt } = remittance;
 
   return (
     <Card>
@@ -22,8 +22,16 @@ export function TrackingCard({ remittance }: { remittance: Remittance }): ReactN
       </Text>
       {!isOpenStatus(status) && (
         <DetailRow label={getLabel('trackingCode')}>
-          {isolateLtr(formatTrackingCode(trackingCode))}
+          <View className="-my-2 -me-3 flex-row items-center">
+            <Text variant="small" weight="semibold" ltr>
+              {formatTrackingCode(trackingCode)}
+            </Text>
+            <CopyCodeButton code={trackingCode} />
+          </View>
         </DetailRow>
+      )}
+      {receiverPhone !== null && (
+        <DetailRow label={getLabel('receiverPhone')}>{formatPhone(receiverPhone)}</DetailRow>
       )}
       <RemittanceTimeline remittance={remittance} />
       {expiresAt !== null && (

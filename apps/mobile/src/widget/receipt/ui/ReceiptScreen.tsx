@@ -28,6 +28,10 @@ interface ReceiptScreenProps {
   repeatPath?: string;
   /** Stays visible above the share button and is never shared. */
   notice?: ReactNode;
+  /** A button that takes precedence over sharing. */
+  mainAction?: ReactNode;
+  /** A text button beside Done. The repeat button then moves below the receipt. */
+  secondaryAction?: ReactNode;
   /** Shown below the receipt and never shared. */
   children?: ReactNode;
 }
@@ -39,6 +43,8 @@ export function ReceiptScreen({
   highlightText,
   repeatPath,
   notice,
+  mainAction,
+  secondaryAction,
   children,
 }: ReceiptScreenProps): ReactNode {
   const t = useMessages();
@@ -68,6 +74,17 @@ export function ReceiptScreen({
     },
   });
 
+  const repeatButton = repeatPath !== undefined && (
+    <Button
+      label={t('repeat')}
+      icon={RotateCw}
+      variant="text"
+      compact
+      onPress={() => router.replace(repeatPath)}
+    />
+  );
+  const footerAction = secondaryAction || repeatButton;
+
   return (
     <Screen
       tinted
@@ -75,30 +92,19 @@ export function ReceiptScreen({
         <>
           {notice}
           <ErrorBanner error={sharing.error} />
+          {mainAction}
           <Button
             label={t('share')}
+            variant={mainAction ? 'text' : 'primary'}
             icon={Share}
             loading={sharing.isPending}
             onPress={() => setIsShareSheetOpen(true)}
           />
           <View className="-mb-2 flex-row">
-            {repeatPath !== undefined && (
-              <Button
-                label={t('repeat')}
-                icon={RotateCw}
-                variant="text"
-                compact
-                className="flex-1"
-                onPress={() => router.replace(repeatPath)}
-              />
-            )}
-            <Button
-              label={common('done')}
-              variant="text"
-              compact
-              className="flex-1"
-              onPress={goBack}
-            />
+            {footerAction ? <View className="flex-1">{footerAction}</View> : null}
+            <View className="flex-1">
+              <Button label={common('done')} variant="text" compact onPress={goBack} />
+            </View>
           </View>
         </>
       }>
@@ -108,6 +114,7 @@ export function ReceiptScreen({
         </View>
       </View>
       {children}
+      {secondaryAction ? repeatButton : null}
       {isShareSheetOpen && (
         <Sheet title={t('share')} onClose={() => setIsShareSheetOpen(false)}>
           <View>
