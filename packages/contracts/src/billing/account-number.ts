@@ -23,13 +23,15 @@ export const accountNoSchema = z
     describeIssue({ en: 'Enter the number in digits only', ar: 'اكتب الرقم بالأرقام فقط' })
   );
 
-/** Fixed leading digits, then one `x` for each free digit, such as `77xxxxxxx`. */
-export const patternSchema = z
-  .string()
-  .overwrite((text) => normalizeDigits(text).trim().toLowerCase())
+const patternSchema = z.string().overwrite((text) => normalizeDigits(text).trim().toLowerCase());
+
+/** A pattern is fixed leading digits, then one `x` for each free digit, such as `77xxxxxxx`. */
+export const patternsSchema = z
+  .array(patternSchema)
+  .min(1)
   .max(20)
   .refine(
-    (pattern) => /^\d*x+$/.test(pattern),
+    (patterns) => patterns.every((pattern) => /^\d{0,6}x{1,14}$/.test(pattern)),
     describeIssue({
       en: 'Write the first digits, then an x for each remaining digit',
       ar: 'اكتب الأرقام الأولى ثم حرف x مكان كل رقم متبقٍ',

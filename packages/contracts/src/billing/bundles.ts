@@ -35,7 +35,7 @@ export const bundleEndpoints = {
   list: defineEndpoint({
     method: 'GET',
     path: '/bundles',
-    summary: 'List the bundles on sale, cheapest first',
+    summary: 'List the bundles on sale, by provider and price',
     access: 'public',
     query: operatorQuerySchema,
     response: createPageSchema(bundleSchema),

@@ -15,7 +15,7 @@ export {
   PAYMENT_STATUSES,
   type PaymentStatus,
 } from './payments';
-export { INCONCLUSIVE_REPLIES, type InconclusiveReply, pendingBillsQueue } from './pending-bills';
+export { INCONCLUSIVE_REPLIES, pendingBillsQueue } from './pending-bills';
 export {
   type Provider,
   PROVIDER_KINDS,

@@ -5,7 +5,6 @@ import { timestampSchema } from '../time';
 
 /** The outcomes of a call to the biller that leave a payment pending. */
 export const INCONCLUSIVE_REPLIES = ['pending', 'no_reply', 'not_found'] as const;
-export type InconclusiveReply = (typeof INCONCLUSIVE_REPLIES)[number];
 
 /** Payments still pending after 24 hours. Approving marks one as paid, and rejecting refunds it. */
 export const pendingBillsQueue = defineQueue({
@@ -15,7 +14,6 @@ export const pendingBillsQueue = defineQueue({
     payerName: z.string(),
     accountNo: z.string(),
     bundleName: z.string().nullable(),
-    amount: z.int(),
     providerRef: z.string().nullable(),
     checkCount: z.int(),
     lastReply: z.enum(INCONCLUSIVE_REPLIES).nullable(),

@@ -4,7 +4,7 @@ import { createPageSchema, defineEndpoint } from '../http';
 import { amountSchema } from '../money';
 import { createLocalizedInputSchema, createTextSchema } from '../text';
 import { describeIssue } from '../validation';
-import { patternSchema } from './account-number';
+import { patternsSchema } from './account-number';
 
 export const PROVIDER_KINDS = ['mobile', 'fixed_line', 'internet'] as const;
 export type ProviderKind = (typeof PROVIDER_KINDS)[number];
@@ -21,7 +21,7 @@ const providerTermsSchema = z
   .object({
     name: createLocalizedInputSchema({ max: 40 }),
     kind: z.enum(PROVIDER_KINDS),
-    patterns: z.array(patternSchema).min(1).max(20),
+    patterns: patternsSchema,
     minAmount: amountSchema,
     maxAmount: amountSchema,
     active: z.boolean(),

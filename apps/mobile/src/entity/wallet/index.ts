@@ -1,3 +1,4 @@
 export { useBalance, useWallets } from './api/useWallets';
+export { formatAmountParam } from './model/formatAmountParam';
 export { AmountEntry } from './ui/AmountEntry';
 export { BalanceCard } from './ui/BalanceCard';

@@ -15,7 +15,10 @@ import { bundles } from '#schema/billing';
 import { assertProviderExists } from './providers';
 
 const bundlesById = defineCachedQuery(async (executor) => {
-  const rows = await executor.select().from(bundles).orderBy(bundles.price, bundles.id);
+  const rows = await executor
+    .select()
+    .from(bundles)
+    .orderBy(bundles.operator, bundles.price, bundles.id);
   return new Map(rows.map((bundle) => [bundle.id, bundle]));
 });
 

@@ -5,16 +5,11 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { defineMessages, useLanguage } from '~/shared/i18n';
+import { useLanguage } from '~/shared/i18n';
 import { Icon, Text, Touchable } from '~/shared/ui';
 
 import { useRates } from '../api/useRates';
-
-const useMessages = defineMessages({
-  USD: { en: 'USD', ar: 'الدولار' },
-  SAR: { en: 'SAR', ar: 'السعودي' },
-  exchange: { en: 'Exchange', ar: 'مصارفة' },
-});
+import { useMessages } from '../model/messages';
 
 export function RateStrip(): ReactNode {
   const t = useMessages();

@@ -1,0 +1,2 @@
+export { AdminProvidersPage as default } from '~/view/admin-billing';
+export { ErrorBoundary } from '~/widget/access';

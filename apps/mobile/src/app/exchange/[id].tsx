@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { ExchangeReceiptPage } from '~/view/exchange';
+import { RequireAccess } from '~/widget/access';
+
+export { ErrorBoundary } from '~/widget/access';
+
+export default function ExchangeReceiptRoute(): ReactNode {
+  return (
+    <RequireAccess>
+      <ExchangeReceiptPage />
+    </RequireAccess>
+  );
+}

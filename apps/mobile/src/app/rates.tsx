@@ -1,0 +1,2 @@
+export { RatesPage as default } from '~/view/rates';
+export { ErrorBoundary } from '~/widget/access';

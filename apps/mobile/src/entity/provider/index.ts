@@ -1,0 +1,2 @@
+export { formatAccountNo, PROVIDER_ICONS } from './model/appearance';
+export { useProviderMessages } from './model/messages';

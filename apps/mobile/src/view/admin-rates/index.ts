@@ -1,0 +1,1 @@
+export { AdminRatesPage } from './ui/AdminRatesPage';

@@ -1,0 +1,2 @@
+export { BillsPage } from './ui/BillsPage';
+export { BundlesPage } from './ui/BundlesPage';

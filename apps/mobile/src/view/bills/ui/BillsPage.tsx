@@ -1,0 +1,37 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { formatAmountParam } from '~/entity/wallet';
+
+import { AccountFlow } from './AccountFlow';
+import { BillAmountStep } from './BillAmountStep';
+
+/** "Do it again" fills these in. */
+type BillParams = Partial<Record<'provider' | 'accountNo' | 'amount', string>>;
+
+function createInitialAmounts({ provider, accountNo, amount }: BillParams): Record<string, string> {
+  return amount ? { [`${provider}:${accountNo}`]: formatAmountParam(amount, 'YER') } : {};
+}
+
+export function BillsPage(): ReactNode {
+  const params = useLocalSearchParams<BillParams>();
+  // An amount typed for one account must not replace the amount due of another.
+  const [amountsByAccount, setAmountsByAccount] = useState(() => createInitialAmounts(params));
+
+  return (
+    <AccountFlow
+      product="bills"
+      renderPaymentStep={(account, position) => {
+        const accountKey = `${account.provider.id}:${account.accountNo}`;
+        return (
+          <BillAmountStep
+            position={position}
+            account={account}
+            typedAmount={amountsByAccount[accountKey]}
+            onChange={(text) => setAmountsByAccount({ ...amountsByAccount, [accountKey]: text })}
+          />
+        );
+      }}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { ExchangePage } from './ui/ExchangePage';
+export { ExchangeReceiptPage } from './ui/ExchangeReceiptPage';

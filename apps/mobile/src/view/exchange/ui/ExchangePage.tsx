@@ -1,0 +1,51 @@
+import { exchangeEndpoints, QUOTE_LIFETIME_MS } from '@qamariya/contracts/exchange';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { useRates } from '~/entity/rate';
+import { useEndpointMutation } from '~/shared/api';
+import { QueryView } from '~/shared/query';
+import { Screen } from '~/shared/ui';
+
+import { createDraft, type ExchangeParams } from '../model/draft';
+import { useMessages } from '../model/messages';
+import { AmountStep } from './AmountStep';
+import { QuoteStep, type TimedQuote } from './QuoteStep';
+
+export function ExchangePage(): ReactNode {
+  const t = useMessages();
+  const params = useLocalSearchParams<ExchangeParams>();
+  const rates = useRates();
+  const [draft, setDraft] = useState(() => createDraft(params));
+  const [quote, setQuote] = useState<TimedQuote>();
+  const quoteRequest = useEndpointMutation(exchangeEndpoints.createQuote, {
+    onSuccess: (reply) => setQuote({ ...reply, deadlineMs: Date.now() + QUOTE_LIFETIME_MS }),
+  });
+  const position = { title: t('title'), step: 1, stepCount: 2 };
+
+  if (!rates.data)
+    return (
+      <Screen title={t('title')}>
+        <QueryView query={rates} />
+      </Screen>
+    );
+  if (!quote) {
+    return (
+      <AmountStep
+        position={position}
+        rates={rates.data}
+        draft={draft}
+        onChange={setDraft}
+        quoteRequest={quoteRequest}
+      />
+    );
+  }
+  return (
+    <QuoteStep
+      key={quote.quoteToken}
+      position={{ ...position, step: 2, onBack: () => setQuote(undefined) }}
+      quote={quote}
+      quoteRequest={quoteRequest}
+    />
+  );
+}
