@@ -2,6 +2,7 @@ import type { DevServer } from '../dev-server';
 import { runOnce } from '../run-once';
 import { loadAds } from './ads';
 import { loadBilling } from './billing';
+import { loadBooks } from './books';
 import { loadCash } from './cash';
 import { loadCatalog } from './catalog';
 import { loadCoverage } from './coverage';
@@ -32,5 +33,6 @@ export function loadSampleData(server: DevServer): Promise<void> {
     await loadReviews(server, people);
     await loadAds(server, people);
     await loadPrivacy(server, people);
+    await loadBooks(server, people);
   });
 }

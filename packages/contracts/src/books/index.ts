@@ -1,9 +1,8 @@
 export { ACCOUNT_NAMES, ENTRY_KIND_NAMES } from './names';
-export { MAX_PERIOD_DAYS, type Period } from './period';
+export type { Period } from './period';
 export {
   booksEndpoints,
   type DayFigures,
-  type KindTotal,
   type LedgerCheck,
   type LedgerDifference,
   type PartnerPosition,

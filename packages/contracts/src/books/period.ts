@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { dateSchema, DAY_MS } from '../time';
 import { describeIssue } from '../validation';
 
-export const MAX_PERIOD_DAYS = 366;
+const MAX_PERIOD_DAYS = 366;
 
 /** Asia/Aden dates, both inclusive. Add fields with `safeExtend`, which keeps the checks. */
 export const periodSchema = z

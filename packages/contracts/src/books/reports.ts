@@ -18,7 +18,6 @@ import { balanceSummarySchema } from './statement';
 
 const accountSchema = z.enum(ACCOUNTS);
 const kindTotalSchema = moneySchema.extend({ kind: z.enum(ENTRY_KINDS) });
-export type KindTotal = z.infer<typeof kindTotalSchema>;
 
 const differenceSchema = z.object({
   invariant: z.enum(['posting', 'wallet', 'holding', 'day_totals']),
@@ -92,7 +91,12 @@ export const booksEndpoints = {
     summary: 'Get the income by kind, and the losses, of a period',
     access: 'operator',
     query: periodSchema,
-    response: z.object({ income: z.array(kindTotalSchema), losses: z.array(moneySchema) }),
+    response: z.object({
+      income: z.array(kindTotalSchema),
+      losses: z.array(moneySchema),
+      /** The period's net exchange flows, valued in YER at the current buy rates. */
+      exchangeResult: z.int(),
+    }),
   }),
   getTillReport: defineEndpoint({
     method: 'GET',

@@ -1,5 +1,6 @@
 export { CodeInput } from './CodeInput';
 export { CountryField, useCountries } from './CountryField';
+export { CurrencyChips } from './CurrencyChips';
 export { DateField } from './DateField';
 export { FormField, FormTextField } from './FormField';
 export { FormLocalizedField } from './FormLocalizedField';

@@ -4,6 +4,7 @@ import type { Currency } from '@qamariya/contracts/money';
 import { addDays, getAdenDate } from '@qamariya/contracts/time';
 import { eq } from 'drizzle-orm';
 
+import { convertToYer } from '#modules/rates';
 import { buildSinglePage, requireRow, type RouteReply, type RouteRequest } from '#platform';
 import { branches } from '#schema/branches';
 import { partners } from '#schema/partners';
@@ -68,11 +69,19 @@ export async function getIncome({
   context,
   query,
 }: Request<'getIncome'>): Promise<Reply<'getIncome'>> {
-  const [income, losses] = await Promise.all([
+  const [income, losses, exchangeFlows] = await Promise.all([
     sumLedger(context.db, ['kind', 'currency'], { ...query, account: 'fees' }),
     sumLedger(context.db, ['currency'], { ...query, account: 'losses' }),
+    sumLedger(context.db, ['currency'], { ...query, account: 'exchange_position' }),
   ]);
+
+  let exchangeResult = 0;
+  for (const { currency, amount } of exchangeFlows) {
+    const yerValue = await convertToYer(context.db, { currency, amount: Math.abs(amount) });
+    exchangeResult += Math.sign(amount) * yerValue;
+  }
   return {
+    exchangeResult,
     income: income.map(({ kind, currency, amount }) => ({ kind, currency, amount })),
     losses: losses.map(({ currency, amount }) => ({ currency, amount })),
   };

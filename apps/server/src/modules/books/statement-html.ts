@@ -1,7 +1,7 @@
 import { STATEMENT_LABELS } from '@qamariya/contracts/books';
 import type { LocalizedText } from '@qamariya/contracts/language';
 import { CURRENCY_NAMES, formatAmount } from '@qamariya/contracts/money';
-import { formatPhone } from '@qamariya/contracts/text';
+import { escapeHtml, formatPhone } from '@qamariya/contracts/text';
 
 import type { UserRow } from '#modules/identity';
 
@@ -24,10 +24,6 @@ const STYLES = `
   tr > :first-child { white-space: nowrap; }
   tr > :nth-child(n + 5) { text-align: end; white-space: nowrap; }
   tbody tr:first-child, tbody tr:last-child { font-weight: bold; }`;
-
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-}
 
 function renderRow(row: TableRow, tag: 'th' | 'td'): string {
   const cells = row.map((cell) => {

@@ -20,50 +20,79 @@ import Users from 'lucide-react-native/icons/users-round';
 
 import type { IconComponent } from '~/shared/ui';
 
-export interface SectionDefinition {
+interface SectionDefinition {
   /** The route is `/admin/<name>`. A section that is a queue has that queue's name. */
   name: string;
   icon: IconComponent;
   title: LocalizedText;
 }
 
-export const SECTIONS: SectionDefinition[] = [
-  { name: 'cash-desk', icon: Banknote, title: { en: 'Cash desk', ar: 'الصندوق' } },
-  { name: 'dispatch', icon: Truck, title: { en: 'Dispatch', ar: 'توزيع الطلبات' } },
-  { name: 'customers', icon: Users, title: { en: 'Customers', ar: 'العملاء' } },
-  { name: 'kyc', icon: IdCard, title: { en: 'Identity', ar: 'توثيق الهوية' } },
-  { name: 'recoveries', icon: KeyRound, title: { en: 'Account recovery', ar: 'استعادة الحسابات' } },
+export const SECTION_GROUPS: { title: LocalizedText; sections: SectionDefinition[] }[] = [
   {
-    name: 'partner-remittances',
-    icon: Globe,
-    title: { en: 'Partner remittances', ar: 'حوالات الشركاء' },
+    title: { en: 'Money', ar: 'الأموال' },
+    sections: [
+      { name: 'cash-desk', icon: Banknote, title: { en: 'Cash desk', ar: 'الصندوق' } },
+      {
+        name: 'cash-approvals',
+        icon: ClipboardCheck,
+        title: { en: 'Cash approvals', ar: 'اعتمادات الصندوق' },
+      },
+      {
+        name: 'partner-remittances',
+        icon: Globe,
+        title: { en: 'Partner remittances', ar: 'حوالات الشركاء' },
+      },
+      {
+        name: 'pending-bills',
+        icon: FileClock,
+        title: { en: 'Pending bills', ar: 'الفواتير المعلّقة' },
+      },
+    ],
   },
   {
-    name: 'cash-approvals',
-    icon: ClipboardCheck,
-    title: { en: 'Cash approvals', ar: 'اعتمادات الصندوق' },
+    title: { en: 'Accounts', ar: 'الحسابات' },
+    sections: [
+      { name: 'customers', icon: Users, title: { en: 'Customers', ar: 'العملاء' } },
+      { name: 'kyc', icon: IdCard, title: { en: 'Identity', ar: 'توثيق الهوية' } },
+      {
+        name: 'recoveries',
+        icon: KeyRound,
+        title: { en: 'Account recovery', ar: 'استعادة الحسابات' },
+      },
+      { name: 'deletion-requests', icon: Trash, title: { en: 'Deletions', ar: 'طلبات الحذف' } },
+    ],
   },
   {
-    name: 'pending-bills',
-    icon: FileClock,
-    title: { en: 'Pending bills', ar: 'الفواتير المعلّقة' },
+    title: { en: 'Market', ar: 'السوق' },
+    sections: [
+      { name: 'shops', icon: Store, title: { en: 'Shops', ar: 'المتاجر' } },
+      { name: 'reports', icon: Flag, title: { en: 'Reports', ar: 'البلاغات' } },
+      { name: 'refunds', icon: Undo, title: { en: 'Refund disputes', ar: 'نزاعات الاسترداد' } },
+      { name: 'ads', icon: Megaphone, title: { en: 'Ads', ar: 'الإعلانات' } },
+    ],
   },
-  { name: 'shops', icon: Store, title: { en: 'Shops', ar: 'المتاجر' } },
-  { name: 'reports', icon: Flag, title: { en: 'Reports', ar: 'البلاغات' } },
-  { name: 'refunds', icon: Undo, title: { en: 'Refund disputes', ar: 'نزاعات الاسترداد' } },
-  { name: 'couriers', icon: Bike, title: { en: 'Couriers', ar: 'المندوبون' } },
   {
-    name: 'delivery-exceptions',
-    icon: PackageX,
-    title: { en: 'Delivery problems', ar: 'مشكلات التوصيل' },
+    title: { en: 'Delivery', ar: 'التوصيل' },
+    sections: [
+      { name: 'dispatch', icon: Truck, title: { en: 'Dispatch', ar: 'توزيع الطلبات' } },
+      { name: 'couriers', icon: Bike, title: { en: 'Couriers', ar: 'المندوبون' } },
+      {
+        name: 'delivery-exceptions',
+        icon: PackageX,
+        title: { en: 'Delivery problems', ar: 'مشكلات التوصيل' },
+      },
+    ],
   },
-  { name: 'ads', icon: Megaphone, title: { en: 'Ads', ar: 'الإعلانات' } },
-  { name: 'deletion-requests', icon: Trash, title: { en: 'Deletions', ar: 'طلبات الحذف' } },
-  { name: 'books', icon: Scale, title: { en: 'Books', ar: 'الدفاتر' } },
   {
-    name: 'settings',
-    icon: Settings,
-    title: { en: 'Rates and settings', ar: 'الأسعار والإعدادات' },
+    title: { en: 'Company', ar: 'الشركة' },
+    sections: [
+      { name: 'books', icon: Scale, title: { en: 'Books', ar: 'الدفاتر' } },
+      {
+        name: 'settings',
+        icon: Settings,
+        title: { en: 'Rates and settings', ar: 'الأسعار والإعدادات' },
+      },
+      { name: 'audit', icon: ScrollText, title: { en: 'Audit log', ar: 'سجل الإجراءات' } },
+    ],
   },
-  { name: 'audit', icon: ScrollText, title: { en: 'Audit log', ar: 'سجل الإجراءات' } },
 ];

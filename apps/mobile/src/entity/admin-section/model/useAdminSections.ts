@@ -4,7 +4,7 @@ import { useEndpointQuery } from '~/shared/api';
 import { useLanguage } from '~/shared/i18n';
 import type { IconComponent } from '~/shared/ui';
 
-import { SECTIONS } from './sections';
+import { SECTION_GROUPS } from './sections';
 
 const POLL_INTERVAL_MS = 30_000;
 
@@ -16,17 +16,20 @@ export interface AdminSection {
   summary?: QueueSummary;
 }
 
-export function useAdminSections(): AdminSection[] {
+export function useAdminSections(): { title: string; sections: AdminSection[] }[] {
   const language = useLanguage();
   const summaries = useEndpointQuery(
     queueEndpoints.listSummaries,
     {},
     { getPollInterval: () => POLL_INTERVAL_MS }
   ).data?.items;
-  return SECTIONS.map(({ name, icon, title }) => ({
-    path: `/admin/${name}`,
-    icon,
-    title: title[language],
-    summary: summaries?.find((summary) => summary.name === name),
+  return SECTION_GROUPS.map((group) => ({
+    title: group.title[language],
+    sections: group.sections.map(({ name, icon, title }) => ({
+      path: `/admin/${name}`,
+      icon,
+      title: title[language],
+      summary: summaries?.find((summary) => summary.name === name),
+    })),
   }));
 }

@@ -1,7 +1,5 @@
 import {
-  CURRENCIES,
   type Currency,
-  CURRENCY_NAMES,
   CURRENCY_SYMBOLS,
   formatAmount,
   parseAmount,
@@ -9,9 +7,10 @@ import {
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { CurrencyChips } from '~/shared/form';
 import { useFormatters, useLanguage } from '~/shared/i18n';
 import { colors, FONT_FAMILIES } from '~/shared/theme';
-import { ChipGroup, Text, useCommonMessages, useInputTextStyle } from '~/shared/ui';
+import { Text, useCommonMessages, useInputTextStyle } from '~/shared/ui';
 
 import { useBalance } from '../api/useWallets';
 import { useMessages } from '../model/messages';
@@ -27,6 +26,8 @@ interface AmountEntryProps {
   currency: Currency;
   /** When set, the user can choose the currency. */
   onCurrencyChange?: (currency: Currency) => void;
+  /** Set to false when the amount is not paid from the user's own wallet. */
+  showsBalance?: boolean;
   onSubmit?: () => unknown;
 }
 
@@ -36,6 +37,7 @@ export function AmountEntry({
   onChange,
   currency,
   onCurrencyChange,
+  showsBalance = true,
   onSubmit,
 }: AmountEntryProps): ReactNode {
   const t = useMessages();
@@ -78,24 +80,14 @@ export function AmountEntry({
         </Text>
       ) : (
         <Text variant="small" tone="muted" align="center">
-          {balance === undefined ? ' ' : t('balance', { amount: formatMoney(balance, currency) })}
+          {balance === undefined || !showsBalance
+            ? ' '
+            : t('balance', { amount: formatMoney(balance, currency) })}
         </Text>
       )}
       {onCurrencyChange && (
         <View className="mt-2">
-          <ChipGroup
-            label={common('currency')}
-            layout="center"
-            options={CURRENCIES.map((code) => ({
-              value: code,
-              label:
-                language === 'ar' && code !== 'USD'
-                  ? CURRENCY_NAMES[code].ar
-                  : CURRENCY_SYMBOLS[code][language],
-            }))}
-            value={currency}
-            onChange={onCurrencyChange}
-          />
+          <CurrencyChips layout="center" value={currency} onChange={onCurrencyChange} />
         </View>
       )}
     </View>

@@ -50,7 +50,7 @@ export function Sidebar(): ReactNode {
   const t = useMessages();
   const common = useCommonMessages();
   const pathname = usePathname();
-  const sections = useAdminSections();
+  const groups = useAdminSections();
 
   return (
     <View role="navigation" className="w-[248px] bg-brand-900">
@@ -72,12 +72,19 @@ export function Sidebar(): ReactNode {
           section={{ path: '/admin', icon: LayoutDashboard, title: t('overview') }}
           isActive={pathname === '/admin'}
         />
-        {sections.map((section) => (
-          <SidebarLink
-            key={section.path}
-            section={section}
-            isActive={`${pathname}/`.startsWith(`${section.path}/`)}
-          />
+        {groups.map(({ title, sections }) => (
+          <View key={title} className="mt-1 border-t border-white/10 pt-2">
+            <Text role="heading" variant="caption" tone="mint" className="px-3 opacity-80">
+              {title}
+            </Text>
+            {sections.map((section) => (
+              <SidebarLink
+                key={section.path}
+                section={section}
+                isActive={`${pathname}/`.startsWith(`${section.path}/`)}
+              />
+            ))}
+          </View>
         ))}
       </ScrollView>
     </View>

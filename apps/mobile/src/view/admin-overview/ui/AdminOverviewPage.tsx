@@ -1,33 +1,39 @@
+import { booksEndpoints } from '@qamariya/contracts/books';
+import { MINUTE_MS } from '@qamariya/contracts/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useAdminSections } from '~/entity/admin-section';
-import { defineMessages } from '~/shared/i18n';
-import { AdminScreen, Badge, ListRow } from '~/shared/ui';
+import { LedgerCheckRow } from '~/entity/books';
+import { queryClient, useEndpointQuery } from '~/shared/api';
+import { AdminScreen } from '~/shared/ui';
 
-const useMessages = defineMessages({ title: { en: 'Back office', ar: 'لوحة الإدارة' } });
+import { useMessages } from '../model/messages';
+import { DailyCharts } from './DailyCharts';
+import { SectionGroups } from './SectionGroups';
 
 export function AdminOverviewPage(): ReactNode {
   const t = useMessages();
-  const sections = useAdminSections();
+  const checks = useEndpointQuery(
+    booksEndpoints.listChecks,
+    { query: { limit: 1 } },
+    { getPollInterval: () => 5 * MINUTE_MS }
+  ).data;
+
   return (
-    <AdminScreen title={t('title')}>
-      <View>
-        {sections.map(({ path, icon, title, summary }) => (
-          <ListRow
-            key={path}
-            icon={icon}
-            title={title}
-            trailing={
-              summary?.openCount ? (
-                <Badge label={String(summary.openCount)} tone="amber" />
-              ) : undefined
-            }
-            onPress={() => router.push(path)}
-          />
-        ))}
+    <AdminScreen title={t('title')} onRefresh={() => queryClient.invalidateQueries()}>
+      <View className="gap-3">
+        <DailyCharts />
+        {checks && (
+          <View className="rounded-2xl border border-ink-100 px-4 py-1">
+            <LedgerCheckRow
+              check={checks.items[0]}
+              onPress={() => router.push('/admin/books?report=checks')}
+            />
+          </View>
+        )}
       </View>
+      <SectionGroups />
     </AdminScreen>
   );
 }

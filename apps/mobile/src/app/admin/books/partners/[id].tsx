@@ -1,0 +1,2 @@
+export { PartnerAccountPage as default } from '~/view/admin-books';
+export { ErrorBoundary } from '~/widget/access';

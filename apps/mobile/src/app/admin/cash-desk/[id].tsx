@@ -1,0 +1,2 @@
+export { TellerReceiptPage as default } from '~/view/admin-cash-desk';
+export { ErrorBoundary } from '~/widget/access';

@@ -1,0 +1,2 @@
+export { DepositPage as default } from '~/view/admin-cash-desk';
+export { ErrorBoundary } from '~/widget/access';

@@ -1,0 +1,2 @@
+export { AdminBranchesPage as default } from '~/view/admin-branches';
+export { ErrorBoundary } from '~/widget/access';

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { CashReceiptPage } from '~/view/cash';
+import { RequireAccess } from '~/widget/access';
+
+export { ErrorBoundary } from '~/widget/access';
+
+export default function CashReceiptRoute(): ReactNode {
+  return (
+    <RequireAccess>
+      <CashReceiptPage />
+    </RequireAccess>
+  );
+}

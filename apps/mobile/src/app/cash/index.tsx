@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { AddMoneyPage } from '~/view/cash';
+import { RequireAccess } from '~/widget/access';
+
+export { ErrorBoundary } from '~/widget/access';
+
+export default function AddMoneyRoute(): ReactNode {
+  return (
+    <RequireAccess>
+      <AddMoneyPage />
+    </RequireAccess>
+  );
+}

@@ -1,0 +1,3 @@
+export { CASH_STATUS_APPEARANCE, PAYOUT_PATH } from './model/appearance';
+export { useCashStatusLabels } from './model/messages';
+export { useCashReceiptText } from './model/useCashReceiptText';

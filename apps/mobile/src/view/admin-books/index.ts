@@ -1,0 +1,2 @@
+export { AdminBooksPage } from './ui/AdminBooksPage';
+export { PartnerAccountPage } from './ui/PartnerAccountPage';

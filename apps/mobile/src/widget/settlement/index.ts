@@ -1,0 +1,1 @@
+export { SettlementSheet } from './ui/SettlementSheet';
