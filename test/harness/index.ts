@@ -6,7 +6,7 @@ export { getMainBranch } from '../../dev/server/reference-data/branches';
 export { getAd, publishAd, reportAd, submitAd } from './ads';
 export * from './billing';
 export { createWithdrawal, openCounter } from './cash-desk';
-export { createProduct, getStock } from './catalog';
+export { createProduct, deliverProduct, getStock, writeReview } from './catalog';
 export * from './delivery';
 export {
   countOutcomes,

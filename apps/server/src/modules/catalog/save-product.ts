@@ -2,8 +2,9 @@ import type { OwnProduct, ProductChanges, productEndpoints } from '@qamariya/con
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import { assertVerified, lockUser } from '#modules/identity';
-import { requireRow, type RouteRequest, runTransaction, type Transaction } from '#platform';
+import { requireRow, type RouteRequest, type Transaction } from '#platform';
 import { products } from '#schema/catalog';
+import { runCatalogEdit } from './search/search-cache';
 
 import { listActiveCategories } from './categories';
 import { ownProductColumns } from './columns';
@@ -53,7 +54,7 @@ export function createProduct({
   session,
   body,
 }: RouteRequest<typeof productEndpoints.create>): Promise<OwnProduct> {
-  return runTransaction(context, async (tx) => {
+  return runCatalogEdit(context, async (tx) => {
     const shop = await lockTraderShop(tx, session.userId);
     const [earlierAttempt] = body.requestId
       ? await lockShopProducts(tx, shop.id, eq(products.requestId, body.requestId))
@@ -69,7 +70,7 @@ export function updateProduct(
   { context, session, params }: RouteRequest<(typeof productEndpoints)['update' | 'archive']>,
   changes: ProductChanges
 ): Promise<OwnProduct> {
-  return runTransaction(context, async (tx) => {
+  return runCatalogEdit(context, async (tx) => {
     const shop = await lockTraderShop(tx, session.userId);
     const current = requireRow(await lockShopProducts(tx, shop.id, eq(products.id, params.id)));
     return saveProduct(tx, shop, current, changes);

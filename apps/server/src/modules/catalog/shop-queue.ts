@@ -22,10 +22,10 @@ import {
   type Queue,
   requireRow,
   type RouteReply,
-  runTransaction,
   type Transaction,
 } from '#platform';
 import { shops } from '#schema/catalog';
+import { runCatalogEdit } from './search/search-cache';
 import { users } from '#schema/identity';
 
 import { matchesSearchText } from './search/conditions';
@@ -90,7 +90,7 @@ export function changeSuspension(
   context: Context,
   decision: ShopDecision & { action: keyof typeof SUSPENSION_SUMMARIES }
 ): Promise<ShopRow> {
-  return runTransaction(context, async (tx) => {
+  return runCatalogEdit(context, async (tx) => {
     const ownerId = await applyDecision(tx, decision);
     recordAudit(tx, {
       operatorId: decision.operatorId,

@@ -9,10 +9,10 @@ import {
   requireRow,
   type RouteReply,
   type RouteRequest,
-  runTransaction,
   type Transaction,
 } from '#platform';
 import { shops } from '#schema/catalog';
+import { runCatalogEdit } from './search/search-cache';
 
 import { publicShopColumns, shopColumns } from './columns';
 import { replacePhotos } from './photos';
@@ -61,7 +61,7 @@ export function applyForShop({
   body,
 }: RouteRequest<typeof shopEndpoints.apply>): Promise<ShopRow> {
   const ownerId = session.userId;
-  return runTransaction(context, async (tx) => {
+  return runCatalogEdit(context, async (tx) => {
     assertVerified(await lockUser(tx, ownerId));
     const previousShop = await findOwnShop(tx, ownerId);
     if (previousShop && !previousShop.actions.includes('reapply'))
@@ -84,7 +84,7 @@ export function updateShop({
   session,
   body,
 }: RouteRequest<typeof shopEndpoints.update>): Promise<ShopRow> {
-  return runTransaction(context, async (tx) => {
+  return runCatalogEdit(context, async (tx) => {
     const previousShop = requireRow(
       await tx.select().from(shops).where(eq(shops.ownerId, session.userId)).for('no key update')
     );

@@ -1,3 +1,7 @@
 import type { Feature } from '#platform';
 
-export const reviewsFeature: Feature = {};
+import { personalData } from './personal-data';
+import { queue } from './report-queue';
+import { routes } from './routes';
+
+export const reviewsFeature: Feature = { routes, queues: [queue], personalData };

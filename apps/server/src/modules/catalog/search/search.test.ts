@@ -2,7 +2,7 @@ import { productEndpoints } from '@qamariya/contracts/catalog';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { createAccount, createProduct, setUpTestServer } from '#test';
+import { createAccount, createProduct, placeOrder, setUpTestServer } from '#test';
 
 const COFFEE = 'قهوة يمنية محمّصة';
 const SHAWL = 'شال أحمر';
@@ -76,6 +76,20 @@ describe('matching', () => {
     const { id } = await createProduct(trader, { title: 'مقلاة' });
     await trader.call(productEndpoints.update, { params: { id }, body: { title: 'طنجرة' } });
     expect([await searchTitles('مقلاة'), await searchTitles('طنجرة')]).toEqual([[], ['طنجرة']]);
+  });
+
+  it('shows current stock when a search is repeated', async () => {
+    const buyer = await createAccount(server);
+    const product = await createProduct(trader, { title: 'مروحة', stock: 1 });
+    await searchStore('مروحة');
+    await placeOrder(buyer, product, { payMethod: 'cod' });
+    expect(await searchStore('مروحة')).toMatchObject({ items: [{ stock: 0 }] });
+  });
+
+  it('finds a product that was added since the same search', async () => {
+    await searchStore('ثلاجة');
+    await createProduct(trader, { title: 'ثلاجة' });
+    expect(await searchTitles('ثلاجة')).toEqual(['ثلاجة']);
   });
 
   it('finds a shop by its name', async () => {

@@ -5,8 +5,9 @@ import { HOUR_MS } from '@qamariya/contracts/time';
 import { inArray, or } from 'drizzle-orm';
 
 import { buildSheetReport, readSheet } from '#modules/sheets';
-import { consumeRateLimit, type RateLimit, type RouteRequest, runTransaction } from '#platform';
+import { consumeRateLimit, type RateLimit, type RouteRequest } from '#platform';
 import { products } from '#schema/catalog';
+import { runCatalogEdit } from '../search/search-cache';
 
 import { listActiveCategories } from '../categories';
 import { lockShopProducts, lockTraderShop } from '../save-product';
@@ -42,7 +43,7 @@ export async function importProducts({
     )
   );
 
-  return runTransaction(context, async (tx) => {
+  return runCatalogEdit(context, async (tx) => {
     const { id: shopId } = await lockTraderShop(tx, session.userId);
     const storedProducts = await lockShopProducts(tx, shopId, isNamedInSheet);
     const plan = planImport(sheet.rows, { shopId, storedProducts, categories, language });
