@@ -579,6 +579,33 @@ CREATE TABLE "remittances" (
 	"next_poll_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"target" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"publisher_id" uuid NOT NULL,
+	"reported_text" text NOT NULL,
+	"cause" text NOT NULL,
+	"note" text NOT NULL,
+	"status" text NOT NULL,
+	"reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"author_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"shop_id" uuid NOT NULL,
+	"rating" integer NOT NULL,
+	"text" text NOT NULL,
+	"reply" text,
+	"removed" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "company_contacts" (
 	"singleton" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"phone" text NOT NULL,
@@ -664,6 +691,12 @@ ALTER TABLE "refunds" ADD CONSTRAINT "refunds_trader_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "remittances" ADD CONSTRAINT "remittances_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "remittances" ADD CONSTRAINT "remittances_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "remittances" ADD CONSTRAINT "remittances_collector_id_users_id_fk" FOREIGN KEY ("collector_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_publisher_id_users_id_fk" FOREIGN KEY ("publisher_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verification_cases" ADD CONSTRAINT "verification_cases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -761,6 +794,14 @@ CREATE INDEX "remittances_next_poll_at_index" ON "remittances" USING btree ("nex
 CREATE INDEX "remittances_inbound_index" ON "remittances" USING btree ("id") WHERE "remittances"."sender_id" is null;--> statement-breakpoint
 CREATE INDEX "remittances_outbound_index" ON "remittances" USING btree ("id") WHERE "remittances"."channel" = 'partner' and "remittances"."sender_id" is not null;--> statement-breakpoint
 CREATE INDEX "remittances_open_case_index" ON "remittances" USING btree ("id") WHERE "remittances"."channel" = 'partner' and "remittances"."sender_id" is not null and ("remittances"."status" in ('created', 'sent', 'available') or "remittances"."dispute_status" is not distinct from 'open');--> statement-breakpoint
+CREATE INDEX "reports_status_id_index" ON "reports" USING btree ("status","id");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_publisher_id_index" ON "reports" USING btree ("publisher_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_target_id_reporter_id_index" ON "reports" USING btree ("target_id","reporter_id") WHERE "reports"."status" = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX "reviews_author_id_product_id_index" ON "reviews" USING btree ("author_id","product_id");--> statement-breakpoint
+CREATE INDEX "reviews_product_id_id_index" ON "reviews" USING btree ("product_id","id");--> statement-breakpoint
+CREATE INDEX "reviews_shop_id_id_index" ON "reviews" USING btree ("shop_id","id");--> statement-breakpoint
+CREATE INDEX "reviews_unanswered_index" ON "reviews" USING btree ("shop_id","id") WHERE "reviews"."reply" is null;--> statement-breakpoint
 CREATE INDEX "transfers_from_user_id_created_at_id_index" ON "transfers" USING btree ("from_user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "transfers_to_user_id_created_at_id_index" ON "transfers" USING btree ("to_user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "verification_cases_user_id_id_index" ON "verification_cases" USING btree ("user_id","id");--> statement-breakpoint

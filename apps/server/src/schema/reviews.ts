@@ -11,9 +11,15 @@ export const reviews = pgTable(
   'reviews',
   {
     id: uuid().primaryKey(),
-    authorId: uuid().notNull().references(() => users.id),
-    productId: uuid().notNull().references(() => products.id),
-    shopId: uuid().notNull().references(() => shops.id),
+    authorId: uuid()
+      .notNull()
+      .references(() => users.id),
+    productId: uuid()
+      .notNull()
+      .references(() => products.id),
+    shopId: uuid()
+      .notNull()
+      .references(() => shops.id),
     rating: integer().notNull(),
     text: text().notNull(),
     reply: text(),
@@ -25,7 +31,9 @@ export const reviews = pgTable(
     uniqueIndex().on(table.authorId, table.productId),
     index().on(table.productId, table.id),
     index().on(table.shopId, table.id),
-    index('reviews_unanswered_index').on(table.shopId, table.id).where(sql`${table.reply} is null`),
+    index('reviews_unanswered_index')
+      .on(table.shopId, table.id)
+      .where(sql`${table.reply} is null`),
   ]
 );
 
@@ -33,14 +41,20 @@ export const reports = pgTable(
   'reports',
   {
     id: uuid().primaryKey(),
-    reporterId: uuid().notNull().references(() => users.id),
+    reporterId: uuid()
+      .notNull()
+      .references(() => users.id),
     target: text({ enum: REPORT_TARGETS }).notNull(),
     /** The id of the product or the review. */
     targetId: uuid().notNull(),
     /** The target, or the product that the target reviews. */
-    productId: uuid().notNull().references(() => products.id),
+    productId: uuid()
+      .notNull()
+      .references(() => products.id),
     /** The trader or buyer who published the target. */
-    publisherId: uuid().notNull().references(() => users.id),
+    publisherId: uuid()
+      .notNull()
+      .references(() => users.id),
     /** The text of a review when it was reported. Its author can edit it afterwards. */
     reportedText: text().notNull(),
     cause: text({ enum: REPORT_CAUSES }).notNull(),
@@ -53,6 +67,8 @@ export const reports = pgTable(
     index().on(table.status, table.id),
     index().on(table.reporterId),
     index().on(table.publisherId),
-    uniqueIndex().on(table.targetId, table.reporterId).where(sql`${table.status} = 'pending'`),
+    uniqueIndex()
+      .on(table.targetId, table.reporterId)
+      .where(sql`${table.status} = 'pending'`),
   ]
 );

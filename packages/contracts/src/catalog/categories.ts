@@ -14,6 +14,7 @@ export const OTHER_CATEGORY: Category = {
 };
 
 const categoryRecordSchema = categorySchema.extend({ position: z.int(), active: z.boolean() });
+export type CategoryRecord = Wire<typeof categoryRecordSchema>;
 
 const categoryInputSchema = z.object({
   name: createLocalizedInputSchema({ max: 40 }),

@@ -1,4 +1,9 @@
-export { type Category, categoryEndpoints, OTHER_CATEGORY } from './categories';
+export {
+  type Category,
+  categoryEndpoints,
+  type CategoryRecord,
+  OTHER_CATEGORY,
+} from './categories';
 export { favouriteEndpoints, MAX_FAVOURITES } from './favourites';
 export {
   INVENTORY_FILTERS,
@@ -36,4 +41,9 @@ export {
   type ShopStatus,
   type ShopSummary,
 } from './shops';
-export { typedOptionalPriceSchema, typedPriceSchema, typedStockSchema } from './typed-numbers';
+export {
+  typedCountSchema,
+  typedOptionalPriceSchema,
+  typedPriceSchema,
+  typedStockSchema,
+} from './typed-numbers';

@@ -16,14 +16,13 @@ export const typedOptionalPriceSchema = z
   .transform((price) => price || null)
   .pipe(priceSchema.nullable());
 
-export const typedStockSchema = z
-  .string()
-  .transform(
-    (text, payload) =>
-      parseDecimal(text, 0).value ??
-      rejectValue(payload, {
-        en: 'Enter a whole number, 0 or more',
-        ar: 'اكتب عدداً صحيحاً، 0 أو أكثر',
-      })
-  )
-  .pipe(stockSchema);
+export const typedCountSchema = z.string().transform(
+  (text, payload) =>
+    parseDecimal(text, 0).value ??
+    rejectValue(payload, {
+      en: 'Enter a whole number, 0 or more',
+      ar: 'اكتب عدداً صحيحاً، 0 أو أكثر',
+    })
+);
+
+export const typedStockSchema = typedCountSchema.pipe(stockSchema);

@@ -1,6 +1,15 @@
 import { z } from 'zod';
 
-import { createPageSchema, defineEndpoint, defineRefusal, emptySchema, idParamsSchema, idSchema, pageQuerySchema, type Wire } from '../http';
+import {
+  createPageSchema,
+  defineEndpoint,
+  defineRefusal,
+  emptySchema,
+  idParamsSchema,
+  idSchema,
+  pageQuerySchema,
+  type Wire,
+} from '../http';
 import { MAX_CART_LINES } from '../orders';
 import { createTextSchema } from '../text';
 import { timestampSchema } from '../time';
@@ -11,7 +20,7 @@ export const reviewSchema = z.object({
   id: idSchema,
   productId: idSchema,
   productTitle: z.string(),
-  /** Masked. */
+  /** The first name only. */
   authorName: z.string(),
   rating: z.int(),
   text: z.string(),
@@ -65,7 +74,13 @@ export const reviewEndpoints = {
     params: idParamsSchema,
     body: z.object({
       items: z
-        .array(z.object({ productId: idSchema, rating: z.int().min(1).max(5), text: reviewTextSchema.default('') }))
+        .array(
+          z.object({
+            productId: idSchema,
+            rating: z.int().min(1).max(5),
+            text: reviewTextSchema.default(''),
+          })
+        )
         .min(1)
         .max(MAX_CART_LINES)
         .refine((items) => new Set(items.map((item) => item.productId)).size === items.length),

@@ -3,6 +3,6 @@ export { buildEndpointUrl, callEndpoint, type CallOptions, getAuthHeaders } from
 export { useIsOnline } from './connectivity';
 export { ApiProvider, queryClient } from './queryClient';
 export type { UploadFile } from './types';
-export { type EndpointList, useEndpointList } from './useEndpointList';
+export { type EndpointList, useEndpointList, useFirstPage } from './useEndpointList';
 export { type EndpointMutation, useEndpointMutation } from './useEndpointMutation';
 export { type EndpointQuery, setEndpointData, useEndpointQuery } from './useEndpointQuery';

@@ -21,12 +21,12 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
   return data.pages.flatMap((page) => page.items);
 }
 
-/** Queries a paged endpoint. `PagedList` renders the result. */
-export function useEndpointList<E extends Endpoint>(
+function usePages<E extends Endpoint, Selection>(
   endpoint: E,
   input: EndpointInput<E>,
-  options: CacheOptions = {}
-): EndpointList<E> {
+  options: CacheOptions,
+  select: (data: InfiniteData<Page<PageItem<E>>>) => Selection
+): UseInfiniteQueryResult<Selection> {
   const { query } = input as { query?: object };
   return useInfiniteQuery({
     ...useCommonQueryOptions(options),
@@ -38,8 +38,26 @@ export function useEndpointList<E extends Endpoint>(
       }) as Promise<Page<PageItem<E>>>,
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
+    select,
     staleTime: ({ state }) =>
       (state.data?.pages.length ?? 0) > EAGER_PAGE_COUNT ? 5 * MINUTE_MS : 0,
   });
+}
+
+/** Queries a paged endpoint. `PagedList` renders the result. */
+export function useEndpointList<E extends Endpoint>(
+  endpoint: E,
+  input: EndpointInput<E>,
+  options: CacheOptions = {}
+): EndpointList<E> {
+  return usePages(endpoint, input, options, flattenPages);
+}
+
+/** Returns the first page of a list, for its fields besides `items`. It shares the list's request. */
+export function useFirstPage<E extends Endpoint>(
+  endpoint: E,
+  input: EndpointInput<E>,
+  options: CacheOptions = {}
+): EndpointReply<E> | undefined {
+  return usePages(endpoint, input, options, ({ pages }) => pages[0] as EndpointReply<E>).data;
 }

@@ -5,3 +5,4 @@ export { useDebouncedValue } from './useDebouncedValue';
 export { useIsWide } from './useIsWide';
 export { useNow } from './useNow';
 export { useReducedMotion } from './useReducedMotion';
+export { useSignedInAction } from './useSignedInAction';

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, SkeletonRows, useCommonMessages } from '~/shared/ui';
+import { Button, SkeletonRows, SkeletonTiles, useCommonMessages } from '~/shared/ui';
 
 import { OfflineBanner } from './OfflineBanner';
 import { QueryView } from './QueryView';
@@ -16,6 +16,15 @@ interface PagedListProps<Item> {
   empty: ReactNode;
   /** Scrolls with the rows. */
   header?: ReactNode;
+  /** Above 1, the items form a grid of tiles. */
+  columnCount?: number;
+}
+
+/** FlashList's own columns are not mirrored in a right-to-left browser, so a grid is a list of rows. */
+function splitIntoRows<Item>(items: readonly Item[], columnCount: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
+    items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)
+  );
 }
 
 /** An endless list with its loading, empty, offline and error states. It adds the screen's gutters. */
@@ -25,9 +34,28 @@ export function PagedList<Item>({
   renderItem,
   empty,
   header,
+  columnCount = 1,
 }: PagedListProps<Item>): ReactNode {
   const common = useCommonMessages();
   const insets = useSafeAreaInsets();
+  const rows = useMemo(
+    () => splitIntoRows(query.data ?? [], columnCount),
+    [query.data, columnCount]
+  );
+  const tileSkeleton = columnCount > 1 ? <SkeletonTiles columnCount={columnCount} /> : undefined;
+
+  function renderRow(row: Item[]): ReactElement {
+    const cells = Array.from({ length: columnCount }, (_, index) => row[index]);
+    return (
+      <View className="flex-row gap-3 px-5">
+        {cells.map((item, index) => (
+          <View key={index} className="flex-1">
+            {item !== undefined && renderItem(item)}
+          </View>
+        ))}
+      </View>
+    );
+  }
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
@@ -35,9 +63,9 @@ export function PagedList<Item>({
 
   return (
     <FlashList
-      data={query.data}
-      keyExtractor={getKey}
-      renderItem={({ item }) => <View className="px-5">{renderItem(item)}</View>}
+      data={rows}
+      keyExtractor={(row) => row.map(getKey).join()}
+      renderItem={({ item }) => renderRow(item)}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       onRefresh={() => void query.refetch()}
@@ -53,12 +81,14 @@ export function PagedList<Item>({
       }
       ListEmptyComponent={
         <View className="px-5">
-          <QueryView query={query}>{() => empty}</QueryView>
+          <QueryView query={query} skeleton={tileSkeleton}>
+            {() => empty}
+          </QueryView>
         </View>
       }
       ListFooterComponent={
         <View className="px-5" style={{ paddingBottom: insets.bottom + 16 }}>
-          {query.isFetchingNextPage && <SkeletonRows count={2} />}
+          {query.isFetchingNextPage && (tileSkeleton ?? <SkeletonRows count={2} />)}
           {query.isFetchNextPageError && (
             <Button label={common('retry')} variant="text" onPress={loadNextPage} />
           )}

@@ -24,3 +24,23 @@ export function SkeletonRows({ count = 4 }: { count?: number }): ReactNode {
     </View>
   );
 }
+
+/** Two rows of picture tiles. */
+export function SkeletonTiles({ columnCount }: { columnCount: number }): ReactNode {
+  const t = useControlMessages();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      className="-mx-1.5 flex-row flex-wrap">
+      {Array.from({ length: 2 * columnCount }, (_, index) => (
+        <View key={index} className="gap-2 px-1.5 pb-6" style={{ width: `${100 / columnCount}%` }}>
+          <Skeleton className="aspect-square w-full rounded-2xl" />
+          <Skeleton className="h-3 w-4/5 rounded-full" />
+          <Skeleton className="h-3.5 w-2/5 rounded-full" />
+        </View>
+      ))}
+    </View>
+  );
+}

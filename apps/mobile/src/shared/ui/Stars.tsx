@@ -10,6 +10,17 @@ import { Touchable } from './Touchable';
 
 const RATINGS = [1, 2, 3, 4, 5];
 
+function RatingStar({ size, filled }: { size: number; filled: boolean }): ReactNode {
+  return (
+    <Star
+      size={size}
+      strokeWidth={1.5}
+      color={filled ? colors.amber[400] : colors.ink[400]}
+      fill={filled ? colors.amber[400] : 'none'}
+    />
+  );
+}
+
 /** An average rating, optionally with the number of ratings. */
 export function StarRating({ rating, count }: { rating: number; count?: number }): ReactNode {
   const t = useControlMessages();
@@ -23,6 +34,18 @@ export function StarRating({ rating, count }: { rating: number; count?: number }
       <Text variant="caption" weight="semibold">
         {count === undefined ? rating.toFixed(1) : `${rating.toFixed(1)} (${count})`}
       </Text>
+    </View>
+  );
+}
+
+/** One review's rating as five stars. */
+export function StarRow({ rating }: { rating: number }): ReactNode {
+  const t = useControlMessages();
+  return (
+    <View accessible role="img" aria-label={t('rating', { rating })} className="flex-row gap-0.5">
+      {RATINGS.map((position) => (
+        <RatingStar key={position} size={16} filled={position <= rating} />
+      ))}
     </View>
   );
 }
@@ -47,12 +70,7 @@ export function StarInput({
           aria-label={t('rating', { rating })}
           onPress={() => onChange(rating)}
           className="h-12 w-12 items-center justify-center">
-          <Star
-            size={32}
-            strokeWidth={1.5}
-            color={rating <= value ? colors.amber[400] : colors.ink[400]}
-            fill={rating <= value ? colors.amber[400] : 'none'}
-          />
+          <RatingStar size={32} filled={rating <= value} />
         </Touchable>
       ))}
     </View>

@@ -2,7 +2,13 @@ import type { ProductQuery } from '@qamariya/contracts/catalog';
 import { idSchema } from '@qamariya/contracts/http';
 import { z } from 'zod';
 
-import { type Context, type Database, decodeCursor, defineBatchLoader, requireRow } from '#platform';
+import {
+  type Context,
+  type Database,
+  decodeCursor,
+  defineBatchLoader,
+  requireRow,
+} from '#platform';
 
 import { type ProductPageQuery, selectProductPage } from './product-page-query';
 import type { StorePage } from './search/search-cache';
@@ -19,12 +25,18 @@ async function selectStorePage(db: Database, query: ProductPageQuery): Promise<S
 const loadStorePage = defineBatchLoader(
   ({ db }, keys) =>
     Promise.resolve(
-      [...new Set(keys)].map((key) => ({ key, page: selectStorePage(db, JSON.parse(key) as ProductPageQuery) }))
+      [...new Set(keys)].map((key) => ({
+        key,
+        page: selectStorePage(db, JSON.parse(key) as ProductPageQuery),
+      }))
     ),
   ({ key }) => key
 );
 
-export async function listProducts(context: Context, { cursor, ...query }: ProductQuery): Promise<StorePage> {
+export async function listProducts(
+  context: Context,
+  { cursor, ...query }: ProductQuery
+): Promise<StorePage> {
   const [afterKey, afterId] = cursor ? decodeCursor(cursor, cursorSchema) : [];
   const pageQuery: ProductPageQuery = { ...query, afterKey, afterId };
   return requireRow(await loadStorePage(context, JSON.stringify(pageQuery))).page;

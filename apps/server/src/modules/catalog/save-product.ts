@@ -4,13 +4,13 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import { assertVerified, lockUser } from '#modules/identity';
 import { requireRow, type RouteRequest, type Transaction } from '#platform';
 import { products } from '#schema/catalog';
-import { runCatalogEdit } from './search/search-cache';
 
 import { listActiveCategories } from './categories';
 import { ownProductColumns } from './columns';
 import { getOwnProduct } from './inventory';
 import { replacePhotos } from './photos';
 import { applyProductChanges, createBlankProduct, type ProductState } from './product-changes';
+import { runCatalogEdit } from './search/search-cache';
 import { getOwnShop, type ShopRow } from './shops';
 import { writeProducts } from './write-products';
 

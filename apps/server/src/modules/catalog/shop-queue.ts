@@ -25,10 +25,10 @@ import {
   type Transaction,
 } from '#platform';
 import { shops } from '#schema/catalog';
-import { runCatalogEdit } from './search/search-cache';
 import { users } from '#schema/identity';
 
 import { matchesSearchText } from './search/conditions';
+import { runCatalogEdit } from './search/search-cache';
 import { selectShops, type ShopRow } from './shops';
 
 interface ShopDecision {

@@ -12,11 +12,11 @@ import {
   type Transaction,
 } from '#platform';
 import { shops } from '#schema/catalog';
-import { runCatalogEdit } from './search/search-cache';
 
 import { publicShopColumns, shopColumns } from './columns';
 import { replacePhotos } from './photos';
 import { indexShop } from './search/indexing';
+import { runCatalogEdit } from './search/search-cache';
 
 export type ShopRow = RouteReply<typeof shopEndpoints.update>;
 

@@ -8,13 +8,29 @@ import { isUnexpired, registerFile } from './file-lifetime';
 import { transcodePhoto } from './transcode-photo';
 
 const CONTENT_TYPE = 'image/webp';
+const QUALITY = 72;
+
+/** A first store screen loads eight thumbnails and must stay under 150 kB. */
+const MAX_THUMBNAIL_BYTES = 16_000;
+const SHRINK_FACTOR = 0.85;
+
+/** Encodes a photo within `maxEdge` pixels, and shrinks it further until it fits `maxBytes`. */
+async function encodeRendition(bytes: Buffer, maxEdge: number, maxBytes: number): Promise<Buffer> {
+  const content = await transcodePhoto(bytes, maxEdge, (image) => image.webp({ quality: QUALITY }));
+  if (content.length <= maxBytes) return content;
+  return encodeRendition(bytes, Math.floor(maxEdge * SHRINK_FACTOR), maxBytes);
+}
 
 /** Stores a public photo in every size of `PHOTO_EDGES` and returns its id. */
 export async function savePhoto(context: Context, ownerId: string, bytes: Buffer): Promise<string> {
   const renditions = await Promise.all(
     Object.entries(PHOTO_EDGES).map(async ([size, maxEdge]) => ({
       size,
-      content: await transcodePhoto(bytes, maxEdge, (image) => image.webp({ quality: 72 })),
+      content: await encodeRendition(
+        bytes,
+        maxEdge,
+        size === 'thumbnail' ? MAX_THUMBNAIL_BYTES : Infinity
+      ),
     }))
   );
   const id = await registerFile(

@@ -1,9 +1,20 @@
-import { type reportEndpoints, reportRefusals, type ReportTarget } from '@qamariya/contracts/reviews';
+import {
+  type reportEndpoints,
+  reportRefusals,
+  type ReportTarget,
+} from '@qamariya/contracts/reviews';
 import { DAY_MS } from '@qamariya/contracts/time';
 import { and, eq } from 'drizzle-orm';
 
 import { isPublished } from '#modules/catalog';
-import { consumeRateLimit, createId, type Executor, type RateLimit, requireRow, type RouteRequest } from '#platform';
+import {
+  consumeRateLimit,
+  createId,
+  type Executor,
+  type RateLimit,
+  requireRow,
+  type RouteRequest,
+} from '#platform';
 import { products, shops } from '#schema/catalog';
 import { reports, reviews } from '#schema/reviews';
 
@@ -16,7 +27,11 @@ function selectTarget(
 ): Promise<{ productId: string; publisherId: string; reportedText?: string }[]> {
   if (target === 'review') {
     return executor
-      .select({ productId: reviews.productId, publisherId: reviews.authorId, reportedText: reviews.text })
+      .select({
+        productId: reviews.productId,
+        publisherId: reviews.authorId,
+        reportedText: reviews.text,
+      })
       .from(reviews)
       .where(and(eq(reviews.id, targetId), eq(reviews.removed, false)));
   }
@@ -28,14 +43,31 @@ function selectTarget(
 }
 
 /** A second report of the same target by the same user is ignored while the first is open. */
-export async function createReport({ context, session, body }: RouteRequest<typeof reportEndpoints.create>): Promise<void> {
+export async function createReport({
+  context,
+  session,
+  body,
+}: RouteRequest<typeof reportEndpoints.create>): Promise<void> {
   const reporterId = session.userId;
   await consumeRateLimit(context, REPORT_LIMIT, reporterId);
-  const { productId, publisherId, reportedText = '' } = requireRow(await selectTarget(context.db, body.target, body.targetId));
+  const {
+    productId,
+    publisherId,
+    reportedText = '',
+  } = requireRow(await selectTarget(context.db, body.target, body.targetId));
   if (publisherId === reporterId) throw reportRefusals.ownContent();
 
   await context.db
     .insert(reports)
-    .values({ ...body, id: createId(), reporterId, productId, publisherId, reportedText, status: 'pending', createdAt: context.clock.now() })
+    .values({
+      ...body,
+      id: createId(),
+      reporterId,
+      productId,
+      publisherId,
+      reportedText,
+      status: 'pending',
+      createdAt: context.clock.now(),
+    })
     .onConflictDoNothing();
 }

@@ -24,7 +24,11 @@ function removeReportedProduct(tx: Transaction, report: Report, reason: Localize
   });
 }
 
-async function removeReportedReview(tx: Transaction, report: Report, reason: LocalizedText): Promise<void> {
+async function removeReportedReview(
+  tx: Transaction,
+  report: Report,
+  reason: LocalizedText
+): Promise<void> {
   const [review] = await tx
     .update(reviews)
     .set({ removed: true })
@@ -32,23 +36,37 @@ async function removeReportedReview(tx: Transaction, report: Report, reason: Loc
     .returning();
   if (!review) return;
 
-  applyRatingChanges(tx, review.shopId, [{ productId: review.productId, previous: review.rating, next: null }]);
+  applyRatingChanges(tx, review.shopId, [
+    { productId: review.productId, previous: review.rating, next: null },
+  ]);
   sendNotice(tx, {
     userId: review.authorId,
     kind: 'order',
-    text: { en: `Your review was removed after a report: ${reason.en}`, ar: `أُزيل تقييمك بعد بلاغ: ${reason.ar}` },
+    text: {
+      en: `Your review was removed after a report: ${reason.en}`,
+      ar: `أُزيل تقييمك بعد بلاغ: ${reason.ar}`,
+    },
     path: `/products/${review.productId}/reviews`,
   });
 }
 
 function describeOutcome({ status, reason }: Decision): LocalizedText {
   return status === 'approved'
-    ? { en: 'Thank you for your report. We removed what you reported', ar: 'شكراً على بلاغك. أزلنا المحتوى الذي أبلغت عنه' }
-    : { en: `We checked your report and removed nothing: ${reason}`, ar: `راجعنا بلاغك ولم نُزل المحتوى: ${reason}` };
+    ? {
+        en: 'Thank you for your report. We removed what you reported',
+        ar: 'شكراً على بلاغك. أزلنا المحتوى الذي أبلغت عنه',
+      }
+    : {
+        en: `We checked your report and removed nothing: ${reason}`,
+        ar: `راجعنا بلاغك ولم نُزل المحتوى: ${reason}`,
+      };
 }
 
 /** An approval removes the target and closes all its open reports. A rejection closes one report. */
-export async function decideReport(tx: Transaction, decision: Decision): Promise<{ subjectUserId: string }> {
+export async function decideReport(
+  tx: Transaction,
+  decision: Decision
+): Promise<{ subjectUserId: string }> {
   const { id, status, reason } = decision;
   const { report, traderId } = requireRow(
     await tx
@@ -61,7 +79,12 @@ export async function decideReport(tx: Transaction, decision: Decision): Promise
   const closedReports = await tx
     .update(reports)
     .set({ status, reason })
-    .where(and(eq(reports.status, 'pending'), status === 'approved' ? eq(reports.targetId, report.targetId) : eq(reports.id, id)))
+    .where(
+      and(
+        eq(reports.status, 'pending'),
+        status === 'approved' ? eq(reports.targetId, report.targetId) : eq(reports.id, id)
+      )
+    )
     .returning();
   const reporterIds = closedReports.map(({ reporterId }) => reporterId);
   assertCanDecide(decision, {
@@ -70,7 +93,9 @@ export async function decideReport(tx: Transaction, decision: Decision): Promise
   });
 
   if (status === 'approved') {
-    const removalReason = reason ? localizeText((language) => isolateText(reason, language)) : REPORT_CAUSE_NAMES[report.cause];
+    const removalReason = reason
+      ? localizeText((language) => isolateText(reason, language))
+      : REPORT_CAUSE_NAMES[report.cause];
     if (report.target === 'product') removeReportedProduct(tx, report, removalReason);
     else await removeReportedReview(tx, report, removalReason);
   }

@@ -2,7 +2,7 @@ import type { PageQuery } from '@qamariya/contracts/http';
 import { CLOSED_ACCOUNT_NAME } from '@qamariya/contracts/identity';
 import type { Language } from '@qamariya/contracts/language';
 import type { reviewEndpoints } from '@qamariya/contracts/reviews';
-import { maskName } from '@qamariya/contracts/text';
+import { getFirstName } from '@qamariya/contracts/text';
 import { and, desc, eq, lt, type SQL } from 'drizzle-orm';
 
 import { buildPage, type Context, type Executor, type RouteReply } from '#platform';
@@ -37,7 +37,7 @@ export async function selectReviews(
     .limit(limit);
   return rows.map(({ fullName, ...review }) => ({
     ...review,
-    authorName: fullName === '' ? CLOSED_ACCOUNT_NAME[language] : maskName(fullName),
+    authorName: fullName === '' ? CLOSED_ACCOUNT_NAME[language] : getFirstName(fullName),
   }));
 }
 
@@ -47,7 +47,11 @@ export async function listReviews(
 ): Promise<ReviewPage> {
   const rows = await selectReviews(
     context.db,
-    and(condition, eq(reviews.removed, false), query.cursor ? lt(reviews.id, query.cursor) : undefined),
+    and(
+      condition,
+      eq(reviews.removed, false),
+      query.cursor ? lt(reviews.id, query.cursor) : undefined
+    ),
     { limit: query.limit + 1, language }
   );
   return buildPage(rows, query.limit, (review) => review.id);

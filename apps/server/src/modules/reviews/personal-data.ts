@@ -16,16 +16,25 @@ export const personalData: PersonalDataPolicy = {
         .select({ reviewId: reviews.id, reply: reviews.reply })
         .from(reviews)
         .where(and(eq(reviews.shopId, selectShopId(user.id)), isNotNull(reviews.reply))),
-      reports: await executor.select({ target, cause, note, status, createdAt }).from(reports).where(eq(reports.reporterId, user.id)),
+      reports: await executor
+        .select({ target, cause, note, status, createdAt })
+        .from(reports)
+        .where(eq(reports.reporterId, user.id)),
     };
   },
 
   /** Erases everything that the user wrote. Their stars stay in the ratings. */
   async eraseData(tx, user) {
     await tx.update(reports).set({ note: '', reason: null }).where(eq(reports.reporterId, user.id));
-    await tx.update(reports).set({ reportedText: '', note: '', reason: null }).where(eq(reports.publisherId, user.id));
+    await tx
+      .update(reports)
+      .set({ reportedText: '', note: '', reason: null })
+      .where(eq(reports.publisherId, user.id));
     // A reply often addresses the buyer by name.
     await tx.update(reviews).set({ text: '', reply: null }).where(eq(reviews.authorId, user.id));
-    await tx.update(reviews).set({ reply: null }).where(eq(reviews.shopId, selectShopId(user.id)));
+    await tx
+      .update(reviews)
+      .set({ reply: null })
+      .where(eq(reviews.shopId, selectShopId(user.id)));
   },
 };

@@ -6,13 +6,24 @@ import { sendNotice } from '#modules/notices';
 import { requireRow, type RouteRequest, runTransaction } from '#platform';
 import { reviews } from '#schema/reviews';
 
-export function replyToReview({ context, session, params, body }: RouteRequest<typeof reviewEndpoints.reply>): Promise<void> {
+export function replyToReview({
+  context,
+  session,
+  params,
+  body,
+}: RouteRequest<typeof reviewEndpoints.reply>): Promise<void> {
   return runTransaction(context, async (tx) => {
     const review = requireRow(
       await tx
         .select()
         .from(reviews)
-        .where(and(eq(reviews.id, params.id), eq(reviews.shopId, selectShopId(session.userId)), eq(reviews.removed, false)))
+        .where(
+          and(
+            eq(reviews.id, params.id),
+            eq(reviews.shopId, selectShopId(session.userId)),
+            eq(reviews.removed, false)
+          )
+        )
         .for('no key update')
     );
     tx.defer(tx.update(reviews).set({ reply: body.text }).where(eq(reviews.id, review.id)));

@@ -5,7 +5,13 @@ import { foldText } from '@qamariya/contracts/text';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import { selectUserName } from '#modules/identity';
-import { buildCaseFilter, buildCaseOrder, type CaseColumns, createQueue, summarizeCases } from '#modules/queues';
+import {
+  buildCaseFilter,
+  buildCaseOrder,
+  type CaseColumns,
+  createQueue,
+  summarizeCases,
+} from '#modules/queues';
 import { buildPage, type Executor, type Queue, requireRow, type RouteReply } from '#platform';
 import { products, shops } from '#schema/catalog';
 import { reports, reviews } from '#schema/reviews';
@@ -18,7 +24,11 @@ const TARGET_NAMES: Record<ReportTarget, LocalizedText> = {
   review: { en: 'Review', ar: 'تقييم' },
 };
 
-const caseColumns: CaseColumns = { id: reports.id, createdAt: reports.createdAt, isOpen: eq(reports.status, 'pending') };
+const caseColumns: CaseColumns = {
+  id: reports.id,
+  createdAt: reports.createdAt,
+  isOpen: eq(reports.status, 'pending'),
+};
 
 async function selectCases(
   executor: Executor,
@@ -43,7 +53,11 @@ async function selectCases(
   }));
 }
 
-async function getDetails(executor: Executor, id: string, language: Language): Promise<RouteReply<typeof reportQueue.get>['details']> {
+async function getDetails(
+  executor: Executor,
+  id: string,
+  language: Language
+): Promise<RouteReply<typeof reportQueue.get>['details']> {
   const { report, ...details } = requireRow(
     await executor
       .select({
@@ -51,23 +65,41 @@ async function getDetails(executor: Executor, id: string, language: Language): P
         reporterName: selectUserName(reports.reporterId, language),
         shopId: shops.id,
         shopName: shops.name,
-        product: { description: products.description, price: products.price, photos: products.photos },
+        product: {
+          description: products.description,
+          price: products.price,
+          photos: products.photos,
+        },
       })
       .from(reports)
       .innerJoin(products, eq(products.id, reports.productId))
       .innerJoin(shops, eq(shops.id, products.shopId))
       .where(eq(reports.id, id))
   );
-  const [review] = await selectReviews(executor, eq(reviews.id, report.targetId), { limit: 1, language });
-  return { ...details, note: report.note, review: review ? { ...review, text: report.reportedText } : null };
+  const [review] = await selectReviews(executor, eq(reviews.id, report.targetId), {
+    limit: 1,
+    language,
+  });
+  return {
+    ...details,
+    note: report.note,
+    review: review ? { ...review, text: report.reportedText } : null,
+  };
 }
 
 export const queue: Queue = createQueue(reportQueue, {
   summarize: (executor) => summarizeCases(executor, caseColumns),
 
   async list({ db }, query, { language }) {
-    const search = query.q ? sql`strpos(${products.foldedTitle}, ${foldText(query.q)}) > 0` : undefined;
-    const cases = await selectCases(db, and(buildCaseFilter(caseColumns, query), search), query, language);
+    const search = query.q
+      ? sql`strpos(${products.foldedTitle}, ${foldText(query.q)}) > 0`
+      : undefined;
+    const cases = await selectCases(
+      db,
+      and(buildCaseFilter(caseColumns, query), search),
+      query,
+      language
+    );
     return buildPage(cases, query.limit, (reportCase) => reportCase.id);
   },
 

@@ -11,12 +11,19 @@ import { listReviewableProducts, saveReviews } from './order-reviews';
 import { replyToReview } from './reply-to-review';
 
 export const routes: Route[] = [
-  defineRoute(reviewEndpoints.listForProduct, (request) => listReviews(request, eq(reviews.productId, request.params.id))),
-  defineRoute(reviewEndpoints.listForShop, (request) => listReviews(request, eq(reviews.shopId, request.params.id))),
+  defineRoute(reviewEndpoints.listForProduct, (request) =>
+    listReviews(request, eq(reviews.productId, request.params.id))
+  ),
+  defineRoute(reviewEndpoints.listForShop, (request) =>
+    listReviews(request, eq(reviews.shopId, request.params.id))
+  ),
   defineRoute(reviewEndpoints.listReceived, (request) =>
     listReviews(
       request,
-      and(eq(reviews.shopId, selectShopId(request.session.userId)), request.query.filter === 'unanswered' ? isNull(reviews.reply) : undefined)
+      and(
+        eq(reviews.shopId, selectShopId(request.session.userId)),
+        request.query.filter === 'unanswered' ? isNull(reviews.reply) : undefined
+      )
     )
   ),
   defineRoute(reviewEndpoints.listForOrder, async ({ context, session, params }) =>

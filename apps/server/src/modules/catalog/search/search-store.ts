@@ -18,7 +18,11 @@ const selectMatchingShops = prepareStatement((db) =>
     .select(shopSummaryColumns)
     .from(shops)
     .where(and(isShopOpen, matchesPlaceholder(shops.nameVector, 'anyForm')))
-    .orderBy(desc(matchesPlaceholder(shops.nameVector, 'exactForm')), desc(shops.deliveredOrderCount), shops.id)
+    .orderBy(
+      desc(matchesPlaceholder(shops.nameVector, 'exactForm')),
+      desc(shops.deliveredOrderCount),
+      shops.id
+    )
     .limit(MAX_SHOP_MATCHES)
 );
 
@@ -31,7 +35,11 @@ const selectProductsOnSale = prepareStatement((db) =>
     .orderBy(sql`array_position(${sql.placeholder('ids')}, ${products.id})`)
 );
 
-async function searchWords(db: Database, query: ProductPageQuery, words: readonly Word[]): Promise<StorePage> {
+async function searchWords(
+  db: Database,
+  query: ProductPageQuery,
+  words: readonly Word[]
+): Promise<StorePage> {
   const searchQuery = { ...query, ...buildSearchQueries(words) };
   const includesShops = query.afterId === undefined && query.shopId === undefined;
   const [page, matchingShops] = await Promise.all([

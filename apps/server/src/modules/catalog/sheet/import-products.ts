@@ -7,10 +7,10 @@ import { inArray, or } from 'drizzle-orm';
 import { buildSheetReport, readSheet } from '#modules/sheets';
 import { consumeRateLimit, type RateLimit, type RouteRequest } from '#platform';
 import { products } from '#schema/catalog';
-import { runCatalogEdit } from '../search/search-cache';
 
 import { listActiveCategories } from '../categories';
 import { lockShopProducts, lockTraderShop } from '../save-product';
+import { runCatalogEdit } from '../search/search-cache';
 import { writeProducts } from '../write-products';
 import { planImport } from './plan-import';
 import { createRowSchema } from './product-row';

@@ -1,0 +1,2 @@
+export { StorePage as default } from '~/view/store';
+export { ErrorBoundary } from '~/widget/access';

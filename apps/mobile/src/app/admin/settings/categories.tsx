@@ -1,0 +1,2 @@
+export { AdminCategoriesPage as default } from '~/view/admin-categories';
+export { ErrorBoundary } from '~/widget/access';

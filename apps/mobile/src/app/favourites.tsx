@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { FavouritesPage } from '~/view/store';
+import { RequireAccess } from '~/widget/access';
+
+export { ErrorBoundary } from '~/widget/access';
+
+export default function FavouritesRoute(): ReactNode {
+  return (
+    <RequireAccess>
+      <FavouritesPage />
+    </RequireAccess>
+  );
+}

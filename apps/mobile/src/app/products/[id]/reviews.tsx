@@ -1,0 +1,2 @@
+export { ProductReviewsPage as default } from '~/view/product';
+export { ErrorBoundary } from '~/widget/access';

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { EditProductPage } from '~/view/shop-products';
+import { RequireAccess } from '~/widget/access';
+
+export { ErrorBoundary } from '~/widget/access';
+
+export default function EditProductRoute(): ReactNode {
+  return (
+    <RequireAccess level="verified">
+      <EditProductPage />
+    </RequireAccess>
+  );
+}

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { InventoryPage } from '~/view/shop-products';
+import { RequireAccess } from '~/widget/access';
+
+export { ErrorBoundary } from '~/widget/access';
+
+export default function InventoryRoute(): ReactNode {
+  return (
+    <RequireAccess level="verified">
+      <InventoryPage />
+    </RequireAccess>
+  );
+}

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { NewProductPage } from '~/view/shop-products';
+import { RequireAccess } from '~/widget/access';
+
+export { ErrorBoundary } from '~/widget/access';
+
+export default function NewProductRoute(): ReactNode {
+  return (
+    <RequireAccess level="verified">
+      <NewProductPage />
+    </RequireAccess>
+  );
+}

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { ShopSettingsPage } from '~/view/shop-profile';
+import { RequireAccess } from '~/widget/access';
+
+export { ErrorBoundary } from '~/widget/access';
+
+export default function ShopSettingsRoute(): ReactNode {
+  return (
+    <RequireAccess level="verified">
+      <ShopSettingsPage />
+    </RequireAccess>
+  );
+}

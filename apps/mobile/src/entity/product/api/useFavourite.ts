@@ -1,0 +1,53 @@
+import { favouriteEndpoints } from '@qamariya/contracts/catalog';
+import { MINUTE_MS } from '@qamariya/contracts/time';
+import { useMutation } from '@tanstack/react-query';
+
+import { callEndpoint, isRefusal, queryClient, useEndpointQuery } from '~/shared/api';
+import { useSessionUser } from '~/shared/session';
+import { showToast } from '~/shared/ui';
+
+import { useProductMessages } from '../model/messages';
+
+interface FavouriteChange {
+  id: string;
+  isFavourite: boolean;
+}
+
+/** Shows a change at once, and the saved state again if the change fails. */
+export function useFavourite(productId: string): {
+  isFavourite: boolean;
+  toggleFavourite: () => void;
+} {
+  const t = useProductMessages();
+  const isSignedIn = useSessionUser() !== null;
+  const savedIds = useEndpointQuery(
+    favouriteEndpoints.listIds,
+    {},
+    { enabled: isSignedIn, staleTime: 5 * MINUTE_MS }
+  );
+
+  const change = useMutation({
+    // Changes of one scope run in order.
+    scope: { id: 'favourites' },
+    mutationFn: ({ id, isFavourite }: FavouriteChange) =>
+      callEndpoint(isFavourite ? favouriteEndpoints.add : favouriteEndpoints.remove, {
+        params: { id },
+      }),
+    onSuccess: () =>
+      Promise.all(
+        [favouriteEndpoints.listIds, favouriteEndpoints.list].map(({ path }) =>
+          queryClient.invalidateQueries({ queryKey: [path] })
+        )
+      ),
+    onError: (error) => showToast(isRefusal(error) ? error.refusal.message : t('favouriteFailed')),
+  });
+
+  const isChanging = change.isPending && change.variables.id === productId;
+  const isFavourite = isChanging
+    ? change.variables.isFavourite
+    : (savedIds.data?.items.includes(productId) ?? false);
+  return {
+    isFavourite,
+    toggleFavourite: () => change.mutate({ id: productId, isFavourite: !isFavourite }),
+  };
+}

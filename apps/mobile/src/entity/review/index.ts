@@ -1,0 +1,4 @@
+export { useReviewMessages } from './model/messages';
+export { ReportButton } from './ui/ReportButton';
+export { ReviewCard } from './ui/ReviewCard';
+export { ReviewList } from './ui/ReviewList';

@@ -1,0 +1,25 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+
+import { Screen } from '~/shared/ui';
+
+import { QueryView } from './QueryView';
+
+interface FormLoaderProps<Data> {
+  title: string;
+  query: UseQueryResult<Data>;
+  /** Renders the form's whole screen. */
+  children: (data: Data) => ReactNode;
+}
+
+/** Waits for a fresh reply before it mounts a form, because saving cached values would undo newer ones. */
+export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Data>): ReactNode {
+  const [cachedUpdatedAt] = useState(query.dataUpdatedAt);
+  if (query.data !== undefined && query.dataUpdatedAt > cachedUpdatedAt)
+    return children(query.data);
+  return (
+    <Screen title={title}>
+      <QueryView query={{ data: undefined, error: query.error, refetch: query.refetch }} />
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { AdminShopsPage } from './ui/AdminShopsPage';

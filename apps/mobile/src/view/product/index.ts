@@ -1,0 +1,2 @@
+export { ProductPage } from './ui/ProductPage';
+export { ProductReviewsPage } from './ui/ProductReviewsPage';

@@ -1,0 +1,58 @@
+import { type Governorate, GOVERNORATE_NAMES, GOVERNORATES } from '@qamariya/contracts/geography';
+import Truck from 'lucide-react-native/icons/truck';
+import { type ReactNode, useState } from 'react';
+
+import { useCoverageMessages, useDeliveryRoutes } from '~/entity/coverage';
+import { OptionSheet } from '~/shared/form';
+import { useFormatters, useLanguage } from '~/shared/i18n';
+import { ListRow } from '~/shared/ui';
+
+import { useMessages } from '../model/messages';
+import { chooseDestination, useDestination } from '../model/useDestination';
+
+export function DeliveryRow({ origin }: { origin: Governorate }): ReactNode {
+  const t = useMessages();
+  const coverageText = useCoverageMessages();
+  const language = useLanguage();
+  const { formatMoney } = useFormatters();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const governorate = useDestination();
+  const routes = useDeliveryRoutes(governorate).data?.items;
+  const route = routes?.find((candidate) => candidate.origin === origin);
+
+  function describeDelivery(): string {
+    const destination = GOVERNORATE_NAMES[governorate][language];
+    if (!routes) return `${t('destination')} ${destination}`;
+    if (!route) return coverageText('notServed', { destination });
+    return coverageText(route.fee === 0 ? 'freeDelivery' : 'paidDelivery', {
+      destination,
+      fee: formatMoney(route.fee),
+    });
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={Truck}
+        tone={routes && !route ? 'ruby' : 'sky'}
+        title={describeDelivery()}
+        subtitle={
+          route ? coverageText('usualDays', { count: route.usualDays }) : t('changeDestination')
+        }
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <OptionSheet
+          label={t('destination')}
+          options={GOVERNORATES.map((value) => ({
+            value,
+            label: GOVERNORATE_NAMES[value][language],
+          }))}
+          value={governorate}
+          onChange={chooseDestination}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export { InventoryPage } from './ui/InventoryPage';
+export { EditProductPage, NewProductPage } from './ui/ProductFormPages';
+export { ProductSheetPage } from './ui/ProductSheetPage';

@@ -1,0 +1,2 @@
+export { ShopApplicationPage } from './ui/ShopApplicationPage';
+export { ShopSettingsPage } from './ui/ShopSettingsPage';

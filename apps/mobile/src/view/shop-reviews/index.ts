@@ -1,0 +1,1 @@
+export { ShopReviewsPage } from './ui/ShopReviewsPage';

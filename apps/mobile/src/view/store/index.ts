@@ -1,0 +1,3 @@
+export { FavouritesPage } from './ui/FavouritesPage';
+export { ShopPage } from './ui/ShopPage';
+export { StorePage } from './ui/StorePage';
