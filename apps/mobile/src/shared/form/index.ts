@@ -7,4 +7,5 @@ export { FormLocalizedField } from './FormLocalizedField';
 export { PhoneField } from './PhoneField';
 export { ReasonSheet } from './ReasonSheet';
 export { GovernorateField, OptionSheet, SelectField } from './SelectField';
+export { typedDaysSchema } from './typedDaysSchema';
 export { useZodForm } from './useZodForm';

@@ -6,7 +6,6 @@ import {
   type Provider,
 } from '@qamariya/contracts/billing';
 import { createTypedAmountSchema, CURRENCY_SYMBOLS, formatAmount } from '@qamariya/contracts/money';
-import { createDigitsSchema } from '@qamariya/contracts/text';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
 
@@ -17,6 +16,7 @@ import {
   FormLocalizedField,
   FormTextField,
   SelectField,
+  typedDaysSchema,
   useZodForm,
 } from '~/shared/form';
 import { useLanguage } from '~/shared/i18n';
@@ -27,12 +27,7 @@ import { useMessages } from '../model/messages';
 
 const formSchema = bundleInputSchema.extend({
   price: createTypedAmountSchema('YER'),
-  validityDays: createDigitsSchema(/^\d+$/, {
-    en: 'Enter the number of days',
-    ar: 'اكتب عدد الأيام بالأرقام',
-  })
-    .transform(Number)
-    .pipe(bundleInputSchema.shape.validityDays),
+  validityDays: typedDaysSchema.pipe(bundleInputSchema.shape.validityDays),
 });
 
 const EMPTY_FORM: z.input<typeof formSchema> = {

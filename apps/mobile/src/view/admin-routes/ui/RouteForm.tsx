@@ -5,12 +5,11 @@ import {
 } from '@qamariya/contracts/coverage';
 import { GOVERNORATE_NAMES, GOVERNORATES } from '@qamariya/contracts/geography';
 import { createTypedAmountSchema, CURRENCY_SYMBOLS, formatAmount } from '@qamariya/contracts/money';
-import { createDigitsSchema } from '@qamariya/contracts/text';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { callEndpoint } from '~/shared/api';
-import { FormField, FormTextField, useZodForm } from '~/shared/form';
+import { FormField, FormTextField, typedDaysSchema, useZodForm } from '~/shared/form';
 import { useLanguage } from '~/shared/i18n';
 import { SwitchRow } from '~/shared/ui';
 import { RecordForm } from '~/widget/record-editor';
@@ -18,10 +17,6 @@ import { RecordForm } from '~/widget/record-editor';
 import { useMessages } from '../model/messages';
 
 const typedAmountSchema = createTypedAmountSchema('YER', { allowZero: true });
-const typedDaysSchema = createDigitsSchema(/^\d+$/, {
-  en: 'Enter the number of days',
-  ar: 'اكتب عدد الأيام بالأرقام',
-}).transform(Number);
 
 const formSchema = z.object({
   active: z.boolean(),

@@ -1,7 +1,9 @@
-import { type Currency, currencySchema, formatAmount } from '@qamariya/contracts/money';
+import { type Currency, currencySchema } from '@qamariya/contracts/money';
 import type { Recipient } from '@qamariya/contracts/transfers';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+
+import { formatAmountParam } from '~/entity/wallet';
 
 import { useMessages } from '../model/messages';
 import { AmountStep, type TransferDraft } from './AmountStep';
@@ -12,10 +14,9 @@ type TransferParams = Partial<Record<'phone' | 'amount' | 'currency', string>>;
 
 function createDraft(params: TransferParams): TransferDraft {
   const currency: Currency = currencySchema.catch('YER').parse(params.currency);
-  const amount = Number(params.amount);
   return {
     currency,
-    amountText: Number.isSafeInteger(amount) ? formatAmount(amount, currency) : '',
+    amountText: formatAmountParam(params.amount, currency),
     note: '',
   };
 }

@@ -13,5 +13,7 @@ export interface CasePresentation<Details extends z.ZodType> {
   getActionLabels?: (reviewCase: DetailedCase<Details>) => {
     approve?: string | null;
     reject?: string | null;
+    /** The button that submits the reason. */
+    confirmRejection?: string;
   };
 }

@@ -47,8 +47,8 @@ export function CaseScreen<Details extends z.ZodType>({
   const caseQuery = useEndpointQuery(queue.get, { params });
   const reviewCase = caseQuery.data as DetailedCase<Details> | undefined;
   const version = reviewCase?.version;
-  const { approve = t('approve'), reject = t('rejectWithReason') } =
-    (reviewCase && getActionLabels?.(reviewCase)) ?? {};
+  const actionLabels = (reviewCase && getActionLabels?.(reviewCase)) ?? {};
+  const { approve = t('approve'), reject = t('rejectWithReason') } = actionLabels;
 
   const footer = reviewCase?.status === 'pending' && (
     <>
@@ -94,7 +94,7 @@ export function CaseScreen<Details extends z.ZodType>({
         <ReasonSheet
           title={reject ?? t('reject')}
           hint={t('reasonHint')}
-          confirmLabel={t('reject')}
+          confirmLabel={actionLabels.confirmRejection ?? t('reject')}
           action={rejection}
           onSubmit={(reason) => rejection.mutate({ params, body: { reason, version } })}
           onClose={() => setIsRejecting(false)}
