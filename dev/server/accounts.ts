@@ -50,7 +50,15 @@ async function openSession(
   server: DevServer,
   { id, phone, fullName }: UserRow
 ): Promise<DevAccount> {
-  const token = await runTransaction(server.context, (tx) => createSession(tx, id, pinDigest));
+  const device = {
+    installationId: id,
+    model: 'Tecno Spark 20',
+    system: 'Android 13',
+    appVersion: '1.0.0',
+  };
+  const token = await runTransaction(server.context, (tx) =>
+    createSession(tx, id, pinDigest, device)
+  );
   return {
     id,
     phone,

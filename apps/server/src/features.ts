@@ -61,14 +61,16 @@ const domainFeatures: Feature[] = [
   verificationFeature,
 ];
 
+const privacyFeature = createPrivacyFeature(domainFeatures);
+const declaringFeatures = [...domainFeatures, privacyFeature];
+
 const apiFeatures: Feature[] = [
-  ...domainFeatures,
-  // These aggregate what the domain features declare.
-  createActivityFeature(domainFeatures),
-  createBackOfficeFeature(domainFeatures),
-  createBooksFeature(domainFeatures),
-  createPrivacyFeature(domainFeatures),
-  createQueuesFeature(domainFeatures),
+  ...declaringFeatures,
+  // These aggregate what the other features declare.
+  createActivityFeature(declaringFeatures),
+  createBackOfficeFeature(declaringFeatures),
+  createBooksFeature(declaringFeatures),
+  createQueuesFeature(declaringFeatures),
 ];
 
 export const features: Feature[] = [...apiFeatures, createSystemFeature(apiFeatures)];

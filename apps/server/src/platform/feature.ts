@@ -5,6 +5,7 @@ import type { Money } from '@qamariya/contracts/money';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
+import type { Keyring } from './crypto';
 import type { Executor, Transaction } from './database/transaction';
 import type { Route } from './http/route';
 import type { Job } from './jobs';
@@ -70,8 +71,10 @@ export interface PersonalDataPolicy {
   name: string;
   /** Every table of the module that refers to a user. */
   tables: PgTable[];
-  exportData(executor: Executor, user: DataSubject): Promise<unknown>;
+  exportData(executor: Executor, user: DataSubject, keyring: Keyring): Promise<unknown>;
   listClosureBlockers?(tx: Transaction, user: DataSubject): Promise<ClosureBlocker[]>;
+  /** The ids, besides the user's own, by which other users' stored replies refer to the user. */
+  listAliasIds?(tx: Transaction, user: DataSubject): Promise<string[]>;
   /** Omitted only when `tables` hold nothing but the anonymous user id and amounts. */
   eraseData?(tx: Transaction, user: DataSubject): Promise<unknown>;
 }

@@ -1,8 +1,17 @@
 import { ROLES } from '@qamariya/contracts/http';
-import { KYC_STATUSES } from '@qamariya/contracts/identity';
+import { CONSENT_KINDS, KYC_STATUSES } from '@qamariya/contracts/identity';
 import { LANGUAGES } from '@qamariya/contracts/language';
 import { sql } from 'drizzle-orm';
-import { boolean, date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { timestampColumn } from './columns';
 
@@ -23,9 +32,12 @@ export const users = pgTable(
     lang: text({ enum: LANGUAGES }).notNull(),
     crashReports: boolean().notNull().default(true),
     adMeasurement: boolean().notNull().default(true),
+    noticeVersion: integer().notNull().default(0),
     pinHash: text().notNull(),
     failedPinCount: integer().notNull().default(0),
     pinLockedUntil: timestampColumn(),
+    /** Set by an account recovery. */
+    debitsHeldUntil: timestampColumn(),
     createdAt: timestampColumn().notNull(),
     closedAt: timestampColumn(),
   },
@@ -43,6 +55,7 @@ export const sessions = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
+    installationId: uuid().notNull(),
     tokenHash: text().notNull().unique(),
     /** HMAC(pepper, token ‖ pinDigest). It cannot be tested without the token. */
     pinVerifier: text().notNull(),
@@ -59,3 +72,39 @@ export const signInCodes = pgTable('sign_in_codes', {
   createdAt: timestampColumn().notNull(),
   expiresAt: timestampColumn().notNull(),
 });
+
+export const devices = pgTable(
+  'devices',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    installationId: uuid().notNull(),
+    model: text().notNull(),
+    system: text().notNull(),
+    appVersion: text().notNull(),
+    /** A sign-in from an untrusted device alerts the user. */
+    isTrusted: boolean().notNull(),
+    lastSignInAt: timestampColumn().notNull(),
+  },
+  (table) => [
+    uniqueIndex().on(table.userId, table.installationId),
+    index().on(table.installationId),
+  ]
+);
+
+export const consentRecords = pgTable(
+  'consent_records',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    kind: text({ enum: CONSENT_KINDS }).notNull(),
+    isGranted: boolean().notNull(),
+    noticeVersion: integer().notNull(),
+    createdAt: timestampColumn().notNull(),
+  },
+  (table) => [index().on(table.userId, table.id)]
+);

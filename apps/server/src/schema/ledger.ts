@@ -26,10 +26,12 @@ export const wallets = pgTable(
     currency: currencyColumn().notNull(),
     balance: amountColumn().notNull().default(0),
     frozen: boolean().notNull().default(false),
+    closed: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.currency] }),
     check('wallets_balance_non_negative', sql`${table.balance} >= 0`),
+    check('wallets_closed_is_empty', sql`not ${table.closed} or ${table.balance} = 0`),
     check('wallets_balance_safe_integer', sql`${table.balance} <= 9007199254740991`),
   ]
 );

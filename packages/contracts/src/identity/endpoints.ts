@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { defineEndpoint, emptySchema } from '../http';
 import { createDigitsSchema, phoneSchema } from '../text';
+import { noticeVersionSchema } from './consent';
+import { deviceInfoSchema } from './devices';
 import { pinDigestSchema } from './pin';
 import { userSchema } from './user';
 
@@ -35,7 +37,14 @@ export const identityEndpoints = {
     path: '/auth/verify',
     summary: 'Sign in, creating the account when the number is new',
     access: 'public',
-    body: z.object({ phone: phoneSchema, code: otpSchema, pinDigest: pinDigestSchema }),
+    body: z.object({
+      phone: phoneSchema,
+      code: otpSchema,
+      pinDigest: pinDigestSchema,
+      device: deviceInfoSchema.optional(),
+      /** The version of the privacy notice that the user accepts by signing in. */
+      noticeVersion: noticeVersionSchema.optional(),
+    }),
     response: z.object({ token: z.string(), user: userSchema }),
   }),
   signOut: defineEndpoint({
@@ -55,9 +64,12 @@ export const identityEndpoints = {
   updateProfile: defineEndpoint({
     method: 'PATCH',
     path: '/me',
-    summary: 'Set the language of SMS messages and the consent switches',
+    summary: 'Set the language of SMS messages, or give or withdraw a consent',
     access: 'subscriber',
-    body: userSchema.pick({ lang: true, crashReports: true, adMeasurement: true }).partial(),
+    body: userSchema
+      .pick({ lang: true, crashReports: true, adMeasurement: true })
+      .extend({ noticeVersion: noticeVersionSchema })
+      .partial(),
     response: userSchema,
   }),
   changePin: defineEndpoint({

@@ -21,6 +21,10 @@ export const identityRefusals = {
     en: 'Too many wrong PINs. Reset your PIN to continue',
     ar: 'أخطأت في الرمز السري مرات كثيرة. أعد تعيينه للمتابعة',
   }),
+  debitsHeld: defineRefusal('debits_held', 423, ({ hoursLeft }: { hoursLeft: number }) => ({
+    en: `For your safety, payments wait 24 hours after an account recovery. Hours left: ${hoursLeft}`,
+    ar: `حفاظاً على أموالك يتوقف الدفع 24 ساعة بعد استعادة الحساب. الساعات المتبقية: ${hoursLeft}`,
+  })),
   registrationIncomplete: defineRefusal('registration_incomplete', 403, {
     en: 'Add your name, date of birth and ID photo first',
     ar: 'أضف اسمك وتاريخ ميلادك وصورة هويتك أولاً',

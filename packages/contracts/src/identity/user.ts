@@ -24,6 +24,8 @@ export const userSchema = z.object({
   crashReports: z.boolean(),
   /** Consent to count the user's ad impressions and clicks. */
   adMeasurement: z.boolean(),
+  /** The newest version of the privacy notice that the user has accepted, or 0. */
+  noticeVersion: z.int(),
   createdAt: timestampSchema,
 });
 export type User = Wire<typeof userSchema>;

@@ -12,6 +12,10 @@ export const ledgerRefusals = {
     en: 'This wallet is frozen. Contact us for help',
     ar: 'هذه المحفظة مجمّدة. تواصل معنا للمساعدة',
   }),
+  accountClosed: defineRefusal('account_closed', 409, {
+    en: 'The receiving account has been closed. Nothing was paid',
+    ar: 'حساب المستلم مغلق. لم يُخصم أي مبلغ',
+  }),
   totalChanged: defineRefusal(
     'total_changed',
     409,

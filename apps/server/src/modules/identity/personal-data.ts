@@ -1,16 +1,27 @@
 import { eq } from 'drizzle-orm';
 
 import type { PersonalDataPolicy } from '#platform';
-import { sessions, users } from '#schema/identity';
+import { consentRecords, devices, sessions, users } from '#schema/identity';
 
+import { consumeSignInCode } from './sign-in-codes';
 import { getUser } from './users';
 
 export const personalData: PersonalDataPolicy = {
   name: 'profile',
-  tables: [users, sessions],
-  exportData: (executor, user) => getUser(executor, user.id),
+  tables: [users, sessions, devices, consentRecords],
+  exportData: async (executor, user) => ({
+    account: await getUser(executor, user.id),
+    devices: await executor.select().from(devices).where(eq(devices.userId, user.id)),
+    consents: await executor
+      .select()
+      .from(consentRecords)
+      .where(eq(consentRecords.userId, user.id)),
+  }),
   async eraseData(tx, user) {
+    consumeSignInCode(tx, user.phone);
     await tx.delete(sessions).where(eq(sessions.userId, user.id));
+    await tx.delete(devices).where(eq(devices.userId, user.id));
+    await tx.delete(consentRecords).where(eq(consentRecords.userId, user.id));
     await tx
       .update(users)
       .set({

@@ -1,11 +1,13 @@
-import { identityEndpoints } from '@qamariya/contracts/identity';
+import { consentEndpoints, deviceEndpoints, identityEndpoints } from '@qamariya/contracts/identity';
 
 import { defineRoute, type Route, runTransaction } from '#platform';
 
 import { changePin } from './change-pin';
+import { listDevices, signOutDevice } from './devices';
+import { listConsents, updatePreferences } from './preferences';
 import { endSession } from './sessions';
 import { sendSignInCode, verifySignInCode } from './sign-in-codes';
-import { findUserByPhone, getUser, updatePreferences } from './users';
+import { findUserByPhone, getUser } from './users';
 
 export const routes: Route[] = [
   defineRoute(identityEndpoints.requestOtp, async (request) => {
@@ -26,8 +28,14 @@ export const routes: Route[] = [
     getUser(context.db, session.userId)
   ),
   defineRoute(identityEndpoints.updateProfile, ({ context, session, body }) =>
-    updatePreferences(context.db, session.userId, body)
+    runTransaction(context, (tx) => updatePreferences(tx, session.userId, body))
   ),
+  defineRoute(consentEndpoints.list, listConsents),
+  defineRoute(deviceEndpoints.list, listDevices),
+  defineRoute(deviceEndpoints.signOut, async (request) => {
+    await signOutDevice(request);
+    return {};
+  }),
   defineRoute(identityEndpoints.changePin, async (request) => {
     await changePin(request);
     return {};

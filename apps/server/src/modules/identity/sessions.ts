@@ -17,6 +17,8 @@ import {
 } from '#platform';
 import { sessions, users } from '#schema/identity';
 
+import { recordDevice, UNKNOWN_DEVICE } from './devices';
+
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
 
 export function computePinVerifier(keyring: Keyring, token: string, pinDigest: string): string {
@@ -24,12 +26,19 @@ export function computePinVerifier(keyring: Keyring, token: string, pinDigest: s
 }
 
 /** Creates a session for a user whose PIN has been verified, and returns its token. */
-export function createSession(tx: Transaction, userId: string, pinDigest: string): string {
+export function createSession(
+  tx: Transaction,
+  userId: string,
+  pinDigest: string,
+  device = UNKNOWN_DEVICE
+): string {
   const token = randomBytes(32).toString('base64url');
+  recordDevice(tx, userId, device);
   tx.defer(
     tx.insert(sessions).values({
       id: createId(),
       userId,
+      installationId: device.installationId,
       tokenHash: hashSha256(token),
       pinVerifier: computePinVerifier(tx.context.keyring, token, pinDigest),
       createdAt: tx.now,

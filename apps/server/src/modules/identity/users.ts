@@ -35,6 +35,7 @@ const profileColumns = {
   lang: users.lang,
   crashReports: users.crashReports,
   adMeasurement: users.adMeasurement,
+  noticeVersion: users.noticeVersion,
   createdAt: users.createdAt,
 };
 
@@ -47,6 +48,7 @@ const lockedColumns = {
   lang: users.lang,
   failedPinCount: users.failedPinCount,
   pinLockedUntil: users.pinLockedUntil,
+  debitsHeldUntil: users.debitsHeldUntil,
 };
 
 export type LockedUser = Pick<typeof users.$inferSelect, keyof typeof lockedColumns>;
@@ -114,17 +116,6 @@ export async function createUser(
         createdAt: tx.now,
       })
       .returning(profileColumns)
-  );
-}
-
-export async function updatePreferences(
-  executor: Executor,
-  userId: string,
-  changes: Partial<Pick<UserRow, 'lang' | 'crashReports' | 'adMeasurement'>>
-): Promise<UserRow> {
-  if (Object.keys(changes).length === 0) return getUser(executor, userId);
-  return requireRow(
-    await executor.update(users).set(changes).where(eq(users.id, userId)).returning(profileColumns)
   );
 }
 

@@ -4,13 +4,15 @@ import { buildSinglePage, defineRoute, type Feature } from '#platform';
 
 import { getPaymentOutcome, voidIdempotencyKey } from './idempotency';
 import { personalData } from './personal-data';
+import { redactRepliesJob } from './redact-replies';
 import { loadWallets } from './wallets';
 
 export { assertWithinDailyLimit } from './daily-limit';
 export { type IdempotentRequest, runIdempotent } from './idempotency';
 export { assertExpectedTotal, authorizeDebit, runPayment } from './payment-gate';
 export { type Entry, postEntries, sumAccount } from './posting';
-export { listWallets, openWallets, setWalletsFrozen } from './wallets';
+export { enqueueReplyRedaction } from './redact-replies';
+export { listWallets, lockWallets, openWallets, setWalletsFrozen } from './wallets';
 
 export const ledgerFeature: Feature = {
   routes: [
@@ -24,5 +26,6 @@ export const ledgerFeature: Feature = {
       voidIdempotencyKey(context, session.userId, params.key)
     ),
   ],
+  jobs: [redactRepliesJob],
   personalData,
 };

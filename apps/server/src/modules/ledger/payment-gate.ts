@@ -1,7 +1,12 @@
 import { ledgerRefusals } from '@qamariya/contracts/ledger';
 import type { Currency } from '@qamariya/contracts/money';
 
-import { assertVerified, type LockedUser, verifySessionPin } from '#modules/identity';
+import {
+  assertDebitsAllowed,
+  assertVerified,
+  type LockedUser,
+  verifySessionPin,
+} from '#modules/identity';
 import type { Session, Transaction } from '#platform';
 
 import { type IdempotentRequest, type MovementSteps, runIdempotent } from './idempotency';
@@ -21,6 +26,7 @@ export async function authorizeDebit(
   }: { session: Session; pinDigest: string; requiresVerification: boolean }
 ): Promise<void> {
   await verifySessionPin(tx, payer, session, pinDigest);
+  assertDebitsAllowed(tx, payer);
   if (requiresVerification) assertVerified(payer);
 }
 

@@ -24,6 +24,8 @@ export const personalData: PersonalDataPolicy = {
       path: '/cash/withdraw',
     }));
   },
-  eraseData: (tx, user) =>
-    tx.delete(idempotencyRecords).where(eq(idempotencyRecords.userId, user.id)),
+  async eraseData(tx, user) {
+    await tx.update(wallets).set({ closed: true }).where(eq(wallets.userId, user.id));
+    await tx.delete(idempotencyRecords).where(eq(idempotencyRecords.userId, user.id));
+  },
 };

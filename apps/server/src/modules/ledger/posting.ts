@@ -43,6 +43,7 @@ function translateLedgerError(error: unknown): never {
   const constraint = getViolatedConstraint(error);
   if (constraint === 'wallets_balance_non_negative') throw ledgerRefusals.insufficientBalance();
   if (constraint === 'wallets_not_frozen') throw ledgerRefusals.walletFrozen();
+  if (constraint === 'wallets_closed_is_empty') throw ledgerRefusals.accountClosed();
   throw error;
 }
 

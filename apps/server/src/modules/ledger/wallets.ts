@@ -62,3 +62,13 @@ export function setWalletsFrozen(
       .where(and(eq(wallets.userId, userId), inArray(wallets.currency, currencies)))
   );
 }
+
+/** Waits for postings in progress and holds back new ones. It locks in the same order as they do. */
+export async function lockWallets(tx: Transaction, userId: string): Promise<void> {
+  await tx
+    .select({ id: wallets.id })
+    .from(wallets)
+    .where(eq(wallets.userId, userId))
+    .orderBy(wallets.currency)
+    .for('no key update');
+}

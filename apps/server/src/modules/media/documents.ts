@@ -10,6 +10,8 @@ import { isUnexpired, registerFile } from './file-lifetime';
 import { transcodePhoto } from './transcode-photo';
 import { validateVideo } from './validate-video';
 
+export const DOCUMENT_VIEW_ACTION = 'document.view';
+
 const MAX_DOCUMENT_EDGE = 2000;
 
 async function savePrivateFile(
@@ -63,7 +65,7 @@ export async function viewDocument(
     await runTransaction(context, (tx) =>
       recordAudit(tx, {
         operatorId: session.userId,
-        action: 'document.view',
+        action: DOCUMENT_VIEW_ACTION,
         summary: { en: 'Viewed a document', ar: 'اطّلاع على وثيقة' },
         subjectUserId: ownerId,
         refId: id,

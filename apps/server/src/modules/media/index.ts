@@ -4,7 +4,7 @@ import { expiredFilesSweep } from './file-lifetime';
 import { personalData } from './personal-data';
 import { routes } from './routes';
 
-export { saveDocumentPhoto, saveVideo } from './documents';
+export { DOCUMENT_VIEW_ACTION, saveDocumentPhoto, saveVideo } from './documents';
 export { reencryptFiles } from './encrypted-files';
 export { attachFiles, isUnexpired, releaseFiles } from './file-lifetime';
 export { listOwnedFiles, readFileContent } from './owned-files';

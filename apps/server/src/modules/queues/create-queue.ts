@@ -30,6 +30,12 @@ export interface Decision {
   version?: string;
 }
 
+interface DecisionOutcome {
+  subjectUserId: string | null;
+  /** Keeps the reason, which may name the subject, out of the audit log. */
+  isSubjectErased?: boolean;
+}
+
 interface Viewer {
   operatorId: string;
   language: Language;
@@ -40,7 +46,7 @@ interface QueueHandlers<Details> {
   list(context: Context, query: QueueQuery, viewer: Viewer): Promise<Page<CaseRow>>;
   get(context: Context, id: string, viewer: Viewer): Promise<CaseRow & { details: Details }>;
   /** Locks the case, calls `assertCanDecide`, applies the decision and notifies the user. */
-  decide(tx: Transaction, decision: Decision): Promise<{ subjectUserId: string | null }>;
+  decide(tx: Transaction, decision: Decision): Promise<DecisionOutcome>;
 }
 
 const DECISION_LABELS: Record<Decision['status'], LocalizedText> = {
@@ -76,7 +82,7 @@ export function createQueue<Details extends z.ZodType>(
       version: body.version,
     };
     return runTransaction(context, async (tx) => {
-      const { subjectUserId } = await handlers.decide(tx, decision);
+      const { subjectUserId, isSubjectErased } = await handlers.decide(tx, decision);
       recordAudit(tx, {
         operatorId: session.userId,
         action: `${contract.name}.${status}`,
@@ -85,7 +91,7 @@ export function createQueue<Details extends z.ZodType>(
         ),
         subjectUserId,
         refId: params.id,
-        detail: body.reason,
+        detail: isSubjectErased ? undefined : body.reason,
       });
       return { id: params.id, status };
     });

@@ -7,6 +7,9 @@ import {
   createUser,
   findUserByPhone,
   hashPin,
+  isTrustedDevice,
+  sendNewDeviceAlert,
+  updatePreferences,
   type UserRow,
   verifySignInCode,
   verifyStoredPin,
@@ -34,10 +37,17 @@ export function signInOrRegister({
   return runTransaction(context, async (tx) => {
     await verifySignInCode(tx, body);
     const existingUser = await findUserByPhone(tx, body.phone);
-    if (existingUser) await verifyStoredPin(tx, existingUser.id, body.pinDigest);
+    if (existingUser) {
+      await verifyStoredPin(tx, existingUser.id, body.pinDigest);
+      const isTrusted = await isTrustedDevice(tx, existingUser.id, body.device);
+      if (!isTrusted) sendNewDeviceAlert(tx, existingUser, body.device);
+    }
 
-    const user = existingUser ?? (await openAccount(tx, { ...body, lang: language }));
+    const { id } =
+      existingUser ??
+      (await openAccount(tx, { phone: body.phone, pinDigest: body.pinDigest, lang: language }));
+    const user = await updatePreferences(tx, id, { noticeVersion: body.noticeVersion });
     consumeSignInCode(tx, body.phone);
-    return { user, token: createSession(tx, user.id, body.pinDigest) };
+    return { user, token: createSession(tx, id, body.pinDigest, body.device) };
   });
 }

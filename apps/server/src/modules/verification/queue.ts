@@ -1,21 +1,27 @@
-import type { LocalizedText } from '@qamariya/contracts/language';
-import { kycQueue } from '@qamariya/contracts/verification';
+import type { Language } from '@qamariya/contracts/language';
+import type { queueCaseSchema } from '@qamariya/contracts/queues';
+import { kycQueue, VERIFICATION_ITEM_NAMES } from '@qamariya/contracts/verification';
 import { and, desc, eq } from 'drizzle-orm';
+import type { z } from 'zod';
 
-import { buildUserSearch, lockUser, updateIdentity } from '#modules/identity';
-import { sendNotice } from '#modules/notices';
+import { buildUserSearch } from '#modules/identity';
 import {
-  assertCanDecide,
   buildCaseFilter,
   buildCaseOrder,
   type CaseColumns,
   createQueue,
-  type Decision,
   summarizeCases,
 } from '#modules/queues';
 import { buildPage, type Queue, requireRow } from '#platform';
 import { users } from '#schema/identity';
 import { verificationCases as cases } from '#schema/verification';
+
+import { type CaseRow, listCases, presentApplication } from './applications';
+import { approveCase, getCaseVersion, rejectCase } from './decisions';
+import { listFlags, selectFlagCounts } from './flags';
+import { recordIdentityView } from './record-view';
+
+const ASKED_AGAIN = { en: 'Asked again', ar: 'طُلبت إعادة' };
 
 const caseColumns: CaseColumns = {
   id: cases.id,
@@ -23,44 +29,49 @@ const caseColumns: CaseColumns = {
   isOpen: eq(cases.status, 'pending'),
 };
 
-const caseFields = {
-  id: cases.userId,
-  title: cases.fullName,
-  status: cases.status,
-  reason: cases.reason,
-  createdAt: cases.createdAt,
-};
-
-function describeDecision({ status, reason }: Decision): LocalizedText {
-  return status === 'approved'
-    ? {
-        en: 'Your identity is verified. Every service is now open to you',
-        ar: 'تم توثيق هويتك، وأصبحت كل الخدمات متاحة لك',
-      }
-    : { en: `We could not verify your identity: ${reason}`, ar: `تعذّر توثيق هويتك: ${reason}` };
+function presentCase(row: CaseRow, language: Language): z.output<typeof queueCaseSchema> {
+  const { userId, fullName, requestedItem, status, reason, createdAt } = row;
+  const subtitle =
+    requestedItem &&
+    `${ASKED_AGAIN[language]}: ${VERIFICATION_ITEM_NAMES[requestedItem][language]}`;
+  return {
+    id: userId,
+    title: fullName,
+    subtitle,
+    status,
+    reason,
+    version: getCaseVersion(row),
+    createdAt,
+  };
 }
 
 export const queue: Queue = createQueue(kycQueue, {
   summarize: (executor) => summarizeCases(executor, caseColumns),
 
-  async list({ db }, query) {
+  async list({ db, clock }, query, { language }) {
     const rows = await db
-      .select({ caseId: cases.id, item: caseFields })
+      .select({ reviewCase: cases, flagCounts: selectFlagCounts(clock.now()) })
       .from(cases)
       .innerJoin(users, eq(users.id, cases.userId))
       .where(and(buildCaseFilter(caseColumns, query), buildUserSearch(query.q)))
       .orderBy(buildCaseOrder(caseColumns, query))
       .limit(query.limit + 1);
-    const page = buildPage(rows, query.limit, (row) => row.caseId);
-    return { ...page, items: page.items.map(({ item }) => ({ ...item, subtitle: null })) };
+    const page = buildPage(rows, query.limit, (row) => row.reviewCase.id);
+    const items = page.items.map(({ reviewCase, flagCounts }) => ({
+      ...presentCase(reviewCase, language),
+      flagCount: listFlags(flagCounts).length,
+    }));
+    return { ...page, items };
   },
 
-  async get({ db }, userId) {
-    const latestCase = requireRow(
-      await db
+  async get(context, userId, { operatorId, language }) {
+    const { reviewCase, flagCounts, phone, accountName } = requireRow(
+      await context.db
         .select({
-          ...caseFields,
-          details: { phone: users.phone, dob: cases.dob, idPhotoRef: cases.idPhotoRef },
+          reviewCase: cases,
+          flagCounts: selectFlagCounts(context.clock.now()),
+          phone: users.phone,
+          accountName: users.fullName,
         })
         .from(cases)
         .innerJoin(users, eq(users.id, cases.userId))
@@ -68,28 +79,33 @@ export const queue: Queue = createQueue(kycQueue, {
         .orderBy(desc(cases.id))
         .limit(1)
     );
-    return { ...latestCase, subtitle: null };
+    const [userCases] = await Promise.all([
+      listCases(context.db, userId),
+      recordIdentityView(context, { operatorId, subjectUserId: userId }),
+    ]);
+    const earlierDecisions = userCases
+      .filter(({ id }) => id < reviewCase.id)
+      .map(({ status, reason, requestedItem, decidedAt }) => ({
+        isApproved: status === 'approved',
+        reason,
+        requestedItem,
+        decidedAt,
+      }));
+
+    return {
+      ...presentCase(reviewCase, language),
+      details: {
+        ...presentApplication(context.keyring, reviewCase),
+        phone,
+        previousName: accountName === reviewCase.fullName ? null : accountName,
+        flags: listFlags(flagCounts),
+        earlierDecisions,
+      },
+    };
   },
 
   async decide(tx, decision) {
-    const { id: userId, status, reason } = decision;
-    await lockUser(tx, userId);
-    const decidedCases = await tx
-      .update(cases)
-      .set({ status, reason, decidedAt: tx.now })
-      .where(and(eq(cases.userId, userId), caseColumns.isOpen))
-      .returning({ id: cases.id });
-    assertCanDecide(decision, { isOpen: decidedCases.length > 0, involvedUserIds: [userId] });
-
-    await updateIdentity(tx, userId, {
-      kycStatus: status === 'approved' ? 'verified' : 'rejected',
-    });
-    sendNotice(tx, {
-      userId,
-      kind: 'account',
-      text: describeDecision(decision),
-      path: '/verification',
-    });
-    return { subjectUserId: userId };
+    await (decision.status === 'approved' ? approveCase(tx, decision) : rejectCase(tx, decision));
+    return { subjectUserId: decision.id };
   },
 });
