@@ -3,6 +3,7 @@ import QRCode from 'qrcode';
 import sharp from 'sharp';
 
 import { TEST_PIN } from '../../dev/server/test-accounts';
+import { readSignInCode } from '../harness/helpers';
 
 /** Finds a button by its exact name, or by a pattern. */
 export function getButton(scope, name) {
@@ -36,6 +37,28 @@ export async function enterPin(page, pin = TEST_PIN) {
   await expect(page.getByRole('status', { name: /: 0$/ }).last()).toBeVisible();
   for (const digit of pin) await getButton(page, digit).last().click();
   await page.keyboard.press('Enter');
+}
+
+export async function chooseNewPin(page, pin) {
+  await expect(getText(page, 'Choose a PIN')).toBeVisible();
+  await enterPin(page, pin);
+  await expect(getText(page, 'Repeat the PIN')).toBeVisible();
+  await enterPin(page, pin);
+}
+
+/** Asks for a code for `phone` and returns it. */
+export async function requestSignInCode(page, server, phone) {
+  await getField(page, 'Phone number').fill(phone.replace('+967', ''));
+  await pressButton(page, 'Send code');
+  await expect(getField(page, 'Verification code').first()).toBeFocused();
+  return readSignInCode(server, phone);
+}
+
+/** Asks for a code for `phone`, types it and returns it. */
+export async function enterPhoneAndCode(page, server, phone) {
+  const code = await requestSignInCode(page, server, phone);
+  await page.keyboard.type(code, { delay: 30 });
+  return code;
 }
 
 /** Presses the button that opens a file picker and chooses `buffer`. */

@@ -9,7 +9,9 @@ import { getLaunchOptions } from './chromium';
 
 export { createAccount, getOperator } from '../../dev/server/accounts';
 export { advanceClock, waitForJobs } from '../../dev/server/background-work';
+export { drawFace, signIn, submitApplication, submitRecovery } from '../../dev/server/identity';
 export { drawIdCard, drawPicture } from '../../dev/server/pictures';
+export { drawVideo } from '../../dev/server/videos';
 export { getBalance, readSignInCode, readSms } from '../harness/helpers';
 export * from './actions';
 export { expect };

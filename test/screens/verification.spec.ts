@@ -1,7 +1,118 @@
+import { deletionEndpoints, deletionQueue } from '@qamariya/contracts/privacy';
+import { recoveryQueue } from '@qamariya/contracts/recovery';
+import { kycQueue, verificationEndpoints } from '@qamariya/contracts/verification';
+
+import {
+  chooseFile,
+  createAccount,
+  drawIdCard,
+  getButton,
+  pressButton,
+  submitApplication,
+  submitRecovery,
+} from '../browser';
 import { defineScreen } from './capture';
+
+const path = '/verification';
+
+async function createApplicant({ server }) {
+  const account = await createAccount(server, {
+    fullName: 'عبدالرحمن محمد عبدالكريم الشميري',
+    verified: false,
+  });
+  await submitApplication(account);
+  return account;
+}
+
+function createApplicantToRedo(item) {
+  return async (sample) => {
+    const account = await createApplicant(sample);
+    const body = { item, reason: 'الضوء منعكس على رقم الهوية' };
+    await sample.people.operator.call(verificationEndpoints.requestItem, { params: account, body });
+    return account;
+  };
+}
+
+async function startRedo({ page, pick }) {
+  await pressButton(page, pick('Redo this item', 'أعد هذا البند'));
+  await page.getByRole('img', { name: /^(Step|الخطوة) 1/ }).waitFor();
+}
+
+async function previewPhoto({ page, pick }) {
+  await startRedo({ page, pick });
+  await chooseFile(page, pick('Choose from gallery', 'اختر من المعرض'), await drawIdCard('5172'));
+  await getButton(page, pick('Use this photo', 'اعتمد هذه الصورة')).waitFor();
+}
+
+function buildCasePath(queue, q) {
+  return async ({ account }) => {
+    const { items } = await account.call(queue.list, { query: { q } });
+    return `/admin/${queue.name}?case=${items[0].id}`;
+  };
+}
+
+defineScreen('verification-incomplete', { as: 'unverified', path });
+defineScreen('verification-in-review', { as: createApplicant, path });
+defineScreen('verification-item-requested', { as: createApplicantToRedo('front'), path });
+defineScreen('verification-verified', { as: 'regular', path });
+for (const item of ['identity', 'document', 'residence', 'video']) {
+  defineScreen(`verification-${item}`, {
+    as: createApplicantToRedo(item),
+    path,
+    prepare: startRedo,
+  });
+}
+defineScreen('verification-photo', {
+  as: createApplicantToRedo('front'),
+  path,
+  prepare: previewPhoto,
+});
+
+defineScreen('recover', { path: '/recover' });
+defineScreen('privacy-notice', { path: '/privacy-notice' });
+
+defineScreen('my-data', { as: 'regular', path: '/my-data' });
+for (const name of ['details', 'files', 'devices', 'views', 'consents']) {
+  defineScreen(`my-data-${name}`, { as: 'regular', path: `/my-data/${name}` });
+}
+defineScreen('my-data-recovery-alert', {
+  async as({ server }) {
+    const account = await createAccount(server);
+    await submitRecovery(server, { phone: account.phone, newPin: '1357' });
+    return account;
+  },
+  path: '/my-data',
+});
+
+defineScreen('delete-account-visitor', { path: '/delete-account' });
+defineScreen('delete-account', { as: 'regular', path: '/delete-account' });
+defineScreen('delete-account-requested', {
+  async as({ server }) {
+    const account = await createAccount(server);
+    await account.call(deletionEndpoints.create, { body: { pinDigest: account.pinDigest } });
+    return account;
+  },
+  path: '/delete-account',
+});
 
 defineScreen('admin-kyc-case', {
   as: 'operator',
-  path: ({ people }) => `/admin/kyc?case=${people.unverified.id}`,
+  path: buildCasePath(kycQueue, 'سمية'),
+  wide: true,
+});
+defineScreen('admin-kyc-zoom', {
+  as: 'operator',
+  path: buildCasePath(kycQueue, 'سمية'),
+  prepare: ({ page, pick }) =>
+    pressButton(page, pick('Enlarge: Front of the ID', 'تكبير: الوجه الأمامي للهوية')),
+});
+defineScreen('admin-recovery-case', {
+  as: 'operator',
+  path: buildCasePath(recoveryQueue),
+  wide: true,
+});
+defineScreen('admin-deletion-case', {
+  as: 'operator',
+  path: buildCasePath(deletionQueue),
   wide: true,
 });

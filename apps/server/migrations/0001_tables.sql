@@ -337,9 +337,30 @@ CREATE TABLE "exchanges" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "consent_records" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"is_granted" boolean NOT NULL,
+	"notice_version" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"installation_id" uuid NOT NULL,
+	"model" text NOT NULL,
+	"system" text NOT NULL,
+	"app_version" text NOT NULL,
+	"is_trusted" boolean NOT NULL,
+	"last_sign_in_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
+	"installation_id" uuid NOT NULL,
 	"token_hash" text NOT NULL,
 	"pin_verifier" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -367,9 +388,11 @@ CREATE TABLE "users" (
 	"lang" text NOT NULL,
 	"crash_reports" boolean DEFAULT true NOT NULL,
 	"ad_measurement" boolean DEFAULT true NOT NULL,
+	"notice_version" integer DEFAULT 0 NOT NULL,
 	"pin_hash" text NOT NULL,
 	"failed_pin_count" integer DEFAULT 0 NOT NULL,
 	"pin_locked_until" timestamp (3) with time zone,
+	"debits_held_until" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"closed_at" timestamp (3) with time zone
 );
@@ -401,8 +424,10 @@ CREATE TABLE "wallets" (
 	"currency" text NOT NULL,
 	"balance" bigint DEFAULT 0 NOT NULL,
 	"frozen" boolean DEFAULT false NOT NULL,
+	"closed" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "wallets_user_id_currency_pk" PRIMARY KEY("user_id","currency"),
 	CONSTRAINT "wallets_balance_non_negative" CHECK ("wallets"."balance" >= 0),
+	CONSTRAINT "wallets_closed_is_empty" CHECK (not "wallets"."closed" or "wallets"."balance" = 0),
 	CONSTRAINT "wallets_balance_safe_integer" CHECK ("wallets"."balance" <= 9007199254740991)
 );
 --> statement-breakpoint
@@ -520,11 +545,47 @@ CREATE TABLE "rate_limit_windows" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "deletion_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"stage" text NOT NULL,
+	"reason" text,
+	"requested_at" timestamp (3) with time zone NOT NULL,
+	"decided_at" timestamp (3) with time zone,
+	"next_check_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "rate_snapshots" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"zone" text NOT NULL,
 	"quotes" jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "recoveries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"account_phone" text NOT NULL,
+	"phone" text NOT NULL,
+	"pin_hash" text NOT NULL,
+	"spoken_digits" text NOT NULL,
+	"is_known_device" boolean NOT NULL,
+	"video_ref" uuid NOT NULL,
+	"status" text NOT NULL,
+	"reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "recovery_challenges" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"account_phone" text NOT NULL,
+	"phone" text NOT NULL,
+	"pin_hash" text NOT NULL,
+	"spoken_digits" text NOT NULL,
+	"is_known_device" boolean NOT NULL,
+	"is_submitted" boolean DEFAULT false NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "refunds" (
@@ -635,11 +696,45 @@ CREATE TABLE "verification_cases" (
 	"user_id" uuid NOT NULL,
 	"status" text NOT NULL,
 	"full_name" text NOT NULL,
-	"dob" date NOT NULL,
-	"id_photo_ref" uuid NOT NULL,
+	"dob" date,
+	"document_type" text,
+	"encrypted_document_number" "bytea",
+	"document_number_hash" text,
+	"document_expiry" date,
+	"nationality" text,
+	"country" text,
+	"address" text,
+	"id_photo_ref" uuid,
+	"id_back_ref" uuid,
+	"selfie_ref" uuid,
+	"video_ref" uuid,
+	"spoken_digits" text,
 	"reason" text,
+	"requested_item" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"submitted_at" timestamp (3) with time zone,
 	"decided_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "verification_drafts" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"full_name" text NOT NULL,
+	"dob" date,
+	"document_type" text,
+	"encrypted_document_number" "bytea",
+	"document_number_hash" text,
+	"document_expiry" date,
+	"nationality" text,
+	"country" text,
+	"address" text,
+	"id_photo_ref" uuid,
+	"id_back_ref" uuid,
+	"selfie_ref" uuid,
+	"video_ref" uuid,
+	"spoken_digits" text,
+	"items" text[] NOT NULL,
+	"completed_items" text[] NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "ad_daily_counts" ADD CONSTRAINT "ad_daily_counts_ad_id_ads_id_fk" FOREIGN KEY ("ad_id") REFERENCES "public"."ads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -672,6 +767,8 @@ ALTER TABLE "delivery_exceptions" ADD CONSTRAINT "delivery_exceptions_payee_id_u
 ALTER TABLE "trips" ADD CONSTRAINT "trips_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_courier_id_users_id_fk" FOREIGN KEY ("courier_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exchanges" ADD CONSTRAINT "exchanges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "consent_records" ADD CONSTRAINT "consent_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_records" ADD CONSTRAINT "idempotency_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -685,6 +782,9 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_shop_id_shops_id_fk" FOREIGN KEY ("s
 ALTER TABLE "orders" ADD CONSTRAINT "orders_courier_id_users_id_fk" FOREIGN KEY ("courier_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trader_debts" ADD CONSTRAINT "trader_debts_trader_id_users_id_fk" FOREIGN KEY ("trader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "partner_messages" ADD CONSTRAINT "partner_messages_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recoveries" ADD CONSTRAINT "recoveries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recovery_challenges" ADD CONSTRAINT "recovery_challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_trader_id_users_id_fk" FOREIGN KEY ("trader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -700,6 +800,7 @@ ALTER TABLE "reviews" ADD CONSTRAINT "reviews_shop_id_shops_id_fk" FOREIGN KEY (
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verification_cases" ADD CONSTRAINT "verification_cases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verification_drafts" ADD CONSTRAINT "verification_drafts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "ad_views_date_index" ON "ad_views" USING btree ("date");--> statement-breakpoint
 CREATE INDEX "ads_advertiser_id_created_at_id_index" ON "ads" USING btree ("advertiser_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "ads_status_id_index" ON "ads" USING btree ("status","id");--> statement-breakpoint
@@ -752,6 +853,9 @@ CREATE INDEX "delivery_exceptions_payee_id_decided_at_id_index" ON "delivery_exc
 CREATE INDEX "trips_courier_id_id_index" ON "trips" USING btree ("courier_id","id");--> statement-breakpoint
 CREATE INDEX "trips_courier_id_created_at_id_index" ON "trips" USING btree ("courier_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "exchanges_user_id_created_at_id_index" ON "exchanges" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "consent_records_user_id_id_index" ON "consent_records" USING btree ("user_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "devices_user_id_installation_id_index" ON "devices" USING btree ("user_id","installation_id");--> statement-breakpoint
+CREATE INDEX "devices_installation_id_index" ON "devices" USING btree ("installation_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_phone_index" ON "users" USING btree ("phone") WHERE "users"."closed_at" is null;--> statement-breakpoint
@@ -774,7 +878,15 @@ CREATE INDEX "orders_open_jobs_index" ON "orders" USING btree ("id") WHERE "orde
 CREATE INDEX "orders_courier_load_index" ON "orders" USING btree ("courier_id","id","pay_method","total") WHERE "orders"."status" in ('ready', 'picked_up');--> statement-breakpoint
 CREATE INDEX "orders_unassigned_index" ON "orders" USING btree ("origin","id") WHERE "orders"."status" = 'ready' and "orders"."courier_id" is null;--> statement-breakpoint
 CREATE INDEX "rate_limit_windows_expires_at_index" ON "rate_limit_windows" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "deletion_requests_user_id_id_index" ON "deletion_requests" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "deletion_requests_stage_id_index" ON "deletion_requests" USING btree ("stage","id");--> statement-breakpoint
+CREATE INDEX "deletion_requests_next_check_at_index" ON "deletion_requests" USING btree ("next_check_at") WHERE "deletion_requests"."stage" = 'approved';--> statement-breakpoint
+CREATE UNIQUE INDEX "deletion_requests_user_id_index" ON "deletion_requests" USING btree ("user_id") WHERE "deletion_requests"."stage" in ('pending', 'approved');--> statement-breakpoint
 CREATE INDEX "rate_snapshots_created_at_index" ON "rate_snapshots" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "recoveries_user_id_id_index" ON "recoveries" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "recoveries_status_id_index" ON "recoveries" USING btree ("status","id");--> statement-breakpoint
+CREATE INDEX "recovery_challenges_user_id_index" ON "recovery_challenges" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "recovery_challenges_expires_at_index" ON "recovery_challenges" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "refunds_order_id_id_index" ON "refunds" USING btree ("order_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "refunds_order_id_index" ON "refunds" USING btree ("order_id") WHERE "refunds"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "refunds_buyer_id_closed_at_id_index" ON "refunds" USING btree ("buyer_id","closed_at","id");--> statement-breakpoint
@@ -806,4 +918,6 @@ CREATE INDEX "transfers_from_user_id_created_at_id_index" ON "transfers" USING b
 CREATE INDEX "transfers_to_user_id_created_at_id_index" ON "transfers" USING btree ("to_user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "verification_cases_user_id_id_index" ON "verification_cases" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "verification_cases_status_id_index" ON "verification_cases" USING btree ("status","id");--> statement-breakpoint
-CREATE UNIQUE INDEX "verification_cases_user_id_index" ON "verification_cases" USING btree ("user_id") WHERE "verification_cases"."status" = 'pending';
+CREATE INDEX "verification_cases_document_number_hash_index" ON "verification_cases" USING btree ("document_number_hash");--> statement-breakpoint
+CREATE UNIQUE INDEX "verification_cases_user_id_index" ON "verification_cases" USING btree ("user_id") WHERE "verification_cases"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "verification_drafts_expires_at_index" ON "verification_drafts" USING btree ("expires_at");

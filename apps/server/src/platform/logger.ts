@@ -1,3 +1,4 @@
+import { redactSecrets } from '@qamariya/contracts/text';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { type DestinationStream, type Logger, pino } from 'pino';
 
@@ -8,10 +9,12 @@ function serializeError(error: unknown): object {
   if (error instanceof DrizzleQueryError)
     return { ...serializeError(error.cause), query: error.query };
   if (!(error instanceof Error)) return { type: typeof error };
+  // PostgreSQL and gateways may quote the value that they rejected.
+  const message = redactSecrets(error.message);
   return {
     type: error.name,
-    message: error.message,
-    stack: error.stack,
+    message,
+    stack: error.stack?.replace(error.message, () => message),
     code: 'code' in error ? error.code : undefined,
   };
 }

@@ -10,6 +10,7 @@ export {
 } from './names';
 export { cleanText, normalizeDigits, stripDirectionMarks } from './normalize';
 export { formatPhone, getPhoneCountry, parsePhone, phoneSchema } from './phone';
+export { redactSecrets } from './redact';
 export { formatReference } from './reference';
 export { createDigitsSchema, createLocalizedInputSchema, createTextSchema } from './schemas';
 export {

@@ -1,7 +1,7 @@
 export { changeLanguage, signOut, useProfileRefresh } from './api/profile';
+export { type CheckedCode, useRecoveryCodeStore } from './model/checkedCode';
 export { KycBadge } from './ui/KycBadge';
 export { LanguageChoice } from './ui/LanguageChoice';
 export { NewPinSteps } from './ui/NewPinSteps';
-export { OtpStep } from './ui/OtpStep';
-export { PhoneStep } from './ui/PhoneStep';
+export { PhoneCodeSteps } from './ui/PhoneCodeSteps';
 export { PinStep } from './ui/PinStep';

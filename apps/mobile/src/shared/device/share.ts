@@ -1,17 +1,12 @@
-import { File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
+import { createTemporaryFile } from '~/shared/temporary-files';
+
 import { buildImagePage } from './buildImagePage';
 import type { SharedFile } from './types';
-
-function createCacheFile(filename: string): File {
-  const file = new File(Paths.cache, filename);
-  file.create({ overwrite: true });
-  return file;
-}
 
 export async function shareText(message: string): Promise<void> {
   await Share.share({ message });
@@ -19,13 +14,13 @@ export async function shareText(message: string): Promise<void> {
 
 /** Saves a file in the cache directory and opens the share sheet for it. */
 export async function shareFile({ filename, mimeType, content }: SharedFile): Promise<void> {
-  const file = createCacheFile(filename);
+  const file = createTemporaryFile(filename);
   file.write(new Uint8Array(content));
   await shareAsync(file.uri, { mimeType });
 }
 
 export async function shareViewImage(view: View, filename: string): Promise<void> {
-  const file = createCacheFile(filename);
+  const file = createTemporaryFile(filename);
   file.write(await captureRef(view, { format: 'png', result: 'base64' }), { encoding: 'base64' });
   await shareAsync(file.uri, { mimeType: 'image/png' });
 }

@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-/** Holds identity photos and videos while they are on screen, so that one call deletes them all. */
+/** Holds personal files while they are shown or shared, so that one call deletes them all. */
 function ensureDirectory(): Directory {
-  const directory = new Directory(Paths.cache, 'identity');
+  const directory = new Directory(Paths.cache, 'personal');
   directory.create({ idempotent: true });
   return directory;
 }
@@ -16,10 +16,15 @@ export async function adoptTemporaryFile(uri: string): Promise<string> {
   return destination.uri;
 }
 
+export function createTemporaryFile(filename: string): File {
+  const file = new File(ensureDirectory(), filename);
+  file.create({ overwrite: true });
+  return file;
+}
+
 /** Returns a URI from which a player can read `content`. */
 export function writeTemporaryVideo(content: ArrayBuffer): string {
-  const file = new File(ensureDirectory(), `${randomUUID()}.mp4`);
-  file.create();
+  const file = createTemporaryFile(`${randomUUID()}.mp4`);
   file.write(new Uint8Array(content));
   return file.uri;
 }

@@ -1,9 +1,13 @@
 import { useVideoPlayer, VideoView } from 'expo-video';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 /** Plays a local video with the platform's controls. It fills its parent. */
-export function VideoPlayer({ uri }: { uri: string }): ReactNode {
+export function VideoPlayer({ uri, autoPlay }: { uri: string; autoPlay?: boolean }): ReactNode {
   const player = useVideoPlayer(uri);
+  useEffect(() => {
+    if (autoPlay) player.play();
+  }, [autoPlay, player]);
+
   return (
     <VideoView
       player={player}

@@ -1,1 +1,2 @@
 export { AdminKycPage } from './ui/AdminKycPage';
+export { AdminRecoveriesPage } from './ui/AdminRecoveriesPage';

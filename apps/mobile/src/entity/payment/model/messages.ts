@@ -1,6 +1,7 @@
 import { defineMessages } from '~/shared/i18n';
 
 export const useMessages = defineMessages({
+  forgotPin: { en: 'Forgot your PIN?', ar: 'نسيت رمزك السري؟' },
   enterPin: { en: 'Enter your PIN', ar: 'أدخل الرمز السري' },
   checking: { en: 'Checking your payment', ar: 'نتحقق من عمليتك' },
   checkingHint: {

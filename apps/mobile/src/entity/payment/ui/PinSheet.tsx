@@ -1,5 +1,6 @@
 import { PIN_MIN_LENGTH } from '@qamariya/contracts/identity';
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 
@@ -23,6 +24,11 @@ function OpenPinSheet({ prompt }: { prompt: PinPrompt }): ReactNode {
   });
   const errorMessage = useErrorMessage(error);
 
+  function openRecovery(): void {
+    prompt.cancel();
+    router.push('/recover');
+  }
+
   return (
     <Sheet
       title={t('enterPin')}
@@ -44,6 +50,7 @@ function OpenPinSheet({ prompt }: { prompt: PinPrompt }): ReactNode {
         error={errorMessage}
         disabled={isPending}
       />
+      {error && <Button label={t('forgotPin')} variant="text" compact onPress={openRecovery} />}
     </Sheet>
   );
 }

@@ -1,76 +1,56 @@
-import { getAdenDate } from '@qamariya/contracts/time';
-import { MINIMUM_AGE, verificationEndpoints } from '@qamariya/contracts/verification';
-import dayjs from 'dayjs';
+import { type ItemValues, verificationEndpoints } from '@qamariya/contracts/verification';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { signOut } from '~/entity/user';
+import { IdentityStep } from '~/entity/verification';
 import { useEndpointMutation } from '~/shared/api';
-import { DateField, FormField, FormTextField, useZodForm } from '~/shared/form';
+import { defineMessages } from '~/shared/i18n';
 import { updateSessionUser, useSessionUser } from '~/shared/session';
-import { Button, StepScreen, useCommonMessages } from '~/shared/ui';
 import { continueToNextPath } from '~/widget/access';
 import { PhotoCaptureStep } from '~/widget/capture';
 
-import { useMessages } from '../model/messages';
+const useMessages = defineMessages({
+  title: { en: 'New account', ar: 'حساب جديد' },
+  finish: { en: 'Open my account', ar: 'افتح حسابي' },
+});
 
 export function RegisterPage(): ReactNode {
   const t = useMessages();
-  const common = useCommonMessages();
   const user = useSessionUser();
   const { next } = useLocalSearchParams<{ next?: string }>();
   const [step, setStep] = useState(1);
-  const form = useZodForm(verificationEndpoints.register.body, { fullName: '' });
+  const [identity, setIdentity] = useState<ItemValues['identity']>();
   const registration = useEndpointMutation(verificationEndpoints.register, {
     onSuccess(registeredUser) {
       updateSessionUser(registeredUser);
       continueToNextPath(next);
     },
   });
-  const position = {
-    title: t('title'),
-    step,
-    stepCount: 2,
-    onBack: step === 1 ? signOut : () => setStep(1),
-  };
+  const position = { title: t('title'), step, stepCount: 2 };
 
-  async function submitDetails(): Promise<void> {
-    if (await form.trigger(['fullName', 'dob'])) setStep(2);
+  function submitIdentity(values: ItemValues['identity']): void {
+    setIdentity(values);
+    setStep(2);
   }
 
   if (!user) return <Redirect href="/welcome" />;
-  if (step === 1) {
-    const latestBirthDate = getAdenDate(dayjs().subtract(MINIMUM_AGE, 'year').toDate());
+  if (step === 1 || !identity) {
     return (
-      <StepScreen
-        position={position}
-        question={t('detailsQuestion')}
-        hint={t('detailsHint')}
-        footer={<Button label={common('continue')} onPress={submitDetails} />}>
-        <FormTextField
-          control={form.control}
-          name="fullName"
-          label={t('fullName')}
-          autoComplete="name"
-          autoCapitalize="words"
-          autoFocus
-        />
-        <FormField control={form.control} name="dob">
-          {(field) => (
-            <DateField {...field} label={t('dob')} minDate="1920-01-01" maxDate={latestBirthDate} />
-          )}
-        </FormField>
-      </StepScreen>
+      <IdentityStep
+        position={{ ...position, onBack: signOut }}
+        initialValues={identity ?? { fullName: '' }}
+        onSubmit={submitIdentity}
+      />
     );
   }
-
   return (
     <PhotoCaptureStep
-      position={position}
+      position={{ ...position, onBack: () => setStep(1) }}
       subject="front"
       confirmLabel={t('finish')}
       action={registration}
-      onConfirm={(idPhotoRef) => registration.mutate({ body: { ...form.getValues(), idPhotoRef } })}
+      onConfirm={(idPhotoRef) => registration.mutate({ body: { ...identity, idPhotoRef } })}
     />
   );
 }

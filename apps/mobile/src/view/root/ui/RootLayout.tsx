@@ -5,9 +5,11 @@ import { type ReactNode, useEffect } from 'react';
 
 import { PaymentRecoverySheet, PinSheet } from '~/entity/payment';
 import { ApiProvider } from '~/shared/api';
+import { startCrashReports } from '~/shared/crash-reports';
 import { useIsRtl } from '~/shared/i18n';
 import { InputProvider } from '~/shared/keyboard';
 import { useSessionUser } from '~/shared/session';
+import { deleteTemporaryFiles } from '~/shared/temporary-files';
 import { STACK_OPTIONS } from '~/shared/theme';
 import { ConfirmationSheet, DirectionView, ToastHost } from '~/shared/ui';
 
@@ -15,6 +17,7 @@ import { useIsAppReady } from '../model/useIsAppReady';
 import { usePushMessages } from '../model/usePushMessages';
 
 void preventAutoHideAsync();
+startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
 
 export function RootLayout(): ReactNode {
   const isReady = useIsAppReady();
@@ -25,6 +28,9 @@ export function RootLayout(): ReactNode {
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);
+
+  // The previous run may have ended with an identity file on screen.
+  useEffect(() => deleteTemporaryFiles(), []);
 
   if (!isReady) return null;
   return (

@@ -1,0 +1,2 @@
+export { AdminRecoveriesPage as default } from '~/view/admin-kyc';
+export { ErrorBoundary } from '~/widget/access';

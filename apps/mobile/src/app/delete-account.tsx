@@ -1,0 +1,2 @@
+export { DeleteAccountPage as default } from '~/view/delete-account';
+export { ErrorBoundary } from '~/widget/access';

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { PersonalDetailsPage } from '~/view/my-data';
+import { RequireAccess } from '~/widget/access';
+
+export { ErrorBoundary } from '~/widget/access';
+
+export default function PersonalDetailsRoute(): ReactNode {
+  return (
+    <RequireAccess>
+      <PersonalDetailsPage />
+    </RequireAccess>
+  );
+}

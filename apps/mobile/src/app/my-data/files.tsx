@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { PrivateFilesPage } from '~/view/my-data';
+import { RequireAccess } from '~/widget/access';
+
+export { ErrorBoundary } from '~/widget/access';
+
+export default function PrivateFilesRoute(): ReactNode {
+  return (
+    <RequireAccess>
+      <PrivateFilesPage />
+    </RequireAccess>
+  );
+}

@@ -1,0 +1,2 @@
+export { PrivacyNoticePage as default } from '~/view/privacy-notice';
+export { ErrorBoundary } from '~/widget/access';

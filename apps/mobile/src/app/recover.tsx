@@ -1,0 +1,2 @@
+export { RecoverPage as default } from '~/view/recover';
+export { ErrorBoundary } from '~/widget/access';

@@ -1,0 +1,7 @@
+export { ApplicationDetails } from './ui/ApplicationDetails';
+export { BirthDateField } from './ui/BirthDateField';
+export { IdentityStep } from './ui/IdentityStep';
+export { MediaGrid } from './ui/MediaGrid';
+export { PhotoViewer } from './ui/PhotoViewer';
+export { PrivateVideo } from './ui/PrivateVideo';
+export { VerificationCard } from './ui/VerificationCard';

@@ -1,0 +1,1 @@
+export { AdminDeletionsPage } from './ui/AdminDeletionsPage';

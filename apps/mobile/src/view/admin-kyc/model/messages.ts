@@ -1,0 +1,71 @@
+import { defineMessages } from '~/shared/i18n';
+
+export const useMessages = defineMessages({
+  search: { en: 'Name or phone', ar: 'الاسم أو رقم الهاتف' },
+  submission: {
+    en: 'Submission {{number}} · this view is recorded',
+    ar: 'الطلب رقم {{number}} لهذا العميل · اطّلاعك مسجَّل',
+  },
+  registrationOnly: {
+    en: 'Registration only. The applicant has not added ID details, a selfie or a video.',
+    ar: 'تسجيل مختصر. لم يُضف صاحبه بيانات الهوية ولا صورة الوجه ولا الفيديو.',
+  },
+  otherAccounts: {
+    en: { one: 'one other account', other: '{{count}} other accounts' },
+    ar: {
+      zero: 'أي حساب آخر',
+      one: 'حساب آخر',
+      two: 'حسابين آخرين',
+      few: '{{count}} حسابات أخرى',
+      many: '{{count}} حساباً آخر',
+      other: '{{count}} حساب آخر',
+    },
+  },
+  sharedDocument: {
+    en: 'This ID number is also on {{accounts}}',
+    ar: 'رقم الهوية نفسه مسجّل في {{accounts}}',
+  },
+  sharedPhoto: {
+    en: 'One of these files is also on {{accounts}}',
+    ar: 'أحد هذه الملفات مرفوع في {{accounts}}',
+  },
+  sharedDevice: {
+    en: 'This device has also signed in to {{accounts}}',
+    ar: 'الجهاز نفسه استُخدم للدخول إلى {{accounts}}',
+  },
+  expiredDocument: { en: 'This ID has expired', ar: 'هذه الهوية منتهية الصلاحية' },
+  previousName: { en: 'Name on the account', ar: 'الاسم الحالي في الحساب' },
+  spokenDigits: { en: 'Digits to be spoken in the video', ar: 'الأرقام المطلوب نطقها في الفيديو' },
+  earlierDecisions: { en: 'Earlier decisions', ar: 'القرارات السابقة' },
+  approved: { en: 'Approved', ar: 'موافقة' },
+  rejected: { en: 'Rejected', ar: 'رفض' },
+  askedAgain: { en: 'Asked again: {{item}}', ar: 'طلب إعادة: {{item}}' },
+  askAgain: { en: 'Ask again for one item', ar: 'اطلب إعادة بند واحد' },
+  item: { en: 'Item', ar: 'البند' },
+  reasonHint: {
+    en: 'Tell the applicant what to do differently.',
+    ar: 'وضّح لصاحب الطلب ما عليه تصحيحه.',
+  },
+  sendRequest: { en: 'Send the request', ar: 'أرسل الطلب' },
+  requestSent: { en: 'The applicant has been asked', ar: 'أُرسل الطلب إلى العميل' },
+  newVideo: { en: 'New video', ar: 'الفيديو الجديد' },
+  onFile: { en: 'On file', ar: 'ملف العميل' },
+  noFile: {
+    en: 'This account has no identity documents to compare with.',
+    ar: 'لا توجد في هذا الحساب وثائق هوية للمقارنة.',
+  },
+  accountPhone: { en: 'The account’s number', ar: 'رقم الحساب' },
+  newPhone: { en: 'New number', ar: 'الرقم الجديد' },
+  knownDevice: {
+    en: 'Requested from a device that this account uses',
+    ar: 'الطلب من جهاز يستخدمه هذا الحساب',
+  },
+  unknownDevice: {
+    en: 'Requested from a device that is new to this account',
+    ar: 'الطلب من جهاز جديد على هذا الحساب',
+  },
+  recoveryEffect: {
+    en: 'Approve only if the face matches the file and the digits are right. Every session then ends, and payments wait 24 hours. This view is recorded.',
+    ar: 'وافق فقط إذا طابق الوجه ملف العميل وكانت الأرقام صحيحة. بعدها تنتهي كل الجلسات ويتوقف الدفع 24 ساعة. اطّلاعك مسجَّل.',
+  },
+});

@@ -1,0 +1,1 @@
+export { PrivacyNoticePage } from './ui/PrivacyNoticePage';

@@ -1,0 +1,50 @@
+import { defineMessages } from '~/shared/i18n';
+
+export const useMessages = defineMessages({
+  title: { en: 'Verify your identity', ar: 'توثيق الهوية' },
+  incomplete: { en: 'Complete verification', ar: 'أكمل التوثيق' },
+  item_requested: { en: 'Redo this item', ar: 'أعد هذا البند' },
+  rejected: { en: 'Send my documents again', ar: 'أرسل وثائقي من جديد' },
+  verified: { en: 'Update my name or ID', ar: 'تحديث الاسم أو الهوية' },
+  resume: { en: 'Continue where you stopped', ar: 'تابع من حيث توقفت' },
+  benefits: { en: 'A verified account can', ar: 'ماذا يتيح لك التوثيق؟' },
+  sendBenefit: { en: 'Send remittances and transfers', ar: 'إرسال الحوالات والتحويل للمشتركين' },
+  limitBenefit: { en: 'Pay and receive with no daily limit', ar: 'السداد والاستلام بلا سقف يومي' },
+  sellBenefit: { en: 'Open a shop and sell', ar: 'فتح متجر والبيع فيه' },
+  preparation: {
+    en: 'Have your ID or passport ready. Each step is saved, so you can stop and come back.',
+    ar: 'جهّز بطاقتك أو جوازك. كل خطوة تُحفظ، فيمكنك التوقف والعودة لاحقاً.',
+  },
+  updateNote: {
+    en: 'Your name and ID change only after a new review. You stay verified meanwhile.',
+    ar: 'لا يتغيّر اسمك أو هويتك إلا بعد مراجعة جديدة، ويبقى حسابك موثّقاً خلالها.',
+  },
+  sent: { en: 'Documents sent', ar: 'أُرسلت وثائقك' },
+  reviewing: { en: 'Our staff check them', ar: 'يراجعها موظفونا' },
+  result: { en: 'You get the result', ar: 'تصلك النتيجة' },
+  documentQuestion: { en: 'Which ID do you have?', ar: 'ما نوع هويتك؟' },
+  documentHint: {
+    en: 'Its number stops anyone else from using your ID.',
+    ar: 'نسجّل رقمها حتى لا يستخدمها أحد غيرك.',
+  },
+  documentType: { en: 'Type of ID', ar: 'نوع الهوية' },
+  documentNumber: { en: 'ID number', ar: 'رقم الهوية' },
+  documentExpiry: { en: 'Expiry date', ar: 'تاريخ الانتهاء' },
+  expired: {
+    en: 'This ID has expired. Use a valid one if you have it.',
+    ar: 'هذه الهوية منتهية. استخدم هوية سارية إن كانت لديك.',
+  },
+  nationality: { en: 'Nationality', ar: 'الجنسية' },
+  residenceQuestion: { en: 'Where do you live?', ar: 'أين تقيم؟' },
+  residenceHint: {
+    en: 'An exchange company must know its customers’ addresses. The store delivers inside Yemen only.',
+    ar: 'شركات الصرافة ملزمة بمعرفة عناوين عملائها، والتوصيل من المتجر داخل اليمن فقط.',
+  },
+  country: { en: 'Country of residence', ar: 'بلد الإقامة' },
+  address: { en: 'Address', ar: 'العنوان' },
+  addressHint: { en: 'City, neighbourhood and a nearby landmark', ar: 'المدينة والحي وأقرب معلم' },
+  reviewQuestion: { en: 'Ready to send', ar: 'طلبك جاهز للإرسال' },
+  reviewHint: { en: 'Tap an item to change it.', ar: 'اضغط على أي بند لتعديله.' },
+  uploaded: { en: 'Uploaded', ar: 'تم الرفع' },
+  submit: { en: 'Send for review', ar: 'أرسل للمراجعة' },
+});

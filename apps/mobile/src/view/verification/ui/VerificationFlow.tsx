@@ -1,0 +1,78 @@
+import { mediaEndpoints } from '@qamariya/contracts/media';
+import {
+  type ItemValues,
+  type VerificationDraft,
+  verificationEndpoints,
+  type VerificationItem,
+} from '@qamariya/contracts/verification';
+import { type ReactNode, useState } from 'react';
+
+import { IdentityStep } from '~/entity/verification';
+import { callEndpoint, useEndpointMutation } from '~/shared/api';
+import { PhotoCaptureStep, VideoCaptureStep } from '~/widget/capture';
+
+import { useMessages } from '../model/messages';
+import { DocumentStep } from './DocumentStep';
+import { ResidenceStep } from './ResidenceStep';
+import { ReviewStep } from './ReviewStep';
+
+/** Asks for each missing item in turn. The server keeps every saved item, so leaving loses none. */
+export function VerificationFlow({ initialDraft }: { initialDraft: VerificationDraft }): ReactNode {
+  const t = useMessages();
+  const [draft, setDraft] = useState(initialDraft);
+  const [editedItem, setEditedItem] = useState<VerificationItem>();
+  const save = useEndpointMutation(verificationEndpoints.saveItems, {
+    onSuccess(savedDraft) {
+      setDraft(savedDraft);
+      setEditedItem(undefined);
+    },
+  });
+
+  const item = editedItem ?? draft.missingItems[0];
+  const stepCount = draft.items.length + 1;
+  const position = {
+    title: t('title'),
+    step: item ? draft.items.indexOf(item) + 1 : stepCount,
+    stepCount,
+    onBack: editedItem ? () => setEditedItem(undefined) : undefined,
+  };
+  const step = { position, action: save };
+  const saveItem = (body: Partial<ItemValues>): void => save.mutate({ body });
+
+  switch (item) {
+    case undefined:
+      return <ReviewStep position={position} draft={draft} onEdit={setEditedItem} />;
+    case 'identity':
+      return (
+        <IdentityStep
+          {...step}
+          initialValues={{ fullName: draft.fullName, dob: draft.dob ?? undefined }}
+          onSubmit={(identity) => saveItem({ identity })}
+        />
+      );
+    case 'document':
+      return <DocumentStep {...step} draft={draft} onSave={saveItem} />;
+    case 'residence':
+      return <ResidenceStep {...step} draft={draft} onSave={saveItem} />;
+    case 'video':
+      return (
+        <VideoCaptureStep
+          position={position}
+          spokenDigits={draft.spokenDigits ?? ''}
+          uploadVideo={async (upload) => {
+            const { id } = await callEndpoint(mediaEndpoints.uploadVideo, upload);
+            await save.mutateAsync({ body: { video: id } });
+          }}
+        />
+      );
+    default:
+      return (
+        <PhotoCaptureStep
+          key={item}
+          {...step}
+          subject={item === 'front' && draft.documentType === 'passport' ? 'passport' : item}
+          onConfirm={(fileId) => saveItem({ [item]: fileId })}
+        />
+      );
+  }
+}
