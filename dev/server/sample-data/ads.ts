@@ -1,4 +1,5 @@
-import { type Ad, adEndpoints, adQueue } from '@qamariya/contracts/ads';
+import { type Ad, adEndpoints, adQueue, buildAdTarget } from '@qamariya/contracts/ads';
+import { productEndpoints } from '@qamariya/contracts/catalog';
 import { mediaEndpoints } from '@qamariya/contracts/media';
 import { addDays, DAY_MS, getAdenDate, HOUR_MS } from '@qamariya/contracts/time';
 
@@ -10,7 +11,8 @@ interface SampleAd {
   title: string;
   icon: string;
   background: string;
-  target: string;
+  /** Finds the product that the ad opens. Without it, the ad opens the store. */
+  productSearch?: string;
   budget: number;
 }
 
@@ -19,14 +21,14 @@ const LIVE_ADS: SampleAd[] = [
     title: 'وصل محصول البن الحرازي',
     icon: 'hot-beverage',
     background: '#F3DFC1',
-    target: '/store',
+    productSearch: 'بن حرازي',
     budget: 1000,
   },
   {
     title: 'عسل سدر دوعني يصلك إلى باب البيت',
     icon: 'honey-pot',
     background: '#FFE7A8',
-    target: '/store',
+    productSearch: 'عسل سدر دوعني',
     budget: 40_000,
   },
 ];
@@ -34,24 +36,28 @@ const REJECTED_AD: SampleAd = {
   title: 'أرخص أسعار في اليمن',
   icon: 'label',
   background: '#DCEBFA',
-  target: '/store',
   budget: 10_000,
 };
 const PENDING_AD: SampleAd = {
   title: 'زبيب ولوز العيد بأسعار الجملة',
   icon: 'grapes',
   background: '#EBDDF5',
-  target: '/store',
   budget: 25_000,
 };
 
 /** How many people saw the live ads on each of the past days, oldest first. */
 const DAILY_VIEWER_COUNTS = [3, 5, 4, 6, 5, 7, 4, 6, 8, 7, 8, 6];
 
+async function findProductPath(server: DevServer, q: string): Promise<string> {
+  const [product] = (await server.call(productEndpoints.list, { query: { q } })).items;
+  if (!product) throw new Error(`No sample product matches "${q}"`);
+  return buildAdTarget({ type: 'product', id: product.id });
+}
+
 async function submitAd(
   server: DevServer,
   { advertiser }: People,
-  { icon, background, ...ad }: SampleAd
+  { icon, background, productSearch, ...ad }: SampleAd
 ): Promise<Ad> {
   const image = await advertiser.call(mediaEndpoints.uploadPhoto, {
     file: await drawPicture(icon, { background, width: 400, height: 400 }),
@@ -61,6 +67,7 @@ async function submitAd(
     body: {
       ...ad,
       imageRef: image.id,
+      target: productSearch ? await findProductPath(server, productSearch) : '/store',
       start,
       end: addDays(start, 90),
       pinDigest: advertiser.pinDigest,

@@ -45,6 +45,8 @@ export const users = pgTable(
     uniqueIndex()
       .on(table.phone)
       .where(sql`${table.closedAt} is null`),
+    index().using('gin', table.foldedName.op('gin_trgm_ops'), table.phone.op('gin_trgm_ops')),
+    index().using('gin', table.roles),
   ]
 );
 

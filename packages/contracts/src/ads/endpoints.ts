@@ -92,6 +92,8 @@ export const adEndpoints = {
     access: 'subscriber',
     params: idParamsSchema,
     response: adSchema.extend({
+      /** False while the target shop is closed or the target product is archived. */
+      isTargetAvailable: z.boolean(),
       /** The latest days on which the ad could be shown, oldest first. */
       days: z.array(z.object({ date: z.string(), impressions: z.int(), clicks: z.int() })),
     }),

@@ -23,7 +23,7 @@ export const adRefusals = {
     ar: 'هذا المتجر أو المنتج غير معروض حالياً. اختر غيره',
   }),
   priceChanged: defineRefusal('ad_price_changed', 409, ({ price }: { price: number }) => ({
-    en: `A thousand impressions now cost ${formatMoney(price, 'YER', 'en')}. Nothing was paid`,
+    en: `A thousand views now cost ${formatMoney(price, 'YER', 'en')}. Nothing was paid`,
     ar: `أصبح سعر الألف مشاهدة ${formatMoney(price, 'YER', 'ar')}. لم يُخصم أي مبلغ`,
   })),
 };

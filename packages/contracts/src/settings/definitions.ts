@@ -159,7 +159,7 @@ export const SETTING_DEFINITIONS = {
   },
   adPricePerThousand: {
     group: 'ads',
-    label: { en: 'Price of a thousand impressions', ar: 'سعر الألف مشاهدة' },
+    label: { en: 'Price of a thousand views', ar: 'سعر الألف مشاهدة' },
     unit: 'YER',
     defaultValue: 2000,
     min: 100,

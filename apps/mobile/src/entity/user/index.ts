@@ -1,5 +1,6 @@
 export { changeLanguage, signOut, useProfileRefresh } from './api/profile';
 export { type CheckedCode, useRecoveryCodeStore } from './model/checkedCode';
+export { DeviceRow } from './ui/DeviceRow';
 export { KycBadge } from './ui/KycBadge';
 export { LanguageChoice } from './ui/LanguageChoice';
 export { NewPinSteps } from './ui/NewPinSteps';

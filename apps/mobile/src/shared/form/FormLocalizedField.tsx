@@ -7,6 +7,11 @@ import type { TextFieldProps } from '~/shared/ui';
 import { FormTextField } from './FormField';
 import { useMessages } from './messages';
 
+const DIRECTION_STYLES = {
+  ar: { textAlign: 'right', writingDirection: 'rtl' },
+  en: { textAlign: 'left', writingDirection: 'ltr' },
+} as const;
+
 interface FormLocalizedFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, LocalizedText>;
@@ -23,6 +28,7 @@ export function FormLocalizedField<Values extends FieldValues, Output>({
     <FormTextField
       key={language}
       {...props}
+      style={DIRECTION_STYLES[language]}
       name={`${name}.${language}` as FieldPath<Values>}
       label={t(language === 'ar' ? 'inArabic' : 'inEnglish', { label })}
     />

@@ -1,3 +1,4 @@
+export { Calendar } from './Calendar';
 export { CodeInput } from './CodeInput';
 export { CountryField, useCountries } from './CountryField';
 export { CurrencyChips } from './CurrencyChips';

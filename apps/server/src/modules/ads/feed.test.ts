@@ -86,6 +86,12 @@ describe('an ad for a product', () => {
     expect(await listFeedIds()).toEqual([]);
   });
 
+  it('tells the advertiser that the product is archived', async () => {
+    const { trader, product, ad } = await publishProductAd();
+    await trader.call(productEndpoints.archive, { params: { id: product.id } });
+    expect((await getAd(advertiser, ad)).isTargetAvailable).toBe(false);
+  });
+
   it('is not served while the shop is paused', async () => {
     const { trader } = await publishProductAd();
     await trader.call(shopEndpoints.update, { body: { paused: true } });

@@ -7,8 +7,7 @@ import { queue } from './queue';
 import { pastViewsSweep } from './record-reports';
 import { routes } from './routes';
 
-export { listOpenAds } from './ad-rows';
-export { findCompany } from './companies';
+export { isAdOpen } from './ad-rows';
 
 export const adsFeature: Feature = {
   routes,

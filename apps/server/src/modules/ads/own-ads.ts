@@ -13,6 +13,7 @@ import {
 import { adDailyCounts, ads } from '#schema/ads';
 
 import { type AdReply, type AdRow, presentAd } from './ad-rows';
+import { isTargetAvailable } from './targets';
 
 type GetAd = typeof adEndpoints.get;
 
@@ -48,7 +49,8 @@ export async function getOwnAd({
     const { impressions = 0, clicks = 0 } = dailyCounts.find((row) => row.date === date) ?? {};
     return { date, impressions, clicks };
   });
-  return { ...presentAd(ad, 'advertiser'), days };
+  const availableCount = await db.$count(ads, and(eq(ads.id, ad.id), isTargetAvailable));
+  return { ...presentAd(ad, 'advertiser'), isTargetAvailable: availableCount > 0, days };
 }
 
 export async function listOwnAds({

@@ -72,7 +72,6 @@ export const queue: Queue = createQueue(adQueue, {
     const company = await findCompany(db, ad.advertiserId);
     return {
       ...presentCase(ad, language),
-      subtitle: null,
       details: { ad: presentAd(ad, 'operator'), company, advertiserName },
     };
   },

@@ -76,7 +76,7 @@ async function applyDecision(tx: Transaction, decision: ShopDecision): Promise<s
     .update(shops)
     .set({ status, reason: status === 'approved' ? null : reason })
     .where(eq(shops.id, id));
-  if (action === 'approve') grantRole(tx, ownerId, 'trader');
+  if (status === 'approved') grantRole(tx, ownerId, 'trader');
   sendNotice(tx, {
     userId: ownerId,
     kind: 'shop',

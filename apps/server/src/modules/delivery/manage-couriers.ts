@@ -6,6 +6,7 @@ import { queueRefusals } from '@qamariya/contracts/queues';
 import { and, eq } from 'drizzle-orm';
 
 import { type AuditEvent, recordAudit } from '#modules/audit';
+import { grantRole } from '#modules/identity';
 import {
   type Context,
   type RouteRequest,
@@ -38,6 +39,7 @@ function changeCourier(
     const { status } = await lockCourier(tx, params.id);
     if (!fromStatuses.includes(status)) throw commonRefusals.invalidTransition();
     updateCourier(tx, params.id, changes);
+    if (changes.status === 'approved') grantRole(tx, params.id, 'courier');
     notifyCourier(tx, params.id, notice);
     recordAudit(tx, { ...audit, operatorId: session.userId, subjectUserId: params.id });
     return {};

@@ -68,11 +68,14 @@ export function sendNewDeviceAlert(
   sendNotice(tx, { userId: user.id, kind: 'security', text, path: '/my-data/devices' });
 }
 
-export async function listDevices({
-  context: { db, clock },
-  session,
-  query,
-}: RouteRequest<typeof deviceEndpoints.list>): Promise<RouteReply<typeof deviceEndpoints.list>> {
+export async function listDevices(
+  userId: string,
+  {
+    context: { db, clock },
+    session,
+    query,
+  }: Pick<RouteRequest<typeof deviceEndpoints.list>, 'context' | 'session' | 'query'>
+): Promise<RouteReply<typeof deviceEndpoints.list>> {
   const hasSession = (condition: SQL): SQL<boolean> =>
     exists(
       db
@@ -99,7 +102,7 @@ export async function listDevices({
       isSignedIn: hasSession(gt(sessions.expiresAt, clock.now())),
     })
     .from(devices)
-    .where(and(eq(devices.userId, session.userId), query.cursor ? lt(id, query.cursor) : undefined))
+    .where(and(eq(devices.userId, userId), query.cursor ? lt(id, query.cursor) : undefined))
     .orderBy(desc(id))
     .limit(query.limit + 1);
   return buildPage(rows, query.limit, (row) => row.id);

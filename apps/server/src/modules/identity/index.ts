@@ -5,10 +5,11 @@ import { routes } from './routes';
 import { expiredSessionsSweep } from './sessions';
 import { expiredCodesSweep } from './sign-in-codes';
 
-export { isTrustedDevice, sendNewDeviceAlert, UNKNOWN_DEVICE } from './devices';
+export { isTrustedDevice, listDevices, sendNewDeviceAlert, UNKNOWN_DEVICE } from './devices';
 export { hashPin, runWithPin, verifySessionPin, verifyStoredPin } from './pin';
 export { updatePreferences } from './preferences';
 export { assertDebitsAllowed, resetCredentials, resetOperatorPin } from './reset-credentials';
+export { isLastOperator, revokeRole } from './roles';
 export { createSession, findSession } from './sessions';
 export { consumeSignInCode, verifySignInCode } from './sign-in-codes';
 export {

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { PersonalDataPolicy } from '#platform';
 import { consentRecords, devices, sessions, users } from '#schema/identity';
 
+import { isLastOperator } from './roles';
 import { consumeSignInCode } from './sign-in-codes';
 import { getUser } from './users';
 
@@ -17,6 +18,12 @@ export const personalData: PersonalDataPolicy = {
       .from(consentRecords)
       .where(eq(consentRecords.userId, user.id)),
   }),
+  async listClosureBlockers(tx, user) {
+    const text = { en: 'Appoint another operator first', ar: 'عيّن موظفاً آخر أولاً' };
+    return (await isLastOperator(tx, user.id))
+      ? [{ code: 'last_operator', text, path: '/admin/customers' }]
+      : [];
+  },
   async eraseData(tx, user) {
     consumeSignInCode(tx, user.phone);
     await tx.delete(sessions).where(eq(sessions.userId, user.id));

@@ -31,7 +31,7 @@ export const routes: Route[] = [
     runTransaction(context, (tx) => updatePreferences(tx, session.userId, body))
   ),
   defineRoute(consentEndpoints.list, listConsents),
-  defineRoute(deviceEndpoints.list, listDevices),
+  defineRoute(deviceEndpoints.list, (request) => listDevices(request.session.userId, request)),
   defineRoute(deviceEndpoints.signOut, async (request) => {
     await signOutDevice(request);
     return {};

@@ -163,7 +163,9 @@ export function selectUserName(userId: SQLWrapper, language: Language): SQL<stri
 export function buildUserSearch(searchText: string | undefined): SQL | undefined {
   if (!searchText) return undefined;
   const phoneDigits = /^\+?0*(\d+)$/.exec(normalizeDigits(searchText).replace(/[\s-]/g, ''))?.[1];
-  return phoneDigits
-    ? like(users.phone, `%${phoneDigits}%`)
-    : like(users.foldedName, `%${foldName(searchText)}%`);
+  if (phoneDigits) return like(users.phone, `%${phoneDigits}%`);
+
+  // Punctuation folds to an empty string, which every name contains.
+  const foldedName = foldName(searchText);
+  return foldedName === '' ? sql`false` : like(users.foldedName, `%${foldedName}%`);
 }

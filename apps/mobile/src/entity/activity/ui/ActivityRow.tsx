@@ -19,7 +19,13 @@ const STATUS_TONES: Record<ActivityStatus, ForegroundTone> = {
   failed: 'ruby',
 };
 
-export function ActivityRow({ item }: { item: ActivityItem }): ReactNode {
+interface ActivityRowProps {
+  item: ActivityItem;
+  /** Set to false for the activity of another user, whose receipts only they can open. */
+  opensDetails?: boolean;
+}
+
+export function ActivityRow({ item, opensDetails = true }: ActivityRowProps): ReactNode {
   const getTitle = useActivityTitles();
   const getStatusLabel = useActivityStatusLabels();
   const language = useLanguage();
@@ -34,7 +40,7 @@ export function ActivityRow({ item }: { item: ActivityItem }): ReactNode {
       tone={tone}
       title={getTitle(item.kind, { name: isolateText(item.counterparty ?? '', language) })}
       subtitle={formatRecent(item.createdAt)}
-      onPress={() => router.push(buildPath(path, item))}
+      onPress={opensDetails ? () => router.push(buildPath(path, item)) : undefined}
       trailing={
         <View className="items-end">
           <Amount

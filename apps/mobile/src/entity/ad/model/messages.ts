@@ -11,7 +11,7 @@ export const useAdMessages = defineMessages({
   end: { en: 'Last day', ar: 'آخر يوم' },
   audience: { en: 'Audience', ar: 'الجمهور' },
   budget: { en: 'Budget', ar: 'الميزانية' },
-  price: { en: 'Per 1,000 impressions', ar: 'سعر الألف مشاهدة' },
+  price: { en: 'Per 1,000 views', ar: 'سعر الألف مشاهدة' },
   companyName: { en: 'Company name', ar: 'اسم الشركة' },
   registrationNumber: { en: 'Registration number', ar: 'رقم السجل التجاري' },
 });

@@ -24,7 +24,9 @@ export function AdCard({
         <Text variant="caption" weight="semibold" tone="amber">
           {t('ad')}
         </Text>
-        <Text variant="label">{isolateText(ad.title, language)}</Text>
+        <Text variant="label" numberOfLines={2}>
+          {isolateText(ad.title, language)}
+        </Text>
         <Text variant="caption" tone="muted" numberOfLines={1}>
           {isolateText(ad.companyName, language)}
         </Text>

@@ -73,6 +73,9 @@ export function AdPage(): ReactNode {
         <>
           <AdCard ad={ad} />
           {ad.status === 'pending' && <Banner icon={Clock} message={t('inReview')} />}
+          {ad.status === 'live' && !ad.isTargetAvailable && (
+            <Banner tone="amber" message={t('targetUnavailable')} />
+          )}
           {ad.reason ? <Banner tone="ruby" title={common('reason')} message={ad.reason} /> : null}
           {ad.days.length > 0 && <AdStatistics ad={ad} />}
           {ad.status !== 'pending' && <BudgetCard ad={ad} />}

@@ -19,7 +19,7 @@ export const useMessages = defineMessages({
   billsAndBundles: { en: 'Bills and bundles', ar: 'الفواتير والباقات' },
   cash: { en: 'Deposit and withdrawal', ar: 'الإيداع والسحب' },
   commission: { en: 'Commission on a trader’s sales', ar: 'العمولة على مبيعات التاجر' },
-  adPrice: { en: '1,000 ad impressions', ar: 'ألف مشاهدة للإعلان' },
+  adPrice: { en: '1,000 ad views', ar: 'ألف مشاهدة للإعلان' },
   limits: { en: 'Limits', ar: 'السقوف والمُهل' },
   dailyLimit: { en: 'Daily limit before verification', ar: 'السقف اليومي قبل التوثيق' },
   dailyLimitNote: {

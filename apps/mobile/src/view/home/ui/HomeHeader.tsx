@@ -32,7 +32,7 @@ export function HomeHeader(): ReactNode {
         <Text variant="caption" tone="muted">
           {t(getDayPeriod(hour))}
         </Text>
-        <Text role="heading" variant="label" numberOfLines={1}>
+        <Text role="heading" variant="label" numberOfLines={2}>
           {user?.fullName}
         </Text>
       </View>

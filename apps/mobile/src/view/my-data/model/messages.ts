@@ -68,11 +68,6 @@ export const useMessages = defineMessages({
     en: 'If you do not know a device, sign it out and change your PIN.',
     ar: 'إن رأيت جهازاً لا تعرفه فأخرجه من حسابك وغيّر رمزك السري.',
   },
-  unknownDevice: { en: 'Unknown device', ar: 'جهاز غير معروف' },
-  appVersion: { en: 'version {{version}}', ar: 'الإصدار {{version}}' },
-  lastSignIn: { en: 'Signed in: {{time}}', ar: 'آخر دخول: {{time}}' },
-  thisDevice: { en: 'This device', ar: 'هذا الجهاز' },
-  signedOut: { en: 'Signed out', ar: 'خارج الحساب' },
   signOut: { en: 'Sign out', ar: 'إخراج' },
   signOutQuestion: { en: 'Sign out {{device}}?', ar: 'إخراج {{device}} من حسابك؟' },
   signOutMessage: {

@@ -17,7 +17,7 @@ export const useMessages = defineMessages({
   },
   budgetQuestion: { en: 'What is the budget?', ar: 'كم ميزانية الإعلان؟' },
   budgetRange: { en: 'From {{min}} to {{max}}.', ar: 'من {{min}} إلى {{max}}' },
-  maxImpressions: { en: 'Impressions, at most', ar: 'أقصى عدد للمشاهدات' },
+  maxImpressions: { en: 'Views, at most', ar: 'أقصى عدد للمشاهدات' },
   held: { en: 'Held now', ar: 'يُحجز الآن' },
   refundNote: {
     en: 'What is not spent returns to your wallet when the ad ends, is stopped or is rejected.',

@@ -54,7 +54,11 @@ export function BudgetStep({
 
   const payment = usePayment(adEndpoints.create, {
     onSuccess: (ad) =>
-      setEndpointData(adEndpoints.get, { params: { id: ad.id } }, { ...ad, days: [] }),
+      setEndpointData(
+        adEndpoints.get,
+        { params: { id: ad.id } },
+        { ...ad, isTargetAvailable: true, days: [] }
+      ),
   });
 
   function submitAd(): void {

@@ -64,6 +64,7 @@ export function ScheduleStep({
       <FieldFrame label={adText('audience')}>
         <ChipGroup
           label={adText('audience')}
+          layout="scroll"
           options={AD_AUDIENCES.map((value) => ({ value, label: getAudienceLabel(value) }))}
           value={schedule.audience}
           onChange={(audience) => onChange({ ...schedule, audience })}

@@ -1,0 +1,2 @@
+export { AdminCustomersPage as default } from '~/view/admin-customers';
+export { ErrorBoundary } from '~/widget/access';

@@ -1,0 +1,1 @@
+export { AdminAuditPage } from './ui/AdminAuditPage';

@@ -1,0 +1,1 @@
+export { AdminCustomersPage } from './ui/AdminCustomersPage';

@@ -1,0 +1,29 @@
+import type { Role } from '@qamariya/contracts/http';
+import { and, arrayContains, eq, ne, sql } from 'drizzle-orm';
+
+import type { Transaction } from '#platform';
+import { users } from '#schema/identity';
+
+import { getUser } from './users';
+
+export function revokeRole(tx: Transaction, userId: string, role: Role): void {
+  tx.defer(
+    tx
+      .update(users)
+      .set({ roles: sql`array_remove(${users.roles}, ${role})` })
+      .where(eq(users.id, userId))
+  );
+}
+
+/** Holds a lock until `tx` ends, so that two departing operators cannot each count on the other. */
+export async function isLastOperator(tx: Transaction, userId: string): Promise<boolean> {
+  const { roles } = await getUser(tx, userId);
+  if (!roles.includes('operator')) return false;
+
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtext('qamariya.operators'))`);
+  const otherOperatorCount = await tx.$count(
+    users,
+    and(arrayContains(users.roles, ['operator']), ne(users.id, userId))
+  );
+  return otherOperatorCount === 0;
+}
