@@ -100,10 +100,7 @@ export const trips = pgTable(
     rating: integer(),
     createdAt: timestampColumn().notNull(),
   },
-  (table) => [
-    index().on(table.courierId, table.id),
-    index().on(table.courierId, table.createdAt, table.id),
-  ]
+  (table) => [index().on(table.courierId, table.createdAt, table.id)]
 );
 
 export const courierCashMovements = pgTable(

@@ -5,4 +5,9 @@ export { ApiProvider, queryClient } from './queryClient';
 export type { UploadFile } from './types';
 export { type EndpointList, useEndpointList, useFirstPage } from './useEndpointList';
 export { type EndpointMutation, useEndpointMutation } from './useEndpointMutation';
-export { type EndpointQuery, setEndpointData, useEndpointQuery } from './useEndpointQuery';
+export {
+  type EndpointQuery,
+  setEndpointData,
+  updateEndpointData,
+  useEndpointQuery,
+} from './useEndpointQuery';

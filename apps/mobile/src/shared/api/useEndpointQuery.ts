@@ -53,6 +53,16 @@ export function setEndpointData<E extends Endpoint>(
   queryClient.setQueryData<unknown>([endpoint.path, input], reply);
 }
 
+/** Changes the cached reply of a query, if there is one. */
+export function updateEndpointData<E extends Endpoint>(
+  endpoint: E,
+  input: EndpointInput<E>,
+  update: (reply: EndpointReply<E>) => EndpointReply<E>
+): void {
+  const reply = queryClient.getQueryData<EndpointReply<E>>([endpoint.path, input]);
+  if (reply !== undefined) setEndpointData(endpoint, input, update(reply));
+}
+
 export function useEndpointQuery<E extends Endpoint>(
   endpoint: E,
   input: EndpointInput<E>,

@@ -187,6 +187,15 @@ describe('after a cash delivery of 10,000 YER', () => {
     ]);
   });
 
+  it('pages the history, newest first', async () => {
+    await fixture.createDeliveredCashOrder();
+    const { nextCursor } = await courier.call(jobEndpoints.listHistory, { query: { limit: 1 } });
+    const secondPage = await courier.call(jobEndpoints.listHistory, {
+      query: { cursor: nextCursor },
+    });
+    expect(secondPage.items).toMatchObject([{ number: order.number }]);
+  });
+
   it("leaves yesterday's pay out of today's earnings", async () => {
     await advanceClock(server, 24 * 3600);
     expect((await courier.call(courierEndpoints.getProfile)).earnings).toEqual({

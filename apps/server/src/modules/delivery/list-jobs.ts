@@ -7,7 +7,7 @@ import {
 import type { Page, PageQuery } from '@qamariya/contracts/http';
 import type { Language } from '@qamariya/contracts/language';
 import type { Address, OrderViewer } from '@qamariya/contracts/orders';
-import { and, desc, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, type SQL, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 
 import { selectUserName } from '#modules/identity';
@@ -78,6 +78,9 @@ export async function listTrips({
   session,
   query,
 }: RouteRequest<ListHistory>): Promise<RouteReply<ListHistory>> {
+  const isAfterCursor = query.cursor
+    ? sql`(${trips.createdAt}, ${trips.id}) < (select created_at, id from ${trips} previous where previous.id = ${query.cursor})`
+    : undefined;
   const rows = await context.db
     .select({
       id: trips.id,
@@ -92,13 +95,8 @@ export async function listTrips({
     .from(trips)
     .innerJoin(orders, eq(orders.id, trips.orderId))
     .innerJoin(shops, eq(shops.id, orders.shopId))
-    .where(
-      and(
-        eq(trips.courierId, session.userId),
-        query.cursor ? lt(trips.id, query.cursor) : undefined
-      )
-    )
-    .orderBy(desc(trips.id))
+    .where(and(eq(trips.courierId, session.userId), isAfterCursor))
+    .orderBy(desc(trips.createdAt), desc(trips.id))
     .limit(query.limit + 1);
   return buildPage(rows, query.limit, (trip) => trip.id);
 }

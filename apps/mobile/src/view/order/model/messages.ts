@@ -31,6 +31,7 @@ export const useStepLabels = defineMessages<OrderStatus>({
 
 export const useMessages = defineMessages({
   title: { en: 'Order', ar: 'الطلب' },
+  undeliverable: { en: 'It could not be delivered', ar: 'تعذّر تسليم الطلب' },
   handoverCode: { en: 'Hand-over code', ar: 'رمز التسليم' },
   handoverHint: {
     en: 'Give it to the courier once you have your order',

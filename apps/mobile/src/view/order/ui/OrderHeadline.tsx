@@ -35,7 +35,13 @@ function HandoverCode({ code }: { code: string }): ReactNode {
 }
 
 /** Where the order stands, and what its viewer needs to know right now. */
-export function OrderHeadline({ order }: { order: Order }): ReactNode {
+export function OrderHeadline({
+  order,
+  isReturning,
+}: {
+  order: Order;
+  isReturning: boolean;
+}): ReactNode {
   const t = useMessages();
   const buyerHeadline = useBuyerHeadlines();
   const shopHeadline = useShopHeadlines();
@@ -43,18 +49,19 @@ export function OrderHeadline({ order }: { order: Order }): ReactNode {
   const { formatMoney, formatDateTime } = useFormatters();
   const formatAddress = useAddressFormatter();
   const { status, viewer, address, handoverCode, expiresAt } = order;
+  const headline = viewer === 'buyer' ? buyerHeadline(status) : shopHeadline(status);
 
   return (
     <>
       <View>
         <Text role="heading" variant="title" aria-live="polite">
-          {viewer === 'buyer' ? buyerHeadline(status) : shopHeadline(status)}
+          {isReturning ? t('undeliverable') : headline}
         </Text>
         <Text variant="small" tone="muted">
           {address ? formatAddress(address) : GOVERNORATE_NAMES[order.destination][language]}
         </Text>
       </View>
-      {handoverCode && <HandoverCode code={handoverCode} />}
+      {handoverCode && !isReturning && <HandoverCode code={handoverCode} />}
       {viewer === 'buyer' && status === 'cancelled' && order.payMethod === 'wallet' && (
         <Banner
           tone="brand"

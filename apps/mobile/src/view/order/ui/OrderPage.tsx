@@ -6,6 +6,7 @@ import { TraderActions, useOrder, useOrderMessages, useOrderRefunds } from '~/en
 import { queryClient } from '~/shared/api';
 import { OfflineBanner, QueryView } from '~/shared/query';
 import { Screen } from '~/shared/ui';
+import { DeliveryPrompts, OrderDelivery, useTracking } from '~/widget/order-delivery';
 
 import { useMessages } from '../model/messages';
 import { CancelButton, ClosedOrderActions } from './BuyerActions';
@@ -27,6 +28,7 @@ export function OrderPage(): ReactNode {
   const order = orderQuery.data;
   // Until the status is known, both requests run together.
   const refunds = useOrderRefunds(id, { enabled: !order || order.status === 'delivered' });
+  const tracking = useTracking(id);
   const refundable = refunds.data?.refundable;
 
   if (!order)
@@ -35,24 +37,35 @@ export function OrderPage(): ReactNode {
         <QueryView query={orderQuery} />
       </Screen>
     );
+
+  const progress = (
+    <>
+      <OrderTimeline order={order} />
+      {tracking && <OrderDelivery order={order} tracking={tracking} />}
+    </>
+  );
   return (
     <Screen
       title={orderText('order', { number: order.number })}
       onRefresh={() => queryClient.invalidateQueries()}
       footer={renderFooter(order)}>
       <OfflineBanner updatedAt={orderQuery.dataUpdatedAt} />
-      <OrderHeadline order={order} />
+      <OrderHeadline
+        order={order}
+        isReturning={order.status === 'picked_up' && tracking?.stage === 'returning'}
+      />
+      {tracking && <DeliveryPrompts order={order} tracking={tracking} />}
       {order.status === 'delivered' && order.viewer !== 'courier' && (
         <OrderRefunds query={refunds} />
       )}
       {order.viewer === 'trader' && order.actions.length > 0 ? (
         <>
           <OrderContents order={order} />
-          <OrderTimeline order={order} />
+          {progress}
         </>
       ) : (
         <>
-          <OrderTimeline order={order} />
+          {progress}
           <OrderContents order={order} />
         </>
       )}

@@ -3,6 +3,7 @@ import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-scre
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 
+import { useReportSender } from '~/entity/courier';
 import { PaymentRecoverySheet, PinSheet } from '~/entity/payment';
 import { ApiProvider } from '~/shared/api';
 import { startCrashReports } from '~/shared/crash-reports';
@@ -24,6 +25,7 @@ export function RootLayout(): ReactNode {
   const isSignedOut = useSessionUser() === null;
   const direction = useIsRtl() ? 'rtl' : 'ltr';
   usePushMessages();
+  useReportSender();
 
   useEffect(() => {
     if (isReady) hideSplashScreen();

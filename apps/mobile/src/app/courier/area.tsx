@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { WorkAreaPage } from '~/view/courier';
+import { RequireAccess } from '~/widget/access';
+
+export { ErrorBoundary } from '~/widget/access';
+
+export default function WorkAreaRoute(): ReactNode {
+  return (
+    <RequireAccess>
+      <WorkAreaPage />
+    </RequireAccess>
+  );
+}

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { HandInReceiptPage } from '~/view/courier-cash';
+import { RequireAccess } from '~/widget/access';
+
+export { ErrorBoundary } from '~/widget/access';
+
+export default function HandInReceiptRoute(): ReactNode {
+  return (
+    <RequireAccess>
+      <HandInReceiptPage />
+    </RequireAccess>
+  );
+}

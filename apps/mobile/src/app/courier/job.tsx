@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { JobPage } from '~/view/courier';
+import { RequireAccess } from '~/widget/access';
+
+export { ErrorBoundary } from '~/widget/access';
+
+export default function JobRoute(): ReactNode {
+  return (
+    <RequireAccess>
+      <JobPage />
+    </RequireAccess>
+  );
+}

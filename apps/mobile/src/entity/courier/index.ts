@@ -1,0 +1,4 @@
+export { useCourierProfile, useCourierUpdate, useJobs, useUnsentCash } from './api/jobs';
+export { useJobReport, useReportSender } from './api/sendReports';
+export type { LocalJob } from './model/queuedReport';
+export { deleteReport, useQueuedReports } from './model/reportStore';

@@ -1,0 +1,12 @@
+export { JOB_PATH } from './model/jobPath';
+export { useDeliveryMessages } from './model/messages';
+export { useWorkAreaFormatter } from './model/useWorkAreaFormatter';
+export { VEHICLE_ICONS } from './model/vehicleIcons';
+export { AttemptList } from './ui/AttemptList';
+export { CallButton } from './ui/CallButton';
+export { CashAmountSheet } from './ui/CashAmountSheet';
+export { CashCard, isNearCashLimit } from './ui/CashCard';
+export { CourierStats } from './ui/CourierStats';
+export { DutyBadge } from './ui/DutyBadge';
+export { RemainingCashButton } from './ui/RemainingCashButton';
+export { STAGE_TONES, StageBadge } from './ui/StageBadge';

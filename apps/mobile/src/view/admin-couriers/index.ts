@@ -1,0 +1,1 @@
+export { AdminCouriersPage } from './ui/AdminCouriersPage';

@@ -1,0 +1,1 @@
+export { AdminDeliveryExceptionsPage } from './ui/AdminDeliveryExceptionsPage';

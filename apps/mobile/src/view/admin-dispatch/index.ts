@@ -1,0 +1,1 @@
+export { AdminDispatchPage } from './ui/AdminDispatchPage';

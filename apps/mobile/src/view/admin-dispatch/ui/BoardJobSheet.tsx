@@ -1,0 +1,123 @@
+import { dispatchEndpoints, type Job } from '@qamariya/contracts/delivery';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { StageBadge, useDeliveryMessages } from '~/entity/delivery';
+import { useOrderMessages, useOrderUpdate } from '~/entity/order';
+import { useEndpointMutation } from '~/shared/api';
+import { ReasonSheet } from '~/shared/form';
+import { SubmitFooter } from '~/shared/query';
+import { Button, Card, DetailRow, Sheet, showToast, useCommonMessages } from '~/shared/ui';
+import { JobDetails } from '~/widget/job-details';
+
+import { useMessages } from '../model/messages';
+import { CourierList } from './CourierList';
+
+interface JobSheetProps {
+  job: Job;
+  onClose: () => void;
+}
+
+function AssignmentSheet({ job, onClose }: JobSheetProps): ReactNode {
+  const t = useMessages();
+  const common = useCommonMessages();
+  const [courierId, setCourierId] = useState(job.courierId);
+  const assignment = useEndpointMutation(dispatchEndpoints.assign, {
+    onSuccess() {
+      showToast(t('assigned', { number: job.number }));
+      onClose();
+    },
+  });
+
+  return (
+    <Sheet
+      title={t(job.courierId ? 'reassign' : 'assign')}
+      subtitle={job.pickedUpAt ? t('handoverHint') : undefined}
+      scroll={false}
+      onClose={onClose}
+      footer={
+        <SubmitFooter
+          label={common('confirm')}
+          action={assignment}
+          disabled={courierId === job.courierId}
+          onPress={() =>
+            courierId && assignment.mutate({ params: { id: job.id }, body: { courierId } })
+          }
+        />
+      }>
+      <View className="h-[420px] shrink">
+        <CourierList selectedId={courierId} onSelect={({ id }) => setCourierId(id)} />
+      </View>
+    </Sheet>
+  );
+}
+
+export function BoardJobSheet({ job, onClose }: JobSheetProps): ReactNode {
+  const t = useMessages();
+  const common = useCommonMessages();
+  const deliveryText = useDeliveryMessages();
+  const orderText = useOrderMessages();
+  const [step, setStep] = useState<'details' | 'assignment' | 'cancellation'>('details');
+  const { id, number } = job;
+  const cancellation = useOrderUpdate(() => {
+    showToast(t('cancelled', { number }));
+    onClose();
+  });
+
+  function openOrder(): void {
+    onClose();
+    router.push(`/orders/${id}`);
+  }
+
+  if (step === 'assignment') return <AssignmentSheet job={job} onClose={onClose} />;
+  if (step === 'cancellation')
+    return (
+      <ReasonSheet
+        title={orderText('order', { number })}
+        hint={t('cancelHint')}
+        confirmLabel={t('cancel')}
+        action={cancellation}
+        onSubmit={(reason) =>
+          cancellation.mutate({ params: { id }, body: { status: 'cancelled', reason } })
+        }
+        onClose={onClose}
+      />
+    );
+  return (
+    <Sheet
+      title={orderText('order', { number })}
+      onClose={onClose}
+      footer={
+        <>
+          {job.actions.includes('assign') && (
+            <Button
+              label={t(job.courierId ? 'reassign' : 'assign')}
+              onPress={() => setStep('assignment')}
+            />
+          )}
+          <View className="flex-row flex-wrap gap-2">
+            <Button label={t('openOrder')} variant="neutral" className="grow" onPress={openOrder} />
+            <Button
+              label={t('cancel')}
+              variant="danger"
+              className="grow"
+              onPress={() => setStep('cancellation')}
+            />
+          </View>
+        </>
+      }>
+      <Card tone="ink">
+        <DetailRow label={common('status')}>
+          <StageBadge stage={job.stage} />
+        </DetailRow>
+        {job.courierName !== null && (
+          <DetailRow label={deliveryText('courier')}>{job.courierName}</DetailRow>
+        )}
+      </Card>
+      <View className="gap-2">
+        <JobDetails job={job} />
+      </View>
+    </Sheet>
+  );
+}

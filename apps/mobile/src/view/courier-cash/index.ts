@@ -1,0 +1,2 @@
+export { CourierCashPage } from './ui/CourierCashPage';
+export { HandInReceiptPage } from './ui/HandInReceiptPage';

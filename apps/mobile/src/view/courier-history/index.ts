@@ -1,0 +1,1 @@
+export { CourierHistoryPage } from './ui/CourierHistoryPage';

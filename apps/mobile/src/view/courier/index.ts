@@ -1,0 +1,3 @@
+export { CourierPage } from './ui/CourierPage';
+export { JobPage } from './ui/JobPage';
+export { WorkAreaPage } from './ui/WorkAreaPage';

@@ -1,4 +1,0 @@
-import type { DevServer } from '../dev-server';
-import type { People } from './people';
-
-export async function loadDeliveries(_server: DevServer, _people: People): Promise<void> {}
