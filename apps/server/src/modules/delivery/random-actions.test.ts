@@ -20,6 +20,7 @@ import {
   getOrder,
   getStock,
   listLedgerErrors,
+  listOpenExceptions,
   placeOrder,
   prepareOrder,
   resolveException,
@@ -172,6 +173,11 @@ async function runStep({ fixture, couriers, orders, model }, step) {
       buyerBalance: model.buyerBalance - heldAmount,
     });
     return undefined;
+  }
+
+  if (actionName === 'chargeShortfall') {
+    const exceptions = await listOpenExceptions(fixture.operator, order);
+    if (exceptions.length === 0) return undefined;
   }
 
   const [courier, otherCourier] =
