@@ -16,19 +16,19 @@ interface DeliveredOrder extends Pick<SampleOrder, 'ageHours' | 'payMethod' | 'q
 /** A fortnight of orders from the test trader's shop, oldest first. */
 const DELIVERED_ORDERS: DeliveredOrder[] = [
   { ageHours: 315, buyer: 'regular', payMethod: 'cod', quantities: { 2: 2 }, rating: 5 },
-  { ageHours: 291, buyer: 'advertiser', payMethod: 'cod', quantities: { 5: 2, 0: 1 } },
-  { ageHours: 267, buyer: 'unverified', payMethod: 'cod', quantities: { 4: 3 }, rating: 4 },
+  { ageHours: 291, buyer: 'advertiser', payMethod: 'cod', quantities: { 5: 2, 7: 1 } },
+  { ageHours: 267, buyer: 'unverified', payMethod: 'cod', quantities: { 4: 1 }, rating: 4 },
   { ageHours: 243, buyer: 'regular', payMethod: 'wallet', quantities: { 6: 2 }, rating: 5 },
-  { ageHours: 219, buyer: 'advertiser', payMethod: 'cod', quantities: { 3: 1 }, handIn: 'branch' },
+  { ageHours: 219, buyer: 'advertiser', payMethod: 'cod', quantities: { 0: 1 }, handIn: 'branch' },
   { ageHours: 195, buyer: 'advertiser', payMethod: 'cod', quantities: { 1: 2, 2: 2 }, rating: 5 },
-  { ageHours: 171, buyer: 'unverified', payMethod: 'cod', quantities: { 0: 2 }, handIn: 'wallet' },
+  { ageHours: 171, buyer: 'unverified', payMethod: 'cod', quantities: { 5: 2 }, handIn: 'wallet' },
   { ageHours: 147, buyer: 'advertiser', payMethod: 'wallet', quantities: { 5: 2 } },
-  { ageHours: 123, buyer: 'regular', payMethod: 'cod', quantities: { 3: 1, 4: 2 }, rating: 4 },
+  { ageHours: 123, buyer: 'regular', payMethod: 'cod', quantities: { 3: 2, 4: 1 }, rating: 4 },
   { ageHours: 99, buyer: 'unverified', payMethod: 'cod', quantities: { 2: 1 }, rating: 5 },
   { ageHours: 75, buyer: 'advertiser', payMethod: 'cod', quantities: { 6: 3 }, handIn: 'branch' },
-  { ageHours: 51, buyer: 'regular', payMethod: 'wallet', quantities: { 5: 2, 0: 2 }, rating: 5 },
-  { ageHours: 27, buyer: 'regular', payMethod: 'cod', quantities: { 1: 2, 4: 1 } },
-  { ageHours: 5, buyer: 'advertiser', payMethod: 'cod', quantities: { 3: 2, 2: 1 }, rating: 5 },
+  { ageHours: 51, buyer: 'regular', payMethod: 'wallet', quantities: { 5: 2, 7: 2 }, rating: 5 },
+  { ageHours: 27, buyer: 'regular', payMethod: 'cod', quantities: { 1: 2, 7: 1 } },
+  { ageHours: 5, buyer: 'advertiser', payMethod: 'cod', quantities: { 0: 1, 2: 1 }, rating: 5 },
   { ageHours: 4, buyer: 'regular', payMethod: 'wallet', quantities: { 2: 1 } },
 ];
 

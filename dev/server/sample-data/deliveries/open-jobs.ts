@@ -100,7 +100,7 @@ const OPEN_JOBS: OpenJob[] = [
     buyer: 'regular',
     status: 'picked_up',
     payMethod: 'wallet',
-    quantities: { 0: 3 },
+    quantities: { 7: 3 },
     followUp: postponeUntilTomorrow,
   },
   {
@@ -108,7 +108,7 @@ const OPEN_JOBS: OpenJob[] = [
     buyer: 'regular',
     status: 'picked_up',
     payMethod: 'wallet',
-    quantities: { 4: 2 },
+    quantities: { 3: 2 },
     followUp: submitPhoto,
   },
   {

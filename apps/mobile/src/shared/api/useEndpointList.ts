@@ -21,10 +21,14 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
   return data.pages.flatMap((page) => page.items);
 }
 
+interface ListOptions extends CacheOptions {
+  pollIntervalMs?: number;
+}
+
 function usePages<E extends Endpoint, Selection>(
   endpoint: E,
   input: EndpointInput<E>,
-  options: CacheOptions,
+  { pollIntervalMs, ...options }: ListOptions,
   select: (data: InfiniteData<Page<PageItem<E>>>) => Selection
 ): UseInfiniteQueryResult<Selection> {
   const { query } = input as { query?: object };
@@ -39,6 +43,7 @@ function usePages<E extends Endpoint, Selection>(
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select,
+    refetchInterval: pollIntervalMs,
     staleTime: ({ state }) =>
       (state.data?.pages.length ?? 0) > EAGER_PAGE_COUNT ? 5 * MINUTE_MS : 0,
   });
@@ -48,7 +53,7 @@ function usePages<E extends Endpoint, Selection>(
 export function useEndpointList<E extends Endpoint>(
   endpoint: E,
   input: EndpointInput<E>,
-  options: CacheOptions = {}
+  options: ListOptions = {}
 ): EndpointList<E> {
   return usePages(endpoint, input, options, flattenPages);
 }
