@@ -850,7 +850,6 @@ CREATE INDEX "delivery_exceptions_order_id_index" ON "delivery_exceptions" USING
 CREATE INDEX "delivery_exceptions_courier_id_id_index" ON "delivery_exceptions" USING btree ("courier_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "delivery_exceptions_open_index" ON "delivery_exceptions" USING btree ("courier_id","kind","order_id") WHERE "delivery_exceptions"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "delivery_exceptions_payee_id_decided_at_id_index" ON "delivery_exceptions" USING btree ("payee_id","decided_at","id") WHERE "delivery_exceptions"."payee_id" is not null;--> statement-breakpoint
-CREATE INDEX "trips_courier_id_id_index" ON "trips" USING btree ("courier_id","id");--> statement-breakpoint
 CREATE INDEX "trips_courier_id_created_at_id_index" ON "trips" USING btree ("courier_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "exchanges_user_id_created_at_id_index" ON "exchanges" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "consent_records_user_id_id_index" ON "consent_records" USING btree ("user_id","id");--> statement-breakpoint

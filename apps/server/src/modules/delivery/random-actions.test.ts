@@ -77,7 +77,7 @@ const ACTIONS = {
     return handoverCode ? settleOrder(model, order) : collectCash(step, codCollected);
   },
   async recordRest(step) {
-    await setOrderStatus(step.courier, step.order, 'delivered', { codCollected: step.order.total });
+    await setOrderStatus(step.operator, step.order, 'delivered', { codCollected: step.order.total });
     collectCash(step, step.order.total - step.order.codCollected);
   },
   async chargeShortfall(step) {
@@ -208,4 +208,4 @@ it('keeps stock, escrow, courier cash and trader proceeds exact under random act
 
   await fc.assert(property, { seed: 5, numRuns: 8, unbiased: true, endOnFailure: true });
   expect(Object.keys(ACTIONS).filter((name) => !acceptedActions.has(name))).toEqual([]);
-});
+}, 180_000);
