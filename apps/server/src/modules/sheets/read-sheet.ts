@@ -67,7 +67,8 @@ function parseRow<Value>(
   { keys }: Header,
   { columns, rowSchema, language }: SheetOptions<Value>
 ): { value: Value } | { messages: string[] } {
-  if (cells.slice(keys.length).some(Boolean)) return { messages: [EXTRA_CELLS[language]] };
+  // Even an empty extra cell can mean that an unquoted "1,200" has shifted the row.
+  if (cells.length > keys.length) return { messages: [EXTRA_CELLS[language]] };
 
   const textsByKey: Record<string, string> = {};
   for (const [index, key] of keys.entries()) {

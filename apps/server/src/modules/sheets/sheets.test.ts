@@ -92,6 +92,11 @@ describe('reading CSV', () => {
     await expect(readFile(content)).rejects.toMatchObject({ code });
   });
 
+  test('does not read a split amount as an amount and a note', async () => {
+    const sheet = await readFile(`${HEADER},Note\nسالم,771234567,1,200,`);
+    expect(sheet).toMatchObject({ rows: [], errors: [{ line: 2 }] });
+  });
+
   test('names the missing required columns', async () => {
     await expect(readFile('Phone\n771234567')).rejects.toThrow('not found: Receiver name, Amount');
   });

@@ -3,8 +3,8 @@ import { defineMessages } from '~/shared/i18n';
 export const useMessages = defineMessages({
   introTitle: { en: 'An Excel or CSV file', ar: 'ملف إكسل أو CSV' },
   introMessage: {
-    en: 'Up to {{maxRows}} rows, with headings in Arabic or English. You review it before anything is saved.',
-    ar: 'حتى {{maxRows}} صف، بعناوين عربية أو إنجليزية. تراجعه قبل حفظ أي شيء.',
+    en: 'Up to {{maxRows}} rows on the first worksheet, with headings in Arabic or English. You review it before anything is saved.',
+    ar: 'حتى {{maxRows}} صف في الورقة الأولى، بعناوين عربية أو إنجليزية. تراجعه قبل حفظ أي شيء.',
   },
   requiredColumns: { en: 'Required columns', ar: 'الأعمدة المطلوبة' },
   optionalColumns: { en: 'Optional columns', ar: 'الأعمدة الاختيارية' },
