@@ -99,7 +99,7 @@ test('an operator refunds a payment that has been pending for a day', async ({
   await pressButton(page, /Yemen Mobile/);
   await pressButton(page, 'Refund the customer');
   await getField(page, 'Reason').fill('The provider never received it');
-  await getSheet(page).getByRole('button').last().click();
+  await pressButton(getSheet(page), 'Refund the customer');
   await expect.poll(() => getBalance(payer)).toBe(20_000);
 });
 

@@ -14,7 +14,7 @@ import {
   pressButton,
   test,
 } from '../browser';
-import { getManualPartner, receiveRemittance } from '../harness/remittances';
+import { getManualPartner } from '../harness/remittances';
 
 test('an inbound SAR remittance exchanged to YER and spent on a bill', async ({
   openApp,
@@ -33,9 +33,13 @@ test('an inbound SAR remittance exchanged to YER and spent on a bill', async ({
       currency: 'SAR',
     },
   });
-  await receiveRemittance(receiver, remittance);
 
   const page = await openApp({ account: receiver });
+  await pressButton(page, 'Receive');
+  await getField(page, 'Tracking code').fill(remittance.trackingCode);
+  await getField(page, 'Sender’s name').fill(remittance.senderName);
+  await pressButton(page, 'Collect');
+  await pressButton(page, 'Done');
   await expect(getBalances(page)).toContainText('500.00 SAR');
 
   await pressButton(page, 'Exchange');
@@ -44,7 +48,7 @@ test('an inbound SAR remittance exchanged to YER and spent on a bill', async ({
   await pressButton(page, 'Continue');
   await pressButton(page, 'Confirm');
   await enterPin(page);
-  await expect(getText(page, 'Exchanged and added to your wallet')).toBeVisible();
+  await expect(getText(page, 'Exchange complete')).toBeVisible();
   await pressButton(page, 'Done');
 
   await pressButton(page, 'Bills');
@@ -74,7 +78,8 @@ test('a confirmed large rate change makes an open quote ask again', async ({ ope
   await pressButton(office, 'Publish rates');
   await expect(getSheet(office)).toContainText('the buy rate goes from 139.8 to 130');
 
-  const page = await openApp({ account: customer, path: '/exchange?from=SAR&amount=10000' });
+  const page = await openApp({ account: customer, path: '/exchange' });
+  await pressButton(page, 'Whole balance');
   await pressButton(page, 'Continue');
   await expect(getText(page, 'Check the quote')).toBeVisible();
   await pressButton(office, 'It is correct, publish');

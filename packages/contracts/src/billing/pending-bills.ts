@@ -14,6 +14,7 @@ export const pendingBillsQueue = defineQueue({
     payerName: z.string(),
     accountNo: z.string(),
     bundleName: z.string().nullable(),
+    amount: z.int(),
     providerRef: z.string().nullable(),
     checkCount: z.int(),
     lastReply: z.enum(INCONCLUSIVE_REPLIES).nullable(),

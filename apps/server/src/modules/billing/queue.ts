@@ -81,7 +81,7 @@ export const queue: Queue = createQueue(pendingBillsQueue, {
         .from(billPayments)
         .where(and(eq(billPayments.id, id), isEscalated))
     );
-    const { accountNo, providerRef, checkCount, lastReply, nextCheckAt } = payment;
+    const { accountNo, amount, providerRef, checkCount, lastReply, nextCheckAt } = payment;
     const bundleName = payment.bundle?.name[language] ?? null;
     return {
       ...presentCase(payment, language),
@@ -89,6 +89,7 @@ export const queue: Queue = createQueue(pendingBillsQueue, {
         payerName,
         accountNo,
         bundleName,
+        amount,
         providerRef,
         checkCount,
         lastReply,

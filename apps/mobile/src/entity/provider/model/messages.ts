@@ -9,8 +9,8 @@ export const useProviderMessages = defineMessages({
   mobile: { en: 'Mobile', ar: 'جوال' },
   fixed_line: { en: 'Fixed line', ar: 'هاتف ثابت' },
   internet: { en: 'Internet', ar: 'إنترنت' },
-  combo: { en: 'Calls and data', ar: 'مكالمات ونت' },
-  data: { en: 'Data', ar: 'نت' },
+  combo: { en: 'Calls and data', ar: 'مكالمات وإنترنت' },
+  data: { en: 'Data', ar: 'إنترنت' },
   calls: { en: 'Calls', ar: 'مكالمات' },
   validity: {
     en: { one: '1 day', other: '{{count}} days' },

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { formatAccountNo, useProviderMessages } from '~/entity/provider';
 import { copyText } from '~/shared/device';
 import { useFormatters } from '~/shared/i18n';
-import { Banner, Button, Card, DetailRow, useCommonMessages } from '~/shared/ui';
+import { Amount, Banner, Button, Card, DetailRow, useCommonMessages } from '~/shared/ui';
 import { ReviewQueue } from '~/widget/review-queue';
 
 import { useMessages } from '../model/messages';
@@ -31,6 +31,9 @@ function CaseDetails({
     <>
       {isOpen && <Banner tone="amber" message={t('instructions')} />}
       <Card>
+        <DetailRow label={common('amount')} emphasized>
+          <Amount amount={details.amount} />
+        </DetailRow>
         <DetailRow label={t('payer')}>{payerName}</DetailRow>
         <DetailRow label={labels('number')}>{formatAccountNo(accountNo)}</DetailRow>
         {bundleName !== null && <DetailRow label={labels('bundle')}>{bundleName}</DetailRow>}
@@ -57,7 +60,11 @@ export function AdminPendingBillsPage(): ReactNode {
       queue={pendingBillsQueue}
       icon={FileClock}
       searchLabel={t('search')}
-      getActionLabels={() => ({ approve: t('markPaid'), reject: t('refund') })}
+      getActionLabels={() => ({
+        approve: t('markPaid'),
+        reject: t('refund'),
+        confirmRejection: t('refund'),
+      })}
       renderDetails={(reviewCase) => <CaseDetails {...reviewCase} />}
     />
   );

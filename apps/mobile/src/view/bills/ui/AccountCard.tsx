@@ -15,21 +15,16 @@ import {
   useCommonMessages,
 } from '~/shared/ui';
 
-import {
-  type BillAccount,
-  findSavedNumber,
-  type Inquiry,
-  isUnknownAccount,
-  useSavedNumbers,
-} from '../model/billAccount';
+import { type BillAccount, findSavedNumber, useSavedNumbers } from '../model/billAccount';
 import { useMessages } from '../model/messages';
+import type { Inquiry } from '../model/useInquiry';
 import { AccountRow } from './AccountRow';
 import { SaveNumberSheet } from './SaveNumberSheet';
 
 function InquiryError({ inquiry }: { inquiry: Inquiry }): ReactNode {
   const common = useCommonMessages();
   const message = useErrorMessage(inquiry.error);
-  const canRetry = !isUnknownAccount(inquiry);
+  const canRetry = !inquiry.isUnknownAccount;
   return (
     <View className="flex-row items-center gap-2">
       <Text role="alert" variant="small" tone={canRetry ? 'amber' : 'ruby'} className="flex-1">
@@ -51,9 +46,9 @@ function InquiryResult({ inquiry }: { inquiry: Inquiry }): ReactNode {
       </DetailRow>
     );
   }
-  if (!inquiry.data) return inquiry.isError && <InquiryError inquiry={inquiry} />;
+  if (!inquiry.summary) return inquiry.error && <InquiryError inquiry={inquiry} />;
 
-  const { amountDue, balance } = inquiry.data;
+  const { amountDue, balance } = inquiry.summary;
   return (
     <>
       {amountDue !== null && (

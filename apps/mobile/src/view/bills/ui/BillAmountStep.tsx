@@ -19,8 +19,9 @@ import {
   useCommonMessages,
 } from '~/shared/ui';
 
-import { type BillAccount, isUnknownAccount, useInquiry } from '../model/billAccount';
+import type { BillAccount } from '../model/billAccount';
 import { useMessages } from '../model/messages';
+import { useInquiry } from '../model/useInquiry';
 import { AccountCard } from './AccountCard';
 
 const TOP_UP_AMOUNTS = [200, 500, 1000, 2000];
@@ -51,7 +52,7 @@ export function BillAmountStep({
   });
 
   const { provider, accountNo } = account;
-  const { amountDue, loan = 0 } = inquiry.data ?? {};
+  const { amountDue, loan = 0 } = inquiry.summary ?? {};
   const amountText = typedAmount ?? (amountDue ? formatAmount(amountDue, 'YER') : '');
   const amount = parseAmount(amountText, 'YER').value ?? 0;
   const isInRange = amount >= provider.minAmount && amount <= provider.maxAmount;
@@ -87,7 +88,7 @@ export function BillAmountStep({
           <SubmitFooter
             label={common('continue')}
             action={payment}
-            disabled={!isInRange || isUnknownAccount(inquiry)}
+            disabled={!isInRange || inquiry.isUnknownAccount}
             onPress={submitPayment}
           />
         </>

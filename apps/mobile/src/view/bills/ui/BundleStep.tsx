@@ -9,8 +9,9 @@ import { useFormatters } from '~/shared/i18n';
 import { QueryView, SubmitFooter } from '~/shared/query';
 import { Banner, Button, type StepPosition, StepScreen, useCommonMessages } from '~/shared/ui';
 
-import { type BillAccount, isUnknownAccount, useInquiry } from '../model/billAccount';
+import type { BillAccount } from '../model/billAccount';
 import { useMessages } from '../model/messages';
+import { useInquiry } from '../model/useInquiry';
 import { AccountCard } from './AccountCard';
 import { BundleList } from './BundleList';
 
@@ -33,7 +34,7 @@ export function BundleStep({ position, account, bundleId, onSelect }: BundleStep
       setEndpointData(billEndpoints.getBundlePurchase, { params: { id: reply.id } }, reply),
   });
   const bundle = bundles.data?.items.find(({ id }) => id === bundleId);
-  const loan = inquiry.data?.loan ?? 0;
+  const loan = inquiry.summary?.loan ?? 0;
 
   function submitPayment(): void {
     if (!bundle) return;
@@ -61,7 +62,7 @@ export function BundleStep({ position, account, bundleId, onSelect }: BundleStep
         <SubmitFooter
           label={bundle ? t('buyFor', { total: formatMoney(bundle.price) }) : common('continue')}
           action={payment}
-          disabled={!bundle || isUnknownAccount(inquiry)}
+          disabled={!bundle || inquiry.isUnknownAccount}
           onPress={submitPayment}
         />
       }>

@@ -6,20 +6,12 @@ import {
 } from '@qamariya/contracts/billing';
 import { type ReactNode, useState } from 'react';
 
-import { useProviderMessages } from '~/entity/provider';
 import { useLanguage } from '~/shared/i18n';
-import {
-  Button,
-  ChipGroup,
-  FieldFrame,
-  type StepPosition,
-  StepScreen,
-  TextField,
-  useCommonMessages,
-} from '~/shared/ui';
+import { Button, type StepPosition, StepScreen, TextField, useCommonMessages } from '~/shared/ui';
 
 import type { BillAccount } from '../model/billAccount';
 import { useMessages } from '../model/messages';
+import { ProviderGrid } from './ProviderGrid';
 
 export interface NumberDraft {
   providerId: string | undefined;
@@ -57,7 +49,6 @@ export function NumberStep({
 }: NumberStepProps): ReactNode {
   const t = useMessages();
   const common = useCommonMessages();
-  const labels = useProviderMessages();
   const language = useLanguage();
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const provider = providers.find(({ id }) => id === draft.providerId);
@@ -95,16 +86,12 @@ export function NumberStep({
         onChangeText={changeText}
         onSubmitEditing={submitNumber}
       />
-      <FieldFrame
-        label={labels('provider')}
-        error={hasSubmitted && !provider ? t('chooseProvider') : undefined}>
-        <ChipGroup<string | undefined>
-          label={labels('provider')}
-          options={providers.map(({ id, name }) => ({ value: id, label: name[language] }))}
-          value={draft.providerId}
-          onChange={(providerId) => onChange({ ...draft, providerId })}
-        />
-      </FieldFrame>
+      <ProviderGrid
+        providers={providers}
+        selectedId={draft.providerId}
+        error={hasSubmitted && !provider ? t('chooseProvider') : undefined}
+        onSelect={(providerId) => onChange({ ...draft, providerId })}
+      />
       {children}
     </StepScreen>
   );

@@ -3,6 +3,7 @@ import { defineMessages } from '~/shared/i18n';
 export const useMessages = defineMessages({
   title: { en: 'Exchange', ar: 'مصارفة' },
   amountQuestion: { en: 'How much?', ar: 'كم تريد أن تصرف؟' },
+  wholeBalance: { en: 'Whole balance', ar: 'كامل الرصيد' },
   into: { en: 'Exchange into', ar: 'اصرفه إلى' },
   youPay: { en: 'You pay', ar: 'تدفع' },
   youGet: { en: 'You get', ar: 'تستلم' },
@@ -25,7 +26,7 @@ export const useMessages = defineMessages({
   renew: { en: 'Get a new quote', ar: 'حدّث السعر' },
   pinDescription: { en: 'To exchange {{from}} for {{to}}', ar: 'لصرف {{from}} مقابل {{to}}' },
   confirm: { en: 'Confirm and exchange', ar: 'تأكيد المصارفة' },
-  receiptTitle: { en: 'Exchanged and added to your wallet', ar: 'تمت المصارفة وأُضيف إلى محفظتك' },
+  receiptTitle: { en: 'Exchange complete', ar: 'تمت المصارفة' },
   paid: { en: 'You paid', ar: 'المبلغ المخصوم' },
   completed: { en: 'Completed', ar: 'مكتملة' },
 });

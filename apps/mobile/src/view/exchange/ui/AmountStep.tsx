@@ -1,16 +1,17 @@
 import { calculateExchange, type exchangeEndpoints } from '@qamariya/contracts/exchange';
-import { CURRENCIES, CURRENCY_NAMES, parseAmount } from '@qamariya/contracts/money';
+import { CURRENCIES, CURRENCY_NAMES, formatAmount, parseAmount } from '@qamariya/contracts/money';
 import type { RateSnapshot } from '@qamariya/contracts/rates';
 import type { ReactNode } from 'react';
 
 import { StaleRatesBanner } from '~/entity/rate';
-import { AmountEntry } from '~/entity/wallet';
+import { AmountEntry, useBalance } from '~/entity/wallet';
 import type { EndpointMutation } from '~/shared/api';
 import { useLanguage } from '~/shared/i18n';
 import { SubmitFooter } from '~/shared/query';
 import {
   Amount,
   Card,
+  Chip,
   ChipGroup,
   DetailRow,
   Divider,
@@ -44,6 +45,7 @@ export function AmountStep({
   const language = useLanguage();
   const { amountText, fromCurrency, toCurrency } = draft;
   const fromAmount = parseAmount(amountText, fromCurrency).value ?? 0;
+  const balance = useBalance(fromCurrency) ?? 0;
   const body = { fromCurrency, fromAmount, toCurrency };
   const terms = calculateExchange(rates.quotes, body);
   const targetOptions = CURRENCIES.filter((value) => value !== fromCurrency).map((value) => ({
@@ -55,6 +57,14 @@ export function AmountStep({
     <StepScreen
       position={position}
       question={t('amountQuestion')}
+      actions={
+        balance > 0 && (
+          <Chip
+            label={t('wholeBalance')}
+            onPress={() => onChange({ ...draft, amountText: formatAmount(balance, fromCurrency) })}
+          />
+        )
+      }
       hasUnsavedInput={amountText !== ''}
       footer={
         rates.isStale ? (

@@ -19,7 +19,7 @@ import { Button, Screen, Text } from '~/shared/ui';
 
 const useMessages = defineMessages({
   title: { en: 'Exchange rates', ar: 'أسعار الصرف' },
-  unit: { en: 'In YER', ar: 'بالريال اليمني' },
+  unit: { en: 'In YER', ar: 'مقابل اليمني' },
   buy: { en: 'We buy', ar: 'نشتري منك' },
   sell: { en: 'We sell', ar: 'نبيع لك' },
   exchange: { en: 'Exchange', ar: 'مصارفة' },
@@ -31,7 +31,7 @@ function RateBoard({ quotes }: { quotes: Quotes }): ReactNode {
   return (
     <View className="gap-2 rounded-3xl bg-brand-900 p-3">
       <View className="flex-row gap-1 px-3 pt-1">
-        <Text variant="small" tone="mint" className="flex-[1.3]">
+        <Text variant="small" tone="mint" className="flex-1">
           {t('unit')}
         </Text>
         {RATE_SIDES.map((side) => (
@@ -42,7 +42,7 @@ function RateBoard({ quotes }: { quotes: Quotes }): ReactNode {
       </View>
       {FOREIGN_CURRENCIES.map((currency) => (
         <View key={currency} className="flex-row items-center gap-1 rounded-2xl bg-white/10 p-3">
-          <Text weight="semibold" tone="white" className="flex-[1.3]">
+          <Text weight="semibold" tone="white" className="flex-1">
             {CURRENCY_NAMES[currency][language]}
           </Text>
           {RATE_SIDES.map((side) => (
