@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { idParamsSchema } from '../http';
 import { CURRENCIES, type Currency, CURRENCY_NAMES, CURRENCY_SYMBOLS } from '../money';
 import { defineSheetImport } from '../sheets';
-import { foldText } from '../text';
+import { foldText, phoneSchema } from '../text';
 import { rejectValue } from '../validation';
-import { convertAmountField, typedInboundFieldsSchema } from './inbound';
+import { convertAmountField, referenceSchema, typedInboundFieldsSchema } from './inbound';
 
 const CURRENCY_ALIASES: Record<Currency, string[]> = {
   YER: ['YR', 'Yemeni riyal', 'يمني'],
@@ -18,24 +18,29 @@ function foldCurrencyName(name: string): string {
   return foldText(name).replace(/(^|\s)ال|[\s\p{P}]/gu, '');
 }
 
-function findCurrency(text: string): Currency | undefined {
-  return CURRENCIES.find((currency) =>
+const CURRENCIES_BY_NAME = new Map(
+  CURRENCIES.flatMap((currency) =>
     [
       ...Object.values(CURRENCY_SYMBOLS[currency]),
       ...Object.values(CURRENCY_NAMES[currency]),
       ...CURRENCY_ALIASES[currency],
-    ]
-      .map(foldCurrencyName)
-      .includes(foldCurrencyName(text))
+    ].map((name) => [foldCurrencyName(name), currency])
+  )
+);
+
+/** Undoes the number format that a spreadsheet gives an identifier, as in 48,213 or 48213.00. */
+const identifierCellSchema = z
+  .string()
+  .overwrite((text) =>
+    /^\d[\d,]*$|^\d[\d,]*\.00?$/.test(text) ? text.replace(/,|\.00?$/g, '') : text
   );
-}
 
 const currencyCellSchema = z
   .string()
   .max(40)
   .transform(
     (text, payload) =>
-      findCurrency(text) ??
+      CURRENCIES_BY_NAME.get(foldCurrencyName(text)) ??
       rejectValue(payload, {
         en: 'Say which currency this is: YER, SAR or USD',
         ar: 'حدّد العملة: ريال يمني أو ريال سعودي أو دولار',
@@ -43,7 +48,11 @@ const currencyCellSchema = z
   );
 
 export const inboundRowSchema = typedInboundFieldsSchema
-  .extend({ currency: currencyCellSchema })
+  .extend({
+    reference: identifierCellSchema.pipe(referenceSchema),
+    receiverPhone: identifierCellSchema.pipe(phoneSchema),
+    currency: currencyCellSchema,
+  })
   .transform(convertAmountField);
 
 export const inboundSheetImport = defineSheetImport({

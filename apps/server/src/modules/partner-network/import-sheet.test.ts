@@ -47,6 +47,10 @@ describe('a sheet gives the clean result', () => {
   it.each([
     ['as the template has it', [HEADER, ROW]],
     ['with a title and empty rows', ['Daily sheet, 7 January', '', HEADER, ',,,,,', ROW, '']],
+    [
+      'with number formats on identifiers',
+      [HEADER, '"1,001",علي أحمد,آمنة محمد,712345601.00,1500.5,SAR'],
+    ],
     ['with semicolons', [HEADER, ROW].map((line) => line.replaceAll(',', ';'))],
     [
       'with Arabic headings, digits and currency',
