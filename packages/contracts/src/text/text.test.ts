@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import {
   createTextSchema,
+  getFirstName,
   isSameName,
   isShortenedName,
   maskName,
@@ -105,5 +106,15 @@ describe('createTextSchema', () => {
 
   it.each(['a\u0000b', 'a\ud800b', '   '])('rejects %j', (text) => {
     expect(schema.safeParse(text).success).toBe(false);
+  });
+});
+
+describe('getFirstName', () => {
+  it.each([
+    ['Fatima Ali Hassan', 'Fatima'],
+    ['عبد الرحمن محمد', 'عبد الرحمن'],
+    ['نور الدين سعيد', 'نور الدين'],
+  ])('shortens %s to %s', (name, expected) => {
+    expect(getFirstName(name)).toBe(expected);
   });
 });

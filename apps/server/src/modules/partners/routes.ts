@@ -1,5 +1,4 @@
-import type { LocalizedText } from '@qamariya/contracts/language';
-import { localizeText } from '@qamariya/contracts/language';
+import { type LocalizedText, localizeText } from '@qamariya/contracts/language';
 import { partnerEndpoints, type PartnerRecord } from '@qamariya/contracts/partners';
 
 import { recordAudit } from '#modules/audit';
