@@ -2,6 +2,7 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
 import type { Logger } from '../logger';
+import { CoalescingSocket } from './coalescing-socket';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -20,6 +21,7 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     pipeline: true,
+    stream: () => new CoalescingSocket(),
   });
 
   // An `error` event without a listener terminates the process when PostgreSQL restarts.

@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { PoolClient } from 'pg';
 
@@ -11,6 +9,10 @@ import type { Snapshot } from './snapshot';
 const DEADLOCK_CODE = '40P01';
 const ABORTED_TRANSACTION_CODE = '25P02';
 const MAX_ATTEMPTS = 5;
+
+// As named statements, these share a write with the statements around them.
+const BEGIN = { name: 'begin', text: 'begin' };
+const COMMIT = { name: 'commit', text: 'commit' };
 
 export interface Transaction extends NodePgDatabase {
   context: Context;
@@ -54,9 +56,9 @@ async function attemptTransaction<Result>(
 
   async function commit(): Promise<void> {
     // A write that fails in the client never reaches PostgreSQL and so cannot abort the
-    // transaction there. Its rejection is visible after one turn of the event loop.
-    await setImmediate();
-    if (writeErrors.length === 0) defer(client.query('commit'));
+    // transaction there. Its rejection is visible once pending microtasks have run.
+    await new Promise((resolve) => process.nextTick(resolve));
+    if (writeErrors.length === 0) defer(client.query(COMMIT));
     await Promise.all(pendingWrites);
     if (writeErrors.length > 0) throw writeErrors[0];
   }
@@ -67,7 +69,7 @@ async function attemptTransaction<Result>(
   }
 
   try {
-    defer(client.query('begin'));
+    defer(client.query(BEGIN));
     const now = context.clock.now();
     const result = await body(
       Object.assign(getExecutor(client), { context, now, defer, commitAndThrow })
