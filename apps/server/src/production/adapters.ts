@@ -1,11 +1,15 @@
+import { pathToFileURL } from 'node:url';
+
 import { Disk } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
 import { destination } from 'pino';
 
-import { type Adapters, createLogger, systemClock } from '#platform';
+import { type Adapters, type Biller, createLogger, systemClock } from '#platform';
 
 import type { Config } from './config';
 import { createKannelSender } from './kannel';
+
+const BILLER_METHODS: (keyof Biller)[] = ['getAccount', 'submitPayment', 'getPaymentStatus'];
 
 async function createFileStore(config: Config): Promise<Disk> {
   if (!config.S3_BUCKET)
@@ -29,6 +33,16 @@ async function createFileStore(config: Config): Promise<Disk> {
   );
 }
 
+async function loadBiller(modulePath: string): Promise<Biller> {
+  const { default: biller } = (await import(pathToFileURL(modulePath).href)) as {
+    default?: Partial<Biller>;
+  };
+  const missingMethods = BILLER_METHODS.filter((method) => typeof biller?.[method] !== 'function');
+  if (missingMethods.length > 0)
+    throw new Error(`The default export of BILLER_MODULE lacks ${missingMethods.join(', ')}`);
+  return biller as Biller;
+}
+
 export async function createAdapters(config: Config): Promise<Adapters> {
   const logger = createLogger(
     config.LOG_LEVEL,
@@ -38,6 +52,7 @@ export async function createAdapters(config: Config): Promise<Adapters> {
     logger,
     clock: systemClock,
     sms: createKannelSender(config.KANNEL_URL, logger),
+    biller: config.BILLER_MODULE ? await loadBiller(config.BILLER_MODULE) : undefined,
     fileStore: await createFileStore(config),
   };
 }

@@ -5,9 +5,11 @@ import { nameSchema, phoneSchema } from '@qamariya/contracts/text';
 import { createErrorMap } from '@qamariya/contracts/validation';
 import { z } from 'zod';
 
+import { formatLedgerReport, verifyLedger } from '#modules/books';
 import { createOperator } from '#modules/registration';
 import { type Context, generateCode, hashSha256 } from '#platform';
 
+import { features } from '../features';
 import type { Config } from './config';
 import { serveUntilSignal } from './serve';
 
@@ -43,6 +45,11 @@ async function issuePin(storePin: (pinDigest: string) => Promise<unknown>): Prom
 export const COMMANDS: Record<string, Command> = {
   serve: serveUntilSignal,
   migrate: () => console.log('The database is up to date.'),
+  async 'verify-ledger'({ db }) {
+    const report = await verifyLedger(db, features);
+    console.log(formatLedgerReport(report));
+    if (report.differences.length > 0) process.exitCode = 1;
+  },
   'create-operator'(context, _config, commandArguments) {
     const { phone, name } = parseOptions(commandArguments, {
       phone: phoneSchema,
