@@ -45,6 +45,8 @@ export interface DevServer {
   biller: FakeBiller;
   /** Calls the API signed out. */
   call: CallEndpoint;
+  /** Leaves jobs and sweeps to other servers on the same database. */
+  stopBackgroundWork(): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -84,6 +86,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     smsInbox,
     biller,
     call: createApiClient(url),
+    stopBackgroundWork: () => server.stop(),
     async stop() {
       listener.close().closeAllConnections();
       await server.stop();

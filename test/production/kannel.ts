@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { findFreePorts, startProcess, waitUntil } from './processes';
+import { findFreePorts, startProcess, waitUntil } from '../../dev/production/processes';
 
 const FAKE_SMSC = '/usr/lib/kannel/test/fakesmsc';
 

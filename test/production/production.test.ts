@@ -13,6 +13,13 @@ import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vites
 import { createAccount, createApiClient, drawIdCard, getBalance, setUpTestServer } from '#test';
 
 import {
+  buildEnvironment,
+  PROXY_HEADERS,
+  startBuiltServer,
+  startServerCommand,
+} from '../../dev/production/built-server';
+import { findFreePorts, startProcess, waitUntil } from '../../dev/production/processes';
+import {
   dropDatabase,
   ensureDatabase,
   getDatabaseUrl,
@@ -21,14 +28,7 @@ import {
 import { loadSampleData } from '../../dev/server/sample-data';
 import { enterPin, getBalances, getField, getText, pressButton } from '../browser/actions';
 import { getLaunchOptions } from '../browser/chromium';
-import {
-  buildEnvironment,
-  PROXY_HEADERS,
-  runServerCommand,
-  startBuiltServer,
-} from './built-server';
 import { startKannel } from './kannel';
-import { findFreePorts, startProcess, waitUntil } from './processes';
 import { startSeaweedFs } from './seaweedfs';
 
 const devServer = setUpTestServer();
@@ -209,9 +209,7 @@ describe('a backup', () => {
     ]);
 
     const restoredAccount = connectAccount(await startServer(storage), account);
-    expect(await runServerCommand(getEnvironment(storage), 'verify-ledger')).toMatchObject({
-      exitCode: 0,
-    });
+    expect(await startServerCommand(getEnvironment(storage), 'verify-ledger').exitCode).toBe(0);
     expect(await getBalance(restoredAccount)).toBe(12_345);
     expect(await restoredAccount.call(mediaEndpoints.getDocument, { params })).toEqual(
       await account.call(mediaEndpoints.getDocument, { params })

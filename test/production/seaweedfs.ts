@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { S3 } from '@aws-sdk/client-s3';
 
-import { findFreePorts, startProcess, waitUntil } from './processes';
+import { findFreePorts, startProcess, waitUntil } from '../../dev/production/processes';
 
 const PORT_FLAGS = ['master', 'volume', 'filer', 's3'].flatMap((part) => [
   `${part}.port`,
