@@ -83,3 +83,15 @@ export function drawCameraFrame(image) {
 export async function drawQrFrame(content) {
   return drawCameraFrame(await QRCode.toBuffer(content, { width: 480 }));
 }
+
+/** Presses a print button and returns the HTML that is sent to the print dialog. */
+export async function capturePrintedHtml(page, buttonName) {
+  await page.evaluate(() => {
+    const observer = new MutationObserver(([{ addedNodes }]) => {
+      window.printedHtml ??= addedNodes[0]?.srcdoc;
+    });
+    observer.observe(document.body, { childList: true });
+  });
+  await pressButton(page, buttonName);
+  return (await page.waitForFunction(() => window.printedHtml)).jsonValue();
+}

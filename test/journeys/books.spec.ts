@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import {
+  capturePrintedHtml,
   createAccount,
   expect,
   getField,
@@ -29,15 +30,7 @@ test('a statement in Arabic is shown, saved as CSV and printed', async ({ openAp
   ]);
   expect(await readFile(await download.path(), 'utf8')).toContain('"إرسال حوالة","فاطمة علي حسن"');
 
-  const printedHtml = page.evaluate(
-    () =>
-      new Promise((resolve) => {
-        const observer = new MutationObserver(([{ addedNodes }]) => resolve(addedNodes[0].srcdoc));
-        observer.observe(document.body, { childList: true });
-      })
-  );
-  await pressButton(page, 'طباعة');
-  expect(await printedHtml).toContain('هدى سالم عمر');
+  expect(await capturePrintedHtml(page, 'طباعة')).toContain('هدى سالم عمر');
 });
 
 test('an operator reads the books, settles with a partner and checks the ledger', async ({
@@ -63,7 +56,7 @@ test('an operator reads the books, settles with a partner and checks the ledger'
   await expect(getText(page, 'They owe us1,200.50 SAR')).toBeVisible();
 
   await pressButton(page, 'Back');
-  await selectReport('Ledger checks');
+  await selectReport('Checks');
   await pressButton(page, 'Check now');
   await expect(getText(page, 'The books balance')).toBeVisible();
 });

@@ -11,7 +11,7 @@ import type { DevServer } from '../dev-server';
 import { getMainBranch } from '../reference-data/branches';
 import type { People } from './people';
 
-/** In thousands of rials, oldest first. They give the overview's chart a deposit on every day. */
+/** In thousands of YER, oldest first. They give the overview's chart a deposit on every day. */
 const DAILY_DEPOSITS = [85, 120, 60, 145, 95, 40, 160, 110, 75, 180, 130, 90, 150];
 
 /** Loads two weeks of counter work, and leaves an open voucher and two cases for approval. */

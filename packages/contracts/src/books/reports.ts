@@ -107,6 +107,8 @@ export const booksEndpoints = {
     query: z.object({ date: dateSchema.optional(), currency: currencySchema.default('YER') }),
     response: balanceSummarySchema.extend({
       movements: z.array(kindTotalSchema.extend({ entryCount: z.int() })),
+      /** Cash that is in the till now but is not posted until a second operator approves. */
+      pendingDeposits: z.int(),
     }),
   }),
   listPartnerPositions: defineEndpoint({

@@ -69,7 +69,7 @@ export const cashOperationSchema = z.object({
 });
 export type CashOperation = Wire<typeof cashOperationSchema>;
 
-export const cashReceiptSchema = cashOperationSchema.extend({
+const cashReceiptSchema = cashOperationSchema.extend({
   branchName: z.string().nullable(),
   /** Why it was rejected, or else why a reversal was requested. */
   reason: z.string().nullable(),

@@ -143,6 +143,11 @@ describe('the till report', () => {
     });
   });
 
+  it('shows a deposit that awaits approval apart from the posted cash', async () => {
+    await teller.depositCash(customer, { amount: 2_000_000 });
+    expect(await getTillReport()).toMatchObject({ moneyIn: 0, pendingDeposits: 2_000_000 });
+  });
+
   it('counts cash from the treasury as taken in', async () => {
     await recordSettlement({ account: 'till', ownerId: teller.branchId, amount: 20_000 });
     expect(await getTillReport()).toMatchObject({ moneyIn: 20_000, moneyOut: 0 });

@@ -2,11 +2,18 @@ import type { booksEndpoints, DayFigures } from '@qamariya/contracts/books';
 import type { EntryKind } from '@qamariya/contracts/ledger';
 import type { Currency } from '@qamariya/contracts/money';
 import { addDays, getAdenDate } from '@qamariya/contracts/time';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { convertToYer } from '#modules/rates';
-import { buildSinglePage, requireRow, type RouteReply, type RouteRequest } from '#platform';
+import {
+  buildSinglePage,
+  type Database,
+  requireRow,
+  type RouteReply,
+  type RouteRequest,
+} from '#platform';
 import { branches } from '#schema/branches';
+import { cashOperations } from '#schema/cash-desk';
 import { partners } from '#schema/partners';
 
 import { sumLedger } from './day-totals';
@@ -87,6 +94,26 @@ export async function getIncome({
   };
 }
 
+async function sumPendingDeposits(
+  db: Database,
+  branchId: string,
+  currency: Currency
+): Promise<number> {
+  const deposits = await db
+    .select({ amount: cashOperations.amount })
+    .from(cashOperations)
+    .where(
+      and(
+        eq(cashOperations.requiresApproval, true),
+        eq(cashOperations.status, 'pending'),
+        eq(cashOperations.type, 'deposit'),
+        eq(cashOperations.branchId, branchId),
+        eq(cashOperations.currency, currency)
+      )
+    );
+  return sumBy(deposits, (deposit) => deposit.amount);
+}
+
 /** Cash in a till is a debit balance, so the report negates the ledger's signs. */
 export async function getTillReport({
   context: { db, clock },
@@ -95,9 +122,10 @@ export async function getTillReport({
 }: Request<'getTillReport'>): Promise<Reply<'getTillReport'>> {
   const branch = requireRow(await db.select().from(branches).where(eq(branches.id, params.id)));
   const till = { account: 'till', ownerId: branch.id, currency } as const;
-  const [earlierTotals, dayTotals] = await Promise.all([
+  const [earlierTotals, dayTotals, pendingDeposits] = await Promise.all([
     sumLedger(db, ['currency'], { ...till, to: addDays(date, -1) }),
     sumLedger(db, ['kind'], { ...till, from: date, to: date }),
+    sumPendingDeposits(db, branch.id, currency),
   ]);
 
   const openingBalance = sumBy(earlierTotals, (total) => -total.amount);
@@ -108,6 +136,7 @@ export async function getTillReport({
     moneyIn,
     moneyOut,
     closingBalance: openingBalance + moneyIn - moneyOut,
+    pendingDeposits,
     movements: dayTotals.map(({ kind, amount, entryCount }) => ({
       kind,
       currency,

@@ -13,7 +13,7 @@ const DATE_LOCALES: LocalizedText = { en: 'en-GB', ar: 'ar-YE-u-nu-latn' };
 
 const STYLES = `
   @page { size: A4; margin: 14mm; }
-  body { font: 12px/1.5 'IBM Plex Sans Arabic', system-ui, sans-serif; color: #17211f; }
+  body { font: 11px/1.5 'IBM Plex Sans Arabic', system-ui, sans-serif; color: #17211f; }
   header { display: flex; justify-content: space-between; margin-bottom: 16px; }
   h1, h2, p { margin: 0; }
   h2 { color: #0b6b59; font-size: 24px; }
@@ -22,7 +22,7 @@ const STYLES = `
   th, td { padding: 6px; border-bottom: 1px solid #e9edec; text-align: start; }
   th { border-bottom: 2px solid #0b6b59; }
   tr > :first-child { white-space: nowrap; }
-  tr > :nth-child(n + 5) { text-align: end; white-space: nowrap; }
+  tr > :nth-child(n + 5) { text-align: right; }
   tbody tr:first-child, tbody tr:last-child { font-weight: bold; }`;
 
 function renderRow(row: TableRow, tag: 'th' | 'td'): string {

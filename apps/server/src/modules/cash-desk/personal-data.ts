@@ -16,7 +16,10 @@ const PENDING_APPROVAL: LocalizedText = {
   ar: 'انتظر حتى تنتهي مراجعة إيداعك النقدي',
 };
 
-/** Includes pickups that were paid to the user's number before it had an account. */
+/**
+ * Includes pickups that were paid to the user's number before it had an account. It reads
+ * `receiver_phone`, so this feature must precede the remittances feature, which erases that column.
+ */
 function involvesUser(user: { id: string; phone: string }): SQL {
   return inArray(
     cashOperations.id,

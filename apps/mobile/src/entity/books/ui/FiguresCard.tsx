@@ -1,5 +1,6 @@
 import type { Currency } from '@qamariya/contracts/money';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Amount, Card, DetailRow, Divider, Text } from '~/shared/ui';
 
@@ -44,9 +45,12 @@ export function FiguresCard({
         </DetailRow>
       ))}
       <Divider />
-      <DetailRow label={total.label} emphasized>
-        <Amount amount={total.amount} currency={currency} adjustsFontSizeToFit className="shrink" />
-      </DetailRow>
+      <View className="flex-row items-center gap-4">
+        <Text variant="label" className="flex-1">
+          {total.label}
+        </Text>
+        <Amount amount={total.amount} currency={currency} />
+      </View>
     </Card>
   );
 }

@@ -42,7 +42,7 @@ export const useMessages = defineMessages({
   paid: { en: 'Paid to the partner', ar: 'دفعة إلى الشريك' },
   received: { en: 'Paid by the partner', ar: 'دفعة من الشريك' },
 
-  checks: { en: 'Ledger checks', ar: 'فحص الدفاتر' },
+  checks: { en: 'Checks', ar: 'الفحص' },
   checksHint: {
     en: 'Every day, each balance is recomputed from its entries, and held money is compared with the open items.',
     ar: 'يُعاد كل يوم حساب الأرصدة من قيودها، وتُطابق المبالغ المحجوزة مع العمليات المفتوحة.',
@@ -53,6 +53,7 @@ export const useMessages = defineMessages({
     en: 'Entries: {{entries}} · Wallets: {{wallets}}',
     ar: 'القيود: {{entries}} · المحافظ: {{wallets}}',
   },
+  openCustomer: { en: 'See the customer', ar: 'عرض العميل' },
   expected: { en: 'Expected', ar: 'المتوقع' },
   actual: { en: 'Found', ar: 'الموجود' },
 });

@@ -5,6 +5,7 @@ import {
   type LedgerDifference,
 } from '@qamariya/contracts/books';
 import { formatReference } from '@qamariya/contracts/text';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -12,7 +13,7 @@ import { LedgerCheckRow } from '~/entity/books';
 import { useEndpointMutation, useEndpointQuery } from '~/shared/api';
 import { useLanguage } from '~/shared/i18n';
 import { QueryView, SubmitFooter } from '~/shared/query';
-import { Amount, Card, DetailRow, showToast, Text, useCommonMessages } from '~/shared/ui';
+import { Amount, Button, Card, DetailRow, showToast, Text, useCommonMessages } from '~/shared/ui';
 
 import { useInvariantLabels, useMessages } from '../model/messages';
 
@@ -39,6 +40,14 @@ function DifferenceCard({ difference }: { difference: LedgerDifference }): React
           <Amount amount={difference[side]} currency={currency} />
         </DetailRow>
       ))}
+      {invariant === 'wallet' && (
+        <Button
+          label={t('openCustomer')}
+          variant="text"
+          compact
+          onPress={() => router.push(`/admin/customers?customer=${subjectId}`)}
+        />
+      )}
     </Card>
   );
 }

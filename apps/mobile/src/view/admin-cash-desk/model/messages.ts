@@ -54,6 +54,10 @@ export const useMessages = defineMessages({
   customer: { en: 'Customer', ar: 'العميل' },
   teller: { en: 'Teller', ar: 'الموظف' },
   decider: { en: 'Second operator', ar: 'الموظف الثاني' },
+  fullIdHint: {
+    en: 'Full ID number, not printed or shared',
+    ar: 'رقم الهوية كاملاً، لا يُطبع ولا يُشارك',
+  },
   print: { en: 'Print', ar: 'طباعة' },
   customerSignature: { en: 'Customer’s signature', ar: 'توقيع العميل' },
   tellerSignature: { en: 'Teller’s signature', ar: 'توقيع أمين الصندوق' },
@@ -72,6 +76,10 @@ export const useMessages = defineMessages({
   search: { en: 'Customer’s name or phone', ar: 'اسم العميل أو رقم هاتفه' },
 
   tillReport: { en: 'Day report', ar: 'يومية الصندوق' },
+  pendingDeposits: {
+    en: 'The till also holds {{amount}} of deposits that await approval.',
+    ar: 'في الصندوق أيضاً {{amount}} من إيداعات تنتظر الاعتماد.',
+  },
   dayOperations: { en: 'Counter operations', ar: 'عمليات الصندوق' },
   treasuryTransfer: { en: 'Treasury transfer', ar: 'تحويل مع الخزينة' },
 });

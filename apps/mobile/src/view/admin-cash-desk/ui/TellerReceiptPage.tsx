@@ -1,6 +1,7 @@
 import { cashDeskEndpoints, type TellerReceipt } from '@qamariya/contracts/cash-desk';
 import { buildPath } from '@qamariya/contracts/http';
 import { router, useLocalSearchParams } from 'expo-router';
+import IdCard from 'lucide-react-native/icons/id-card';
 import Printer from 'lucide-react-native/icons/printer';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Undo from 'lucide-react-native/icons/undo-2';
@@ -51,7 +52,7 @@ function TellerReceiptScreen({ operation }: { operation: TellerReceipt }): React
   const common = useCommonMessages();
   const { formatMoney } = useFormatters();
   const receipt = useTellerReceipt(operation);
-  const { id, amount, currency, actions, depositId, reversalId } = operation;
+  const { id, amount, currency, actions, payeeId, depositId, reversalId } = operation;
   const relatedId = depositId ?? reversalId;
 
   function printReceipt(): Promise<void> {
@@ -71,6 +72,7 @@ function TellerReceiptScreen({ operation }: { operation: TellerReceipt }): React
       }>
       <View className="rounded-3xl bg-white px-4 py-1.5">
         <ListRow icon={Printer} title={t('print')} onPress={printReceipt} />
+        {payeeId && <ListRow icon={IdCard} title={payeeId.number} subtitle={t('fullIdHint')} />}
         {actions.includes('reverse') && <ReversalRow depositId={id} />}
         {relatedId !== null && (
           <ListRow

@@ -13,7 +13,7 @@ import { useEndpointQuery } from '~/shared/api';
 import { CurrencyChips } from '~/shared/form';
 import { useFormatters, useLanguage } from '~/shared/i18n';
 import { QueryView } from '~/shared/query';
-import { Button, IconButton, Screen, Text, useCommonMessages } from '~/shared/ui';
+import { Banner, Button, IconButton, Screen, Text, useCommonMessages } from '~/shared/ui';
 import { SettlementSheet } from '~/widget/settlement';
 
 import { useMessages } from '../model/messages';
@@ -28,14 +28,16 @@ function TillReportScreen({ branch }: { branch: Branch }): ReactNode {
   const common = useCommonMessages();
   const branchMessages = useBranchMessages();
   const language = useLanguage();
-  const { formatDate } = useFormatters();
-  const [date, setDate] = useState(useToday());
+  const { formatDate, formatMoney } = useFormatters();
+  const today = useToday();
+  const [date, setDate] = useState(today);
   const [currency, setCurrency] = useState<Currency>('YER');
   const [isTransferOpen, setIsTransferOpen] = useState(false);
   const query = useEndpointQuery(booksEndpoints.getTillReport, {
     params: { id: branch.id },
     query: { date, currency },
   });
+  const pendingDeposits = query.data?.pendingDeposits ?? 0;
   const branchName = branch.name[language];
 
   function buildFigures(report: TillReport): { figures: Figure[]; total: Figure } {
@@ -79,6 +81,12 @@ function TillReportScreen({ branch }: { branch: Branch }): ReactNode {
           <FiguresCard title={branchName} currency={currency} {...buildFigures(report)} />
         )}
       </QueryView>
+      {date === today && pendingDeposits > 0 && (
+        <Banner
+          tone="amber"
+          message={t('pendingDeposits', { amount: formatMoney(pendingDeposits, currency) })}
+        />
+      )}
       <Button
         label={t('treasuryTransfer')}
         icon={Landmark}

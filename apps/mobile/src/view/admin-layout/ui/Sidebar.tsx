@@ -10,18 +10,35 @@ import { defineMessages } from '~/shared/i18n';
 import { goHome } from '~/shared/lib';
 import { Icon, IconButton, Mark, Text, Touchable, useCommonMessages } from '~/shared/ui';
 
+const OVERVIEW_PATH = '/admin';
+
 const useMessages = defineMessages({
   overview: { en: 'Overview', ar: 'نظرة عامة' },
   myWallet: { en: 'My wallet', ar: 'محفظتي' },
 });
 
-function SidebarLink({
-  section,
-  isActive,
-}: {
-  section: AdminSection;
-  isActive: boolean;
-}): ReactNode {
+function useIsActive(path: string): boolean {
+  const pathname = usePathname();
+  return path === OVERVIEW_PATH ? pathname === path : `${pathname}/`.startsWith(`${path}/`);
+}
+
+function PinnedLink({ section }: { section: AdminSection }): ReactNode {
+  const isActive = useIsActive(section.path);
+  const tone = isActive ? 'white' : 'mint';
+  return (
+    <Touchable
+      onPress={() => router.replace(section.path)}
+      className={clsx('flex-1 items-center gap-1 rounded-xl py-2', isActive && 'bg-white/15')}>
+      <Icon icon={section.icon} size={18} tone={tone} />
+      <Text variant="caption" weight="semibold" tone={tone} align="center">
+        {section.title}
+      </Text>
+    </Touchable>
+  );
+}
+
+function SidebarLink({ section }: { section: AdminSection }): ReactNode {
+  const isActive = useIsActive(section.path);
   const tone = isActive ? 'white' : 'mint';
   const openCount = section.summary?.openCount ?? 0;
   return (
@@ -49,7 +66,6 @@ function SidebarLink({
 export function Sidebar(): ReactNode {
   const t = useMessages();
   const common = useCommonMessages();
-  const pathname = usePathname();
   const groups = useAdminSections();
 
   return (
@@ -69,24 +85,25 @@ export function Sidebar(): ReactNode {
       </View>
       <ScrollView contentContainerClassName="px-3 pb-4">
         <SidebarLink
-          section={{ path: '/admin', icon: LayoutDashboard, title: t('overview') }}
-          isActive={pathname === '/admin'}
+          section={{ path: OVERVIEW_PATH, icon: LayoutDashboard, title: t('overview') }}
         />
-        {groups.map(({ title, sections }) => (
+        {groups.slice(0, -1).map(({ title, sections }) => (
           <View key={title} className="mt-1 border-t border-white/10 pt-2">
             <Text role="heading" variant="caption" tone="mint" className="px-3 opacity-80">
               {title}
             </Text>
             {sections.map((section) => (
-              <SidebarLink
-                key={section.path}
-                section={section}
-                isActive={`${pathname}/`.startsWith(`${section.path}/`)}
-              />
+              <SidebarLink key={section.path} section={section} />
             ))}
           </View>
         ))}
       </ScrollView>
+      {/* The last group has no queues, so it fits in one row that stays visible. */}
+      <View className="flex-row border-t border-white/10 p-2">
+        {groups.at(-1)?.sections.map((section) => (
+          <PinnedLink key={section.path} section={section} />
+        ))}
+      </View>
     </View>
   );
 }

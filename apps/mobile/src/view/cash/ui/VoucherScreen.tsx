@@ -1,4 +1,5 @@
 import { cashEndpoints, type CustomerReceipt } from '@qamariya/contracts/cash-desk';
+import { isolateLtr } from '@qamariya/contracts/language';
 import IdCard from 'lucide-react-native/icons/id-card';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useState } from 'react';
@@ -30,8 +31,8 @@ interface VoucherScreenProps {
   voucher: NonNullable<CustomerReceipt['voucher']>;
 }
 
-function groupDigits(code: string): string {
-  return code.replace(/\d{4}(?=\d)/g, '$& ');
+function formatVoucherCode(code: string): string {
+  return isolateLtr(code.replace(/\d{4}(?=\d)/g, '$& '));
 }
 
 export function VoucherScreen({ withdrawal, voucher }: VoucherScreenProps): ReactNode {
@@ -85,8 +86,8 @@ export function VoucherScreen({ withdrawal, voucher }: VoucherScreenProps): Reac
           <Text variant="caption" tone="muted" align="center">
             {t('voucherCode')}
           </Text>
-          <Text variant="title" align="center" ltr numberOfLines={1} adjustsFontSizeToFit>
-            {groupDigits(voucher.code)}
+          <Text variant="title" align="center" numberOfLines={1} adjustsFontSizeToFit>
+            {formatVoucherCode(voucher.code)}
           </Text>
         </View>
         <Divider />
