@@ -57,6 +57,13 @@ describe('the database', () => {
 });
 
 describe('runTransaction', () => {
+  it('rejects when the body ignores a failed statement', async () => {
+    const transaction = runTransaction(server.context, (tx) =>
+      tx.execute('select 1 / 0').catch(() => undefined)
+    );
+    await expect(transaction).rejects.toThrow('COMMIT ended as ROLLBACK');
+  });
+
   it('rolls back a posting when a deferred write fails before reaching the database', async () => {
     const transaction = runTransaction(server.context, (tx) => {
       postFee(tx, { walletAmount: -10, feeAmount: 10 });
