@@ -26,6 +26,7 @@ import {
   replaceDatabaseName,
 } from '../../dev/server/database';
 import { loadSampleData } from '../../dev/server/sample-data';
+import { startTemporaryServer } from '../../dev/server/temporary-server';
 import { enterPin, getBalances, getField, getText, pressButton } from '../browser/actions';
 import { getLaunchOptions } from '../browser/chromium';
 import { startKannel } from './kannel';
@@ -214,6 +215,47 @@ describe('a backup', () => {
     expect(await restoredAccount.call(mediaEndpoints.getDocument, { params })).toEqual(
       await account.call(mediaEndpoints.getDocument, { params })
     );
+  });
+});
+
+describe('commands', () => {
+  it('rotate-keys leaves documents readable without the old key', async () => {
+    const source = await startTemporaryServer();
+    onTestFinished(() => source.stop());
+    const account = await createAccount(source);
+    const params = await account.call(mediaEndpoints.uploadDocument, {
+      file: await drawIdCard('3'),
+    });
+    const original = await account.call(mediaEndpoints.getDocument, { params });
+    const newKey = randomBytes(32).toString('base64');
+    const environment = getEnvironment(source.options);
+
+    await startServerCommand(
+      { ...environment, ENCRYPTION_KEYS: `${newKey},${environment.ENCRYPTION_KEYS}` },
+      'rotate-keys'
+    ).exitCode;
+
+    const { call } = connectAccount(
+      await startServer(source.options, { ENCRYPTION_KEYS: newKey }),
+      account
+    );
+    expect(await call(mediaEndpoints.getDocument, { params })).toEqual(original);
+  });
+
+  it('reset-operator-pin prints a PIN and ends the sessions', async () => {
+    const operator = await createAccount(devServer, { roles: ['operator'] });
+    const command = startServerCommand(
+      getEnvironment(devServer.options),
+      'reset-operator-pin',
+      '--phone',
+      operator.phone
+    );
+    await command.exitCode;
+
+    expect(command.output).toMatch(/PIN is \d{6}/);
+    await expect(operator.call(identityEndpoints.getProfile)).rejects.toMatchObject({
+      status: 401,
+    });
   });
 });
 

@@ -6,6 +6,8 @@ import { createErrorMap } from '@qamariya/contracts/validation';
 import { z } from 'zod';
 
 import { formatLedgerReport, verifyLedger } from '#modules/books';
+import { resetOperatorPin } from '#modules/identity';
+import { reencryptStoredData } from '#modules/privacy';
 import { createOperator } from '#modules/registration';
 import { type Context, generateCode, hashSha256 } from '#platform';
 
@@ -56,5 +58,13 @@ export const COMMANDS: Record<string, Command> = {
       name: nameSchema,
     });
     return issuePin((pinDigest) => createOperator(context, { phone, fullName: name, pinDigest }));
+  },
+  'reset-operator-pin'(context, _config, commandArguments) {
+    const { phone } = parseOptions(commandArguments, { phone: phoneSchema });
+    return issuePin((pinDigest) => resetOperatorPin(context, { phone, pinDigest }));
+  },
+  async 'rotate-keys'(context) {
+    const { valueCount, fileCount } = await reencryptStoredData(context);
+    console.log(`Re-encrypted values: ${valueCount}. Re-encrypted files: ${fileCount}.`);
   },
 };
