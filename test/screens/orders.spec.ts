@@ -5,6 +5,7 @@ import { refundEndpoints, refundQueue } from '@qamariya/contracts/refunds';
 import { createSampleOrder } from '../../dev/server/sample-data/order-steps';
 import { createAccount, getText, pressButton } from '../browser';
 import { buildCartLine, restoreCart } from '../browser/cart';
+import { requestRefund } from '../harness/orders';
 import { defineScreen } from './capture';
 
 const createBuyer = ({ server }) => createAccount(server);
@@ -108,6 +109,15 @@ defineScreen('order-delivered', {
 defineScreen('refund-request', {
   as: 'regular',
   path: async (sample) => `/refunds/new?orderId=${(await createDeliveredOrder(sample)).id}`,
+});
+defineScreen('shop-dashboard-debt', {
+  as: 'trader',
+  async path(sample) {
+    const { regular, operator } = sample.people;
+    const refund = await requestRefund(regular, await createDeliveredOrder(sample));
+    await operator.call(refundQueue.approve, { params: refund });
+    return '/shop';
+  },
 });
 defineScreen('checkout-placed', {
   as: 'regular',

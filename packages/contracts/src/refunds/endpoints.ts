@@ -9,6 +9,7 @@ import {
   pageQuerySchema,
 } from '../http';
 import { paymentFields } from '../ledger';
+import { formatMoney } from '../money';
 import { createLinesSchema, lineQuantitySchema, orderLineSchema, orderSchema } from '../orders';
 import { defineQueue, reasonSchema } from '../queues';
 import { timestampSchema } from '../time';
@@ -106,6 +107,14 @@ export const refundRefusals = {
     en: 'This is more than what is left to refund in the order',
     ar: 'الكمية أكبر من المتبقي القابل للاسترداد في الطلب',
   }),
+  exceedsCash: defineRefusal(
+    'refund_exceeds_cash',
+    422,
+    ({ remaining }: { remaining: number }) => ({
+      en: `A refund cannot exceed the cash that you paid. ${formatMoney(remaining, 'YER', 'en')} of it remains`,
+      ar: `لا يمكن استرداد أكثر مما دفعته نقداً. المتبقي منه ${formatMoney(remaining, 'YER', 'ar')}`,
+    })
+  ),
   orderUnsettled: defineRefusal('order_unsettled', 409, {
     en: 'This order’s cash must be settled before it can be refunded',
     ar: 'يجب استكمال مبلغ هذا الطلب قبل ردّه',

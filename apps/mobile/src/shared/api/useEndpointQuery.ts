@@ -48,9 +48,10 @@ export function useCommonQueryOptions({
 export function setEndpointData<E extends Endpoint>(
   endpoint: E,
   input: EndpointInput<E>,
-  reply: EndpointReply<E>
+  reply: EndpointReply<E>,
+  updatedAt?: number
 ): void {
-  queryClient.setQueryData<unknown>([endpoint.path, input], reply);
+  queryClient.setQueryData<unknown>([endpoint.path, input], reply, { updatedAt });
 }
 
 /** Changes the cached reply of a query, if there is one. */

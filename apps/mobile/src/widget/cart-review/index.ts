@@ -1,3 +1,3 @@
-export { type CartReview, useCartReview } from './model/useCartReview';
+export { useCartReview } from './model/useCartReview';
 export { CartShopCard } from './ui/CartShopCard';
 export { EmptyCart } from './ui/EmptyCart';

@@ -100,6 +100,11 @@ describe('a refund request', () => {
     await expect(requestUnits(2)).rejects.toMatchObject({ code: 'refund_exceeds_order' });
   });
 
+  it('is refused for more than the cash that was collected', async () => {
+    order = await sellUnits(2, { codCollected: 200 });
+    await expect(requestUnits(2)).rejects.toMatchObject({ code: 'refund_exceeds_cash' });
+  });
+
   it('is refused with another user’s photo', async () => {
     const photo = await trader.call(mediaEndpoints.uploadPhoto, { file: await drawIdCard('1') });
     await expect(requestRefund(buyer, order, { photos: [photo.id] })).rejects.toMatchObject({
@@ -168,7 +173,8 @@ describe('a refund that the trader agrees to', () => {
   });
 
   it('waits until short cash is settled', async () => {
-    const refund = await requestRefund(buyer, await sellUnits(1, { codCollected: 100 }));
+    order = await sellUnits(2, { codCollected: 200 });
+    const refund = await requestUnits(1);
     await expect(agreeToRefund(refund)).rejects.toMatchObject({ code: 'order_unsettled' });
   });
 

@@ -48,8 +48,10 @@ export function requestRefund({
 
     const items = selectRequestedLines(refundable.items, body.items);
     const amount = sumLines(items);
-    // An order has one open request at most, so the share cannot change before it is paid.
     const previousAmount = sumLines(order.items) - sumLines(refundable.items);
+    if (order.codCollected !== null && previousAmount + amount > order.codCollected)
+      throw refundRefusals.exceedsCash({ remaining: order.codCollected - previousAmount });
+    // An order has one open request at most, so the share cannot change before it is paid.
     const traderShare = amount - calculateCommissionReversal(order, previousAmount, amount);
 
     await attachFiles(tx, { ownerId: order.buyerId, visibility: 'public' }, body.photos);

@@ -25,8 +25,8 @@ export function useOrder(id: string): EndpointQuery<typeof orderEndpoints.get> {
 }
 
 /** Lets the order's screen open without waiting for a request. */
-export function cacheOrder(order: Order): void {
-  setEndpointData(orderEndpoints.get, { params: { id: order.id } }, order);
+export function cacheOrder(order: Order, updatedAt?: number): void {
+  setEndpointData(orderEndpoints.get, { params: { id: order.id } }, order, updatedAt);
 }
 
 export function useOrderUpdate(

@@ -31,17 +31,6 @@ export const useOrderMessages = defineMessages({
       other: '{{title}} و{{count}} منتج آخر',
     },
   },
-  stockLeft: {
-    en: { zero: 'Out of stock', one: 'Only 1 left', other: 'Only {{count}} left' },
-    ar: {
-      zero: 'نفدت الكمية',
-      one: 'بقيت قطعة واحدة فقط',
-      two: 'بقيت قطعتان فقط',
-      few: 'بقيت {{count}} قطع فقط',
-      many: 'بقيت {{count}} قطعة فقط',
-      other: 'بقيت {{count}} قطعة فقط',
-    },
-  },
   noOrders: { en: 'No orders here', ar: 'لا توجد طلبات هنا' },
   accept: { en: 'Accept', ar: 'قبول' },
   decline: { en: 'Decline', ar: 'اعتذار' },

@@ -27,8 +27,15 @@ function describeLine({ title, optionName, qty }: OrderLine, language: Language)
   return qty > 1 ? `${qty} × ${name}` : name;
 }
 
+interface OrderCardProps {
+  order: Order;
+  /** The `dataUpdatedAt` of the list. */
+  updatedAt: number;
+  children?: ReactNode;
+}
+
 /** An order in a list. A trader can answer it in place. */
-export function OrderCard({ order, children }: { order: Order; children?: ReactNode }): ReactNode {
+export function OrderCard({ order, updatedAt, children }: OrderCardProps): ReactNode {
   const t = useOrderMessages();
   const language = useLanguage();
   const { formatRecent } = useFormatters();
@@ -38,7 +45,7 @@ export function OrderCard({ order, children }: { order: Order; children?: ReactN
   const detail = isTrader ? t(order.payMethod) : isolateText(order.shopName, language);
 
   function openOrder(): void {
-    cacheOrder(order);
+    cacheOrder(order, updatedAt);
     router.push(`/orders/${order.id}`);
   }
 

@@ -22,7 +22,9 @@ export function OrderList({ renderDetails, ...list }: OrderListProps): ReactNode
       getKey={(order) => order.id}
       renderItem={(order) => (
         <View className="py-1.5">
-          <OrderCard order={order}>{renderDetails?.(order)}</OrderCard>
+          <OrderCard order={order} updatedAt={list.query.dataUpdatedAt}>
+            {renderDetails?.(order)}
+          </OrderCard>
         </View>
       )}
     />

@@ -9,6 +9,9 @@ export function useMyShop(): EndpointQuery<typeof shopEndpoints.getMine> {
   return useEndpointQuery(
     shopEndpoints.getMine,
     {},
-    { getPollInterval: (reply) => reply?.shop?.status === 'pending' && PENDING_POLL_INTERVAL_MS }
+    {
+      persist: true,
+      getPollInterval: (reply) => reply?.shop?.status === 'pending' && PENDING_POLL_INTERVAL_MS,
+    }
   );
 }

@@ -32,7 +32,7 @@ export function useCheckout(): {
   const payment = usePayment(orderEndpoints.create, {
     onSuccess({ checkoutId, ...page }) {
       setEndpointData(orderEndpoints.list, getCheckoutInput(checkoutId), page);
-      page.items.forEach(cacheOrder);
+      for (const order of page.items) cacheOrder(order);
     },
   });
 

@@ -70,7 +70,7 @@ export function OrderPlacedPage(): ReactNode {
         </Text>
       </View>
       {orders.map((order) => (
-        <OrderCard key={order.id} order={order} />
+        <OrderCard key={order.id} order={order} updatedAt={checkout.dataUpdatedAt} />
       ))}
     </Screen>
   );

@@ -11,6 +11,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 
 import { useOrderMessages } from '~/entity/order';
+import { useProductMessages } from '~/entity/product';
 import { useFormatters, useLanguage } from '~/shared/i18n';
 import { Photo } from '~/shared/photo';
 import { Amount, ListRow, Section } from '~/shared/ui';
@@ -71,7 +72,7 @@ function ProductSection({ title, products }: ProductSectionProps): ReactNode {
 
 export function ProductSections({ dashboard }: { dashboard: ShopDashboard }): ReactNode {
   const t = useMessages();
-  const orderText = useOrderMessages();
+  const productText = useProductMessages();
   const { formatMoney } = useFormatters();
   return (
     <>
@@ -86,7 +87,9 @@ export function ProductSections({ dashboard }: { dashboard: ShopDashboard }): Re
         title={t('lowStock')}
         products={dashboard.lowStock.map((product) => ({
           ...product,
-          subtitle: orderText('stockLeft', { count: product.stock }),
+          subtitle: productText(product.stock === 0 ? 'outOfStock' : 'unitsLeft', {
+            count: product.stock,
+          }),
         }))}
       />
     </>

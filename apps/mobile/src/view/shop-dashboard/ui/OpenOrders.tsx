@@ -38,7 +38,7 @@ export function OpenOrders({ query, status, onStatusChange }: OpenOrdersProps): 
               <Banner title={orderText('noOrders')} message={t('noOrdersHint')} />
             )}
             {items.map((order) => (
-              <OrderCard key={order.id} order={order} />
+              <OrderCard key={order.id} order={order} updatedAt={query.dataUpdatedAt} />
             ))}
             {nextCursor && (
               <Button

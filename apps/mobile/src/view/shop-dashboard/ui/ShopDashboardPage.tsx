@@ -1,10 +1,11 @@
-import { type Shop, shopEndpoints } from '@qamariya/contracts/catalog';
+import type { Shop } from '@qamariya/contracts/catalog';
 import { orderEndpoints, type OrderStatus } from '@qamariya/contracts/orders';
 import { refundEndpoints } from '@qamariya/contracts/refunds';
 import { Redirect, router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
+import { useMyShop } from '~/entity/shop';
 import { queryClient, useEndpointQuery } from '~/shared/api';
 import { OfflineBanner, QueryView } from '~/shared/query';
 import { Badge, Banner, Button, Screen } from '~/shared/ui';
@@ -30,7 +31,7 @@ function ShopBadge({ shop }: { shop: Shop }): ReactNode {
 export function ShopDashboardPage(): ReactNode {
   const t = useMessages();
   const [status, setStatus] = useState<OrderStatus>('placed');
-  const shopQuery = useEndpointQuery(shopEndpoints.getMine, {}, { persist: true });
+  const shopQuery = useMyShop();
   const dashboard = useDashboard();
   const orders = useEndpointQuery(
     orderEndpoints.listForShop,

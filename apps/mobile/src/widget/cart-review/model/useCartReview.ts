@@ -25,7 +25,7 @@ export interface ReviewedShop {
   terms?: Quote['deliveries'][number]['terms'];
 }
 
-export interface CartReview {
+interface CartReview {
   items: CartItem[];
   shops: ReviewedShop[];
   goodsTotal: number;

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { type CartLine, removeFromCart, updateCartLine } from '~/entity/cart';
-import { useOrderMessages } from '~/entity/order';
+import { useProductMessages } from '~/entity/product';
 import { useFormatters } from '~/shared/i18n';
 import { Banner, Button } from '~/shared/ui';
 
@@ -20,7 +20,7 @@ export function LineChangePrompt({
   change: LineChange;
 }): ReactNode {
   const t = useMessages();
-  const orderText = useOrderMessages();
+  const productText = useProductMessages();
   const { formatMoney } = useFormatters();
   const { cause, qty, price } = change;
 
@@ -38,7 +38,7 @@ export function LineChangePrompt({
         icon={TriangleAlert}
         message={
           cause === 'shortage'
-            ? orderText('stockLeft', { count: qty })
+            ? productText(qty === 0 ? 'outOfStock' : 'unitsLeft', { count: qty })
             : t(cause, { oldPrice: formatMoney(line.price), newPrice: formatMoney(price) })
         }
       />
