@@ -10,7 +10,7 @@ import {
   test,
 } from '../browser';
 
-test('an operator finds and freezes a customer, and the audit log records it', async ({
+test('an operator finds and manages a customer, and the audit log records it', async ({
   openApp,
   server,
 }) => {
@@ -32,6 +32,10 @@ test('an operator finds and freezes a customer, and the audit log records it', a
   await getField(page, 'Reason').fill('Phone reported stolen');
   await pressButton(getSheet(page), 'Confirm');
   await expect(getText(page, 'The wallets are frozen')).toBeVisible();
+
+  await page.getByRole('switch', { name: 'Trader' }).click();
+  await pressButton(getSheet(page), 'Confirm');
+  await expect(getText(page, 'A trader needs an approved shop')).toBeVisible();
 
   await pressButton(page, 'Audit log');
   await page.getByRole('searchbox', { name: /^Action/ }).fill('stolen');

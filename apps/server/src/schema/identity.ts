@@ -46,7 +46,9 @@ export const users = pgTable(
       .on(table.phone)
       .where(sql`${table.closedAt} is null`),
     index().using('gin', table.foldedName.op('gin_trgm_ops'), table.phone.op('gin_trgm_ops')),
-    index().using('gin', table.roles),
+    index('users_extra_roles_index')
+      .on(table.id)
+      .where(sql`cardinality(${table.roles}) > 1`),
   ]
 );
 

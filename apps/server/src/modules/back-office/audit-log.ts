@@ -1,13 +1,14 @@
 import type { auditEndpoints } from '@qamariya/contracts/audit';
 import { foldText } from '@qamariya/contracts/text';
 import { addDays, getAdenDayStart } from '@qamariya/contracts/time';
-import { and, desc, eq, gte, ilike, like, lt, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, ilike, inArray, like, lt, or, type SQL } from 'drizzle-orm';
 
-import { buildUserSearch, selectUserName } from '#modules/identity';
+import { buildUserSearch, holdsRole, selectUserName } from '#modules/identity';
 import {
   buildContainsPattern,
   buildTimeCursorFilter,
   buildTimePage,
+  type Database,
   type RouteReply,
   type RouteRequest,
 } from '#platform';
@@ -16,14 +17,22 @@ import { users } from '#schema/identity';
 
 type ListAudit = typeof auditEndpoints.list;
 
-function buildSearchFilter(searchText: string): SQL | undefined {
-  // Unlike `in (subquery)`, `= any(array(subquery))` can use an index inside an OR.
-  const userIds = sql`array(select ${users.id} from ${users} where ${buildUserSearch(searchText)})`;
+const MAX_MATCHED_USER_COUNT = 1000;
+
+/** Users are matched in a query of their own. With a subquery, PostgreSQL scans the whole log. */
+async function buildSearchFilter(db: Database, searchText: string): Promise<SQL | undefined> {
+  const matchedUsers = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(buildUserSearch(searchText))
+    .orderBy(desc(holdsRole('operator')))
+    .limit(MAX_MATCHED_USER_COUNT);
+  const userIds = matchedUsers.map(({ id }) => id);
   return or(
     like(auditEvents.foldedSummary, buildContainsPattern(foldText(searchText))),
     ilike(auditEvents.detail, buildContainsPattern(searchText)),
-    sql`${auditEvents.operatorId} = any(${userIds})`,
-    sql`${auditEvents.subjectUserId} = any(${userIds})`
+    inArray(auditEvents.operatorId, userIds),
+    inArray(auditEvents.subjectUserId, userIds)
   );
 }
 
@@ -55,7 +64,7 @@ export async function searchAuditLog({
     .from(auditEvents)
     .where(
       and(
-        q ? buildSearchFilter(q) : undefined,
+        q ? await buildSearchFilter(context.db, q) : undefined,
         userId ? or(eq(operatorId, userId), eq(subjectUserId, userId)) : undefined,
         date ? buildDateFilter(date) : undefined,
         buildTimeCursorFilter(auditEvents, cursor)

@@ -1,9 +1,9 @@
 import type { customerEndpoints, CustomerSummary } from '@qamariya/contracts/customers';
 import type { Page } from '@qamariya/contracts/http';
 import { normalizeTrackingCode } from '@qamariya/contracts/text';
-import { and, arrayContains, desc, eq, isNull, lt, or } from 'drizzle-orm';
+import { and, desc, eq, isNull, lt, or } from 'drizzle-orm';
 
-import { buildUserSearch, matchesPhone } from '#modules/identity';
+import { buildUserSearch, holdsRole, matchesPhone } from '#modules/identity';
 import { buildPage, buildSinglePage, type Database, type RouteRequest } from '#platform';
 import { users } from '#schema/identity';
 import { remittances } from '#schema/remittances';
@@ -52,7 +52,7 @@ export async function searchCustomers({
       and(
         isNull(users.closedAt),
         buildUserSearch(q),
-        role ? arrayContains(users.roles, [role]) : undefined,
+        role ? holdsRole(role) : undefined,
         cursor ? lt(users.id, cursor) : undefined
       )
     )

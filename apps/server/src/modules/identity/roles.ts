@@ -1,10 +1,15 @@
 import type { Role } from '@qamariya/contracts/http';
-import { and, arrayContains, eq, ne, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { Transaction } from '#platform';
 import { users } from '#schema/identity';
 
 import { getUser } from './users';
+
+/** The first condition is that of the partial index `users_extra_roles_index`. */
+export function holdsRole(role: Exclude<Role, 'subscriber'>): SQL {
+  return sql`(cardinality(${users.roles}) > 1 and ${arrayContains(users.roles, [role])})`;
+}
 
 export function revokeRole(tx: Transaction, userId: string, role: Role): void {
   tx.defer(
@@ -23,7 +28,7 @@ export async function isLastOperator(tx: Transaction, userId: string): Promise<b
   await tx.execute(sql`select pg_advisory_xact_lock(hashtext('qamariya.operators'))`);
   const otherOperatorCount = await tx.$count(
     users,
-    and(arrayContains(users.roles, ['operator']), ne(users.id, userId))
+    and(holdsRole('operator'), ne(users.id, userId))
   );
   return otherOperatorCount === 0;
 }

@@ -21,11 +21,11 @@ const STATUS_TONES: Record<ActivityStatus, ForegroundTone> = {
 
 interface ActivityRowProps {
   item: ActivityItem;
-  /** Set to false for the activity of another user, whose receipts only they can open. */
-  opensDetails?: boolean;
+  /** Replaces opening the movement's own screen. */
+  onPress?: () => void;
 }
 
-export function ActivityRow({ item, opensDetails = true }: ActivityRowProps): ReactNode {
+export function ActivityRow({ item, onPress }: ActivityRowProps): ReactNode {
   const getTitle = useActivityTitles();
   const getStatusLabel = useActivityStatusLabels();
   const language = useLanguage();
@@ -40,7 +40,7 @@ export function ActivityRow({ item, opensDetails = true }: ActivityRowProps): Re
       tone={tone}
       title={getTitle(item.kind, { name: isolateText(item.counterparty ?? '', language) })}
       subtitle={formatRecent(item.createdAt)}
-      onPress={opensDetails ? () => router.push(buildPath(path, item)) : undefined}
+      onPress={onPress ?? (() => router.push(buildPath(path, item)))}
       trailing={
         <View className="items-end">
           <Amount

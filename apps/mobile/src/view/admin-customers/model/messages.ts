@@ -15,6 +15,7 @@ export const useMessages = defineMessages({
   activity: { en: 'Activity', ar: 'العمليات' },
   devices: { en: 'Devices', ar: 'الأجهزة' },
   audit: { en: 'Log', ar: 'السجل' },
+  activityDetails: { en: 'Transaction details', ar: 'تفاصيل العملية' },
   noActivity: { en: 'No activity yet', ar: 'لا توجد عمليات بعد' },
   noDevices: { en: 'No device is recorded', ar: 'لا توجد أجهزة مسجّلة' },
   identity: { en: 'Identity', ar: 'توثيق الهوية' },

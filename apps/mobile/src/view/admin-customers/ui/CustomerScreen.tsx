@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActivityRow } from '~/entity/activity';
 import { AuditList } from '~/entity/audit';
 import { DeviceRow } from '~/entity/user';
 import { useEndpointList, useEndpointQuery } from '~/shared/api';
@@ -12,21 +11,9 @@ import { AdminScreen, ChipGroup, EmptyState } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
 import { CustomerAccount } from './CustomerAccount';
+import { CustomerActivity } from './CustomerActivity';
 
 const SECTIONS = ['account', 'activity', 'devices', 'audit'] as const;
-
-function CustomerActivity({ id }: { id: string }): ReactNode {
-  const t = useMessages();
-  const activity = useEndpointList(customerEndpoints.listActivity, { params: { id } });
-  return (
-    <PagedList
-      query={activity}
-      getKey={(item) => item.kind + item.id}
-      renderItem={(item) => <ActivityRow item={item} opensDetails={false} />}
-      empty={<EmptyState title={t('noActivity')} />}
-    />
-  );
-}
 
 function CustomerDevices({ id }: { id: string }): ReactNode {
   const t = useMessages();
