@@ -1,5 +1,5 @@
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
-import type { PoolClient, QueryResult } from 'pg';
+import type { PoolClient } from 'pg';
 
 import type { Context } from '../context';
 import { type Database, wrapClient } from './connection';
@@ -42,12 +42,6 @@ function getExecutor(client: PoolClient): NodePgDatabase {
   return executor;
 }
 
-/** PostgreSQL answers COMMIT with ROLLBACK, and no error, when an earlier statement failed. */
-function assertCommitted({ command }: QueryResult): void {
-  if (command !== 'COMMIT')
-    throw new Error(`COMMIT ended as ${command}: the body ignored a failed statement`);
-}
-
 async function attemptTransaction<Result>(
   context: Context,
   body: (tx: Transaction) => Promise<Result> | Result
@@ -64,9 +58,11 @@ async function attemptTransaction<Result>(
     // A write that fails in the client never reaches PostgreSQL and so cannot abort the
     // transaction there. Its rejection is visible once pending microtasks have run.
     await new Promise((resolve) => process.nextTick(resolve));
-    if (writeErrors.length === 0) defer(client.query(COMMIT).then(assertCommitted));
-    await Promise.all(pendingWrites);
     if (writeErrors.length > 0) throw writeErrors[0];
+
+    // PostgreSQL answers COMMIT with ROLLBACK, and no error, when an earlier statement failed.
+    const { command } = await client.query(COMMIT);
+    if (command !== 'COMMIT') throw new Error(`COMMIT ended as ${command}`);
   }
 
   async function commitAndThrow(error: Error): Promise<never> {
