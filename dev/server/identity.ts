@@ -46,7 +46,7 @@ export async function signIn(
   return { ...account, token, call: createApiClient(server.url, token) };
 }
 
-/** Submits a full application. Its files and document number differ for each account. */
+/** Submits a full application. Its files and document number are derived from the account. */
 export async function submitApplication(
   { id, phone, fullName, call }: DevAccount,
   { faceIcon, ...items }: Partial<ItemValues> & { faceIcon?: string } = {}

@@ -67,6 +67,15 @@ defineScreen('verification-photo', {
   path,
   prepare: previewPhoto,
 });
+defineScreen('verification-review', {
+  as: createApplicantToRedo('document'),
+  path,
+  async prepare({ page, pick }) {
+    await startRedo({ page, pick });
+    await pressButton(page, pick('Continue', 'متابعة'));
+    await getButton(page, pick('Send for review', 'أرسل للمراجعة')).waitFor();
+  },
+});
 
 defineScreen('recover', { path: '/recover' });
 defineScreen('privacy-notice', { path: '/privacy-notice' });

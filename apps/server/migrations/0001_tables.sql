@@ -809,6 +809,7 @@ CREATE INDEX "ads_end_index" ON "ads" USING btree ("end") WHERE "ads"."closed_at
 CREATE INDEX "audit_events_created_at_id_index" ON "audit_events" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_events_subject_user_id_created_at_index" ON "audit_events" USING btree ("subject_user_id","created_at");--> statement-breakpoint
 CREATE INDEX "audit_events_operator_id_created_at_index" ON "audit_events" USING btree ("operator_id","created_at");--> statement-breakpoint
+CREATE INDEX "audit_events_ref_id_index" ON "audit_events" USING btree ("ref_id") WHERE "audit_events"."detail" is not null;--> statement-breakpoint
 CREATE INDEX "audit_events_folded_summary_detail_index" ON "audit_events" USING gin ("folded_summary" gin_trgm_ops,"detail" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "bill_payments_user_id_kind_created_at_id_index" ON "bill_payments" USING btree ("user_id","kind","created_at","id");--> statement-breakpoint
 CREATE INDEX "bill_payments_account_no_index" ON "bill_payments" USING btree ("account_no");--> statement-breakpoint
@@ -910,6 +911,7 @@ CREATE INDEX "remittances_open_case_index" ON "remittances" USING btree ("id") W
 CREATE INDEX "reports_status_id_index" ON "reports" USING btree ("status","id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_publisher_id_index" ON "reports" USING btree ("publisher_id");--> statement-breakpoint
+CREATE INDEX "reports_product_id_index" ON "reports" USING btree ("product_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_target_id_reporter_id_index" ON "reports" USING btree ("target_id","reporter_id") WHERE "reports"."status" = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "reviews_author_id_product_id_index" ON "reviews" USING btree ("author_id","product_id");--> statement-breakpoint
 CREATE INDEX "reviews_product_id_id_index" ON "reviews" USING btree ("product_id","id");--> statement-breakpoint

@@ -73,8 +73,8 @@ export interface PersonalDataPolicy {
   tables: PgTable[];
   exportData(executor: Executor, user: DataSubject, keyring: Keyring): Promise<unknown>;
   listClosureBlockers?(tx: Transaction, user: DataSubject): Promise<ClosureBlocker[]>;
-  /** The ids, besides the user's own, by which other users' stored replies refer to the user. */
-  listAliasIds?(tx: Transaction, user: DataSubject): Promise<string[]>;
+  /** Lists records shared with other users. Erasure redacts their stored replies and audit details. */
+  listSharedRecords?(tx: Transaction, user: DataSubject): Promise<{ id: string }[]>;
   /** Omitted only when `tables` hold nothing but the anonymous user id and amounts. */
   eraseData?(tx: Transaction, user: DataSubject): Promise<unknown>;
 }

@@ -1,4 +1,5 @@
 import type { LocalizedText } from '@qamariya/contracts/language';
+import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { timestampColumn } from './columns';
@@ -25,6 +26,9 @@ export const auditEvents = pgTable(
     index().on(table.createdAt, table.id),
     index().on(table.subjectUserId, table.createdAt),
     index().on(table.operatorId, table.createdAt),
+    index()
+      .on(table.refId)
+      .where(sql`${table.detail} is not null`),
     index().using('gin', table.foldedSummary.op('gin_trgm_ops'), table.detail.op('gin_trgm_ops')),
   ]
 );

@@ -67,6 +67,7 @@ export const reports = pgTable(
     index().on(table.status, table.id),
     index().on(table.reporterId),
     index().on(table.publisherId),
+    index().on(table.productId),
     uniqueIndex()
       .on(table.targetId, table.reporterId)
       .where(sql`${table.status} = 'pending'`),

@@ -2,6 +2,7 @@ import type { Feature } from '#platform';
 
 import { personalData } from './personal-data';
 
+export { eraseAuditDetails } from './personal-data';
 export { type AuditEvent, recordAudit } from './record-audit';
 
 export const auditFeature: Feature = { personalData };

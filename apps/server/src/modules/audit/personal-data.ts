@@ -1,7 +1,18 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
-import type { PersonalDataPolicy } from '#platform';
+import type { PersonalDataPolicy, Transaction } from '#platform';
 import { auditEvents } from '#schema/audit';
+
+/** Erases the free text of the events about the given records, whoever their subject is. */
+export function eraseAuditDetails(tx: Transaction, refIds: readonly string[]): void {
+  const matchesRecord = sql`${auditEvents.refId} = any(${sql.param(refIds)})`;
+  tx.defer(
+    tx
+      .update(auditEvents)
+      .set({ detail: null })
+      .where(and(matchesRecord, isNotNull(auditEvents.detail)))
+  );
+}
 
 export const personalData: PersonalDataPolicy = {
   name: 'operator-actions',

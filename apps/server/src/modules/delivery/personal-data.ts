@@ -82,6 +82,13 @@ export const personalData: PersonalDataPolicy = {
 
   listClosureBlockers: (tx, user) => listCourierBlockers(tx, user.id),
 
+  listSharedRecords: (tx, user) =>
+    tx
+      .select({ id: exceptions.id })
+      .from(exceptions)
+      .innerJoin(orders, eq(orders.id, exceptions.orderId))
+      .where(eq(orders.buyerId, user.id)),
+
   async eraseData(tx, user) {
     // Attempt notes and proof photos describe the buyer and their home.
     const purchaseIds = tx

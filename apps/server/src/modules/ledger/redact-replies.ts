@@ -1,4 +1,4 @@
-import { and, eq, like, or, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { defineJob, enqueueJob, type Transaction } from '#platform';
 import { idempotencyRecords as records } from '#schema/ledger';
@@ -17,14 +17,9 @@ export const redactRepliesJob = defineJob<{ ciphertext: string }>({
   maxAttempts: 25,
   async run({ db, keyring }, { ciphertext }) {
     const identifiers = keyring.decrypt(Buffer.from(ciphertext, 'base64')).toString().split(' ');
-    const matchingRecords = await db
-      .select()
-      .from(records)
-      .where(
-        or(
-          ...identifiers.map((identifier) => like(sql`${records.reply}::text`, `%"${identifier}"%`))
-        )
-      );
+    const matchingRecords = await db.select().from(records)
+      .where(sql`exists (select from unnest(string_to_array(${records.reply}::text, '"')) quoted_text
+        where quoted_text = any(${sql.param(identifiers)}))`);
 
     for (const { userId, key, reply } of matchingRecords) {
       await db

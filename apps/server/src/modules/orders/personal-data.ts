@@ -1,5 +1,5 @@
 import { formatMoney } from '@qamariya/contracts/money';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull, or } from 'drizzle-orm';
 
 import type { ClosureBlocker, PersonalDataPolicy } from '#platform';
 import { addresses, debtPayments, orders, traderDebts } from '#schema/orders';
@@ -65,6 +65,12 @@ export const personalData: PersonalDataPolicy = {
       });
     return blockers;
   },
+
+  listSharedRecords: (tx, user) =>
+    tx
+      .select({ id: orders.id })
+      .from(orders)
+      .where(or(eq(orders.buyerId, user.id), eq(orders.traderId, user.id))),
 
   eraseData: (tx, user) =>
     Promise.all([

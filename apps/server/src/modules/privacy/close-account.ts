@@ -1,6 +1,7 @@
 import type { Language, LocalizedText } from '@qamariya/contracts/language';
 import type { DeletionBlocker } from '@qamariya/contracts/privacy';
 
+import { eraseAuditDetails } from '#modules/audit';
 import type { LockedUser } from '#modules/identity';
 import { enqueueReplyRedaction, lockWallets } from '#modules/ledger';
 import { enqueueSms } from '#modules/notices';
@@ -30,16 +31,20 @@ export async function listBlockers(
 
 async function eraseUser(tx: Transaction, policies: Policies, user: LockedUser): Promise<void> {
   const phones = [user.phone, ...(await listFormerPhones(tx, user.id))];
-  const aliasIds = await Promise.all(
-    policies.map(async (policy) => policy.listAliasIds?.(tx, user) ?? [])
-  );
+  const sharedRecordIds = new Set<string>();
+  for (const phone of phones) {
+    const subject = { id: user.id, phone };
+    for (const policy of policies) {
+      for (const { id } of (await policy.listSharedRecords?.(tx, subject)) ?? [])
+        sharedRecordIds.add(id);
+      await policy.eraseData?.(tx, subject);
+    }
+  }
+
   // A bill payment holds a Yemeni number without its calling code.
   const accountNumbers = phones.map((phone) => phone.replace(YEMEN_CALLING_CODE, ''));
-  enqueueReplyRedaction(tx, [user.id, ...aliasIds.flat(), ...phones, ...accountNumbers]);
-
-  for (const phone of phones) {
-    for (const policy of policies) await policy.eraseData?.(tx, { id: user.id, phone });
-  }
+  enqueueReplyRedaction(tx, [user.id, ...phones, ...accountNumbers, ...sharedRecordIds]);
+  eraseAuditDetails(tx, [...sharedRecordIds]);
 }
 
 /**

@@ -53,6 +53,9 @@ export const personalData: PersonalDataPolicy = {
     return refundableSaleCount > 0 ? [...blockers, REFUNDABLE_SALES] : blockers;
   },
 
+  listSharedRecords: (tx, user) =>
+    tx.select({ id: refunds.id }).from(refunds).where(involvesUser(user.id)),
+
   eraseData: (tx, user) =>
     Promise.all([
       tx

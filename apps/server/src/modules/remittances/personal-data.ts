@@ -1,4 +1,4 @@
-import { and, eq, not, or } from 'drizzle-orm';
+import { and, eq, not, or, type SQL } from 'drizzle-orm';
 
 import type { ClosureBlocker, PersonalDataPolicy } from '#platform';
 import { remittances } from '#schema/remittances';
@@ -23,6 +23,10 @@ function describeBlocker(remittance: RemittanceRow, userId: string): ClosureBloc
           ar: `استلم الحوالة المرسلة إليك بمبلغ ${amount.ar}`,
         };
   return { code: 'open_remittance', text, path: `/remittances/${remittance.id}` };
+}
+
+function isReceivedBy(user: { id: string; phone: string }): SQL | undefined {
+  return or(eq(remittances.collectorId, user.id), eq(remittances.receiverPhone, user.phone));
 }
 
 export const personalData: PersonalDataPolicy = {
@@ -62,6 +66,12 @@ export const personalData: PersonalDataPolicy = {
     return rows.map((row) => describeBlocker(row, user.id));
   },
 
+  listSharedRecords: (tx, user) =>
+    tx
+      .select({ id: remittances.id })
+      .from(remittances)
+      .where(or(eq(remittances.senderId, user.id), isReceivedBy(user))),
+
   async eraseData(tx, user) {
     await tx
       .update(remittances)
@@ -69,13 +79,9 @@ export const personalData: PersonalDataPolicy = {
       .where(eq(remittances.senderId, user.id));
 
     // A remittance that arrives during the erasure keeps its receiver, so that a branch can pay it.
-    const isReceiver = or(
-      eq(remittances.collectorId, user.id),
-      eq(remittances.receiverPhone, user.phone)
-    );
     await tx
       .update(remittances)
       .set({ receiverName: '', receiverPhone: '', refundReason: null })
-      .where(and(isReceiver, not(remittanceFilters.open)));
+      .where(and(isReceivedBy(user), not(remittanceFilters.open)));
   },
 };

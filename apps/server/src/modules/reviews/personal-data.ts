@@ -1,7 +1,8 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, or } from 'drizzle-orm';
 
 import { selectShopId } from '#modules/catalog';
 import type { PersonalDataPolicy } from '#platform';
+import { products } from '#schema/catalog';
 import { reports, reviews } from '#schema/reviews';
 
 export const personalData: PersonalDataPolicy = {
@@ -23,18 +24,24 @@ export const personalData: PersonalDataPolicy = {
     };
   },
 
-  /** Erases everything that the user wrote. Their stars stay in the ratings. */
+  listSharedRecords: (tx, user) =>
+    tx.select({ id: reports.id }).from(reports).where(eq(reports.reporterId, user.id)),
+
+  /** Erases what the user wrote and what was written about their shop. The stars stay. */
   async eraseData(tx, user) {
+    const shopId = selectShopId(user.id);
+    const productIds = tx
+      .select({ id: products.id })
+      .from(products)
+      .where(eq(products.shopId, shopId));
     await tx.update(reports).set({ note: '', reason: null }).where(eq(reports.reporterId, user.id));
-    await tx
-      .update(reports)
-      .set({ reportedText: '', note: '', reason: null })
-      .where(eq(reports.publisherId, user.id));
-    // A reply often addresses the buyer by name.
-    await tx.update(reviews).set({ text: '', reply: null }).where(eq(reviews.authorId, user.id));
+    const erasedTexts = { reportedText: '', note: '', reason: null };
+    await tx.update(reports).set(erasedTexts).where(eq(reports.publisherId, user.id));
+    await tx.update(reports).set(erasedTexts).where(inArray(reports.productId, productIds));
+    // A review and its reply often address the other side by name.
     await tx
       .update(reviews)
-      .set({ reply: null })
-      .where(eq(reviews.shopId, selectShopId(user.id)));
+      .set({ text: '', reply: null })
+      .where(or(eq(reviews.authorId, user.id), eq(reviews.shopId, shopId)));
   },
 };

@@ -37,10 +37,10 @@ export function PhotoViewer({
   return (
     <Overlay label={label} onClose={onClose}>
       <View
-        className="flex-1 bg-ink-900"
+        className="flex-1 bg-ink-50"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
         <View className="flex-row items-center gap-3 px-5 py-3">
-          <Text role="heading" variant="label" tone="white" className="flex-1">
+          <Text role="heading" variant="label" className="flex-1">
             {label}
           </Text>
           <IconButton icon={X} label={common('close')} background="white" onPress={onClose} />

@@ -54,7 +54,7 @@ export const useMessages = defineMessages({
     en: 'This account has no identity documents to compare with.',
     ar: 'لا توجد في هذا الحساب وثائق هوية للمقارنة.',
   },
-  accountPhone: { en: 'The account’s number', ar: 'رقم الحساب' },
+  accountPhone: { en: 'Number on file', ar: 'الرقم المسجّل' },
   newPhone: { en: 'New number', ar: 'الرقم الجديد' },
   knownDevice: {
     en: 'Requested from a device that this account uses',

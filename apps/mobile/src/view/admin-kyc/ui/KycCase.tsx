@@ -4,6 +4,7 @@ import { type KycDetails, VERIFICATION_ITEM_NAMES } from '@qamariya/contracts/ve
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { ApplicationDetails, MediaGrid } from '~/entity/verification';
 import { useFormatters, useLanguage } from '~/shared/i18n';
@@ -56,9 +57,20 @@ export function KycCase({
 
   return (
     <>
-      <Text variant="small" tone="muted">
-        {t('submission', { number: details.earlierDecisions.length + 1 })}
-      </Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="small" tone="muted" className="shrink">
+          {t('submission', { number: details.earlierDecisions.length + 1 })}
+        </Text>
+        {status === 'pending' && (
+          <Button
+            label={t('askAgain')}
+            icon={RotateCw}
+            variant="neutral"
+            compact
+            onPress={() => setIsRequesting(true)}
+          />
+        )}
+      </View>
       <MediaGrid application={details} />
       {details.flags.map(({ kind, count }) => (
         <Banner
@@ -78,14 +90,6 @@ export function KycCase({
       </ApplicationDetails>
       {details.earlierDecisions.length > 0 && (
         <EarlierDecisions decisions={details.earlierDecisions} />
-      )}
-      {status === 'pending' && (
-        <Button
-          label={t('askAgain')}
-          icon={RotateCw}
-          variant="neutral"
-          onPress={() => setIsRequesting(true)}
-        />
       )}
       {isRequesting && (
         <RequestItemSheet

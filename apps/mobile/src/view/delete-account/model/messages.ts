@@ -26,6 +26,10 @@ export const useMessages = defineMessages({
     ar: 'تفتح به حساباً جديداً بلا سجل سابق',
   },
   blockers: { en: 'Settle before the account can close', ar: 'ما يلزم تسويته قبل الإغلاق' },
+  blockersHint: {
+    en: 'You can ask now and settle these afterwards.',
+    ar: 'يمكنك تقديم الطلب الآن وتسويتها لاحقاً.',
+  },
   noBlockers: { en: 'Nothing is left to settle', ar: 'لا يوجد في حسابك ما يحتاج إلى تسوية' },
   request: { en: 'Request deletion', ar: 'اطلب حذف حسابي' },
   pinDescription: {

@@ -81,7 +81,6 @@ function OwnerScreen(): ReactNode {
   return (
     <Screen title={t('title')} onRefresh={status.refetch} footer={footer}>
       <QueryView query={status}>{(data) => <DeletionStatus {...data} />}</QueryView>
-      <Consequences />
     </Screen>
   );
 }

@@ -4,12 +4,21 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useFormatters } from '~/shared/i18n';
-import { Banner, Card, Icon, Section, Timeline, type TimelineStep, Touchable } from '~/shared/ui';
+import {
+  Banner,
+  Card,
+  Icon,
+  Section,
+  Text,
+  Timeline,
+  type TimelineStep,
+  Touchable,
+} from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
+import { Consequences } from './Consequences';
 
 function RequestProgress({
   request: { requestedAt, decidedAt },
@@ -46,25 +55,28 @@ export function DeletionStatus({
       {request?.status === 'rejected' && (
         <Banner tone="ruby" title={t('rejected')} message={request.reason ?? ''} />
       )}
+      <Consequences />
       {blockers.length === 0 ? (
         <Banner tone="brand" icon={CircleCheck} message={t('noBlockers')} />
       ) : (
         <Section title={t('blockers')}>
-          <View className="gap-2 pt-1">
-            {blockers.map(({ text, path }) => (
-              <Touchable
-                key={text + path}
-                className="min-h-11 justify-center"
-                onPress={() => router.push(path)}>
-                <Banner
-                  tone="amber"
-                  icon={CircleAlert}
-                  message={text}
-                  trailing={<Icon icon={ChevronRight} size={24} tone="amber" mirrored />}
-                />
-              </Touchable>
-            ))}
-          </View>
+          {request?.status !== 'open' && (
+            <Text variant="small" tone="muted">
+              {t('blockersHint')}
+            </Text>
+          )}
+          {blockers.map(({ text, path }) => (
+            <Touchable
+              key={text + path}
+              className="min-h-12 flex-row items-center gap-3 border-b border-ink-100 py-2.5"
+              onPress={() => router.push(path)}>
+              <Icon icon={CircleAlert} size={20} tone="amber" />
+              <Text variant="small" weight="semibold" className="flex-1">
+                {text}
+              </Text>
+              <Icon icon={ChevronRight} size={20} tone="muted" mirrored />
+            </Touchable>
+          ))}
         </Section>
       )}
     </>

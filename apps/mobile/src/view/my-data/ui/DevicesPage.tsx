@@ -1,10 +1,11 @@
 import { type Device, deviceEndpoints } from '@qamariya/contracts/identity';
+import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 
 import { DeviceRow } from '~/entity/user';
 import { useEndpointList, useEndpointMutation } from '~/shared/api';
 import { ErrorBanner, PagedList } from '~/shared/query';
-import { Banner, Button, requestConfirmation, Screen } from '~/shared/ui';
+import { Banner, IconButton, requestConfirmation, Screen } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
 
@@ -27,11 +28,13 @@ function OwnDeviceRow({ device }: { device: Device }): ReactNode {
       <DeviceRow
         device={device}
         renderAction={(deviceName) => (
-          <Button
+          <IconButton
+            icon={LogOut}
             label={t('signOut')}
-            variant="danger"
-            compact
-            loading={signOut.isPending}
+            tone="ruby"
+            background="ruby"
+            mirrored
+            disabled={signOut.isPending}
             onPress={() => confirmSignOut(deviceName)}
           />
         )}

@@ -16,7 +16,7 @@ import { useEndpointQuery } from '~/shared/api';
 import { useFormatters } from '~/shared/i18n';
 import { OfflineBanner } from '~/shared/query';
 import { useSessionUser } from '~/shared/session';
-import { ListRow, Screen, Section, Skeleton, Touchable } from '~/shared/ui';
+import { ListRow, Screen, Section, SkeletonRows, Touchable } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
 import { DownloadRow } from './DownloadRow';
@@ -81,7 +81,7 @@ export function MyDataPage(): ReactNode {
     <Screen title={t('title')}>
       <OfflineBanner />
       <RecoveryAlert />
-      {status.isLoading && <Skeleton className="h-[77px] rounded-2xl" />}
+      {status.isLoading && <SkeletonRows count={1} />}
       {status.data && (
         <Touchable onPress={() => router.push('/verification')}>
           <VerificationCard status={status.data} />

@@ -13,7 +13,10 @@ import { NOTICE_SECTIONS } from '../model/sections';
 
 const useMessages = defineMessages({
   title: { en: 'Privacy notice', ar: 'إشعار الخصوصية' },
-  version: { en: 'Version {{version}}, {{date}}', ar: 'الإصدار {{version}}، {{date}}' },
+  version: {
+    en: 'Version {{version}}, in effect since {{date}}',
+    ar: 'الإصدار {{version}}، سارٍ منذ {{date}}',
+  },
   accept: { en: 'I accept', ar: 'أوافق' },
   accepted: { en: 'Accepted', ar: 'وافقت عليه' },
   contact: { en: 'Questions? Contact us', ar: 'لديك سؤال؟ تواصل معنا' },
