@@ -5,7 +5,6 @@ import { and, eq, gt, inArray, lte, or, type SQL } from 'drizzle-orm';
 import {
   type Context,
   type Executor,
-  processDueRows,
   runTransaction,
   type Sweep,
   type Transaction,
@@ -15,7 +14,6 @@ import { orders } from '#schema/orders';
 
 import { dispatchJobs, listOnDutyCouriers, unassignJob } from './dispatch';
 import {
-  getCourierId,
   getJobStage,
   IS_UNASSIGNED,
   type JobRows,
@@ -84,32 +82,29 @@ export async function dispatchWaitingOrders(
 }
 
 /** An on-duty courier keeps an overdue job until another courier can take it. */
-async function reassignOverdueJob(tx: Transaction, job: JobRows): Promise<void> {
-  // The order may have expired since it was assigned.
-  if (getJobStage(job) !== 'assigned') {
-    updateDelivery(tx, job, { reassignAt: null });
-    return;
+async function reassignOverdueBatch(tx: Transaction): Promise<number> {
+  const dueJobs = await lockAvailableJobs(tx, lte(deliveries.reassignAt, tx.now), BATCH_SIZE);
+  if (dueJobs.length === 0) return 0;
+
+  const onDutyCouriers = await tx.select({ id: couriers.id }).from(couriers).where(eq(couriers.onDuty, true));
+  const retryAt = addMilliseconds(tx.now, REASSIGN_RETRY_MS);
+  const overdueJobs: JobRows[] = [];
+  for (const job of dueJobs) {
+    // The order may have been cancelled since it was assigned.
+    if (getJobStage(job) !== 'assigned') updateDelivery(tx, job, { reassignAt: null });
+    else if (onDutyCouriers.some(({ id }) => id === job.order.courierId)) overdueJobs.push(updateDelivery(tx, job, { reassignAt: retryAt }));
+    else overdueJobs.push(unassignJob(tx, job));
   }
-  const [courier] = await tx
-    .select({ onDuty: couriers.onDuty })
-    .from(couriers)
-    .where(eq(couriers.id, getCourierId(job.order)));
-  const overdueJob = courier?.onDuty
-    ? updateDelivery(tx, job, { reassignAt: addMilliseconds(tx.now, REASSIGN_RETRY_MS) })
-    : unassignJob(tx, job);
-  await dispatchJobs(tx, [overdueJob]);
+  await dispatchJobs(tx, overdueJobs);
+  return dueJobs.length;
+}
+
+async function reassignOverdueJobs(context: Context): Promise<void> {
+  let jobCount = BATCH_SIZE;
+  while (jobCount === BATCH_SIZE) jobCount = await runTransaction(context, reassignOverdueBatch);
 }
 
 export const sweeps: Sweep[] = [
   { name: 'dispatch-waiting-orders', intervalMs: 2 * SECOND_MS, run: dispatchWaitingOrders },
-  {
-    name: 'reassign-overdue-jobs',
-    intervalMs: 30 * SECOND_MS,
-    run: (context) =>
-      processDueRows(
-        context,
-        (tx) => lockAvailableJobs(tx, lte(deliveries.reassignAt, tx.now), 1),
-        reassignOverdueJob
-      ),
-  },
+  { name: 'reassign-overdue-jobs', intervalMs: 30 * SECOND_MS, run: reassignOverdueJobs },
 ];

@@ -31,6 +31,7 @@ export const useMessages = defineMessages({
     ar: 'إلى {{district}} · المطلوب {{amount}}',
   },
   walletJob: { en: 'To {{district}} · paid by wallet', ar: 'إلى {{district}} · مدفوع من المحفظة' },
+  returnJob: { en: 'Take it back to the shop', ar: 'أعده إلى المتجر' },
   noJobs: { en: 'No jobs right now', ar: 'لا توجد مهام حالياً' },
   onDutyHint: {
     en: 'New jobs appear here by themselves.',

@@ -1,16 +1,13 @@
-import { isolateText } from '@qamariya/contracts/language';
 import { MINUTE_MS } from '@qamariya/contracts/time';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Package from 'lucide-react-native/icons/package';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { LocalJob } from '~/entity/courier';
-import { JOB_PATH, STAGE_TONES } from '~/entity/delivery';
+import { JOB_PATH } from '~/entity/delivery';
 import { useOrderMessages } from '~/entity/order';
-import { useFormatters, useLanguage } from '~/shared/i18n';
 import { useNow } from '~/shared/lib';
 import { Icon, ListRow, Section, Text, Touchable } from '~/shared/ui';
 import { JobDetails } from '~/widget/job-details';
@@ -19,6 +16,7 @@ import { sortOpenJobs } from '../model/jobOrder';
 import { useMessages } from '../model/messages';
 import { JobActions } from './JobActions';
 import { JobBadge } from './JobBadge';
+import { NextJobRow } from './NextJobRow';
 import { ParcelScanner } from './ParcelScanner';
 
 function openJob({ id }: LocalJob): void {
@@ -44,26 +42,6 @@ function CurrentJobCard({ job }: { job: LocalJob }): ReactNode {
   );
 }
 
-function NextJobRow({ job }: { job: LocalJob }): ReactNode {
-  const t = useMessages();
-  const orderText = useOrderMessages();
-  const language = useLanguage();
-  const { formatMoney } = useFormatters();
-  return (
-    <ListRow
-      icon={Package}
-      tone={STAGE_TONES[job.stage]}
-      title={`${orderText('order', { number: job.number })} · ${isolateText(job.pickup.district, language)}`}
-      subtitle={t(job.payMethod === 'cod' ? 'cashJob' : 'walletJob', {
-        district: isolateText(job.dropOff.district, language),
-        amount: formatMoney(job.cashDue),
-      })}
-      trailing={job.stage === 'assigned' ? undefined : <JobBadge job={job} />}
-      onPress={() => openJob(job)}
-    />
-  );
-}
-
 export function JobList({ jobs }: { jobs: LocalJob[] }): ReactNode {
   const t = useMessages();
   const orderText = useOrderMessages();
@@ -79,7 +57,7 @@ export function JobList({ jobs }: { jobs: LocalJob[] }): ReactNode {
       {nextJobs.length > 0 && (
         <Section title={t('nextJobs')}>
           {nextJobs.map((job) => (
-            <NextJobRow key={job.id} job={job} />
+            <NextJobRow key={job.id} job={job} onPress={() => openJob(job)} />
           ))}
         </Section>
       )}

@@ -14,7 +14,7 @@ import { defineMessages, useFormatters, useLanguage } from '~/shared/i18n';
 import { Amount, Banner, ListRow } from '~/shared/ui';
 
 const useMessages = defineMessages({
-  pickedUp: { en: '{{district}} · picked up {{time}}', ar: '{{district}} · استُلم {{time}}' },
+  pickedUp: { en: '{{district}} · Picked up: {{time}}', ar: '{{district}} · استُلم {{time}}' },
   cashDue: { en: 'Collect in cash', ar: 'المطلوب نقداً' },
   prepaid: { en: 'Paid by wallet. Collect no cash', ar: 'مدفوع من المحفظة، بلا تحصيل نقدي' },
 });
