@@ -1,10 +1,11 @@
 import { courierQueue } from '@qamariya/contracts/delivery';
 
 import {
+  capturePrintedHtml,
   chooseFile,
   createAccount,
-  drawIdCard,
   drawCameraFrame,
+  drawIdCard,
   enterPin,
   expect,
   getBalance,
@@ -93,6 +94,7 @@ test('a wallet order is assigned, scanned, delivered with its code and rated', a
   const traderPage = await openApp({ account: trader, path: `/orders/${order.id}` });
   await pressButton(traderPage, 'Parcel slip');
   const slipImage = await traderPage.getByRole('img', { name: 'Parcel slip' }).screenshot();
+  expect(await capturePrintedHtml(traderPage, 'Print')).toContain('data:image/png');
   const courierPage = await openApp({
     account: courier,
     path: '/courier',
@@ -232,4 +234,14 @@ test('a new courier applies, goes on duty and delivers with a photo', async ({
   await pressButton(buyerPage, 'Yes, I have it');
   await expect(getText(buyerPage, 'Your order has arrived')).toBeVisible();
   expect(await getBalance(applicant)).toBe(500);
+});
+
+test("a route's new terms apply to the next order", async ({ openApp }) => {
+  const page = await openApp({ account: operator, path: '/admin/settings/routes' });
+  await pressButton(page, /^Sana’a City Free/);
+  await getField(page, 'Fee that the buyer pays').fill('١٬٢٠٠');
+  await pressButton(page, 'Save');
+  await expect(getButton(page, /^Sana’a City 1,200 YER/)).toBeVisible();
+
+  expect(await fixture.createReadyOrder()).toMatchObject({ deliveryFee: 1200, total: 11_200 });
 });

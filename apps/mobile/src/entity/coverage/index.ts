@@ -1,2 +1,3 @@
 export { useDeliveryRoutes } from './api/useDeliveryRoutes';
 export { useCoverageMessages } from './model/messages';
+export { useRouteFormatter } from './model/useRouteFormatter';

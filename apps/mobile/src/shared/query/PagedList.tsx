@@ -71,6 +71,8 @@ export function PagedList<Item>({
       onRefresh={() => void query.refetch()}
       refreshing={false}
       keyboardShouldPersistTaps="handled"
+      // A list without buttons must still scroll by keyboard.
+      tabIndex={0}
       // New rows arrive at the top and must come into view.
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={

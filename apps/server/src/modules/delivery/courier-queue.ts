@@ -96,7 +96,7 @@ export const applicationQueue: Queue = createQueue(courierQueue, {
       findCourier(db, id),
     ]);
     if (!courier || !details) throw commonRefusals.notFound();
-    return { ...buildCase(courier, details.fullName, language), details };
+    return { ...buildCase(courier, details.fullName, language), subtitle: null, details };
   },
 
   async decide(tx, decision) {

@@ -86,13 +86,17 @@ async function reassignOverdueBatch(tx: Transaction): Promise<number> {
   const dueJobs = await lockAvailableJobs(tx, lte(deliveries.reassignAt, tx.now), BATCH_SIZE);
   if (dueJobs.length === 0) return 0;
 
-  const onDutyCouriers = await tx.select({ id: couriers.id }).from(couriers).where(eq(couriers.onDuty, true));
+  const onDutyCouriers = await tx
+    .select({ id: couriers.id })
+    .from(couriers)
+    .where(eq(couriers.onDuty, true));
   const retryAt = addMilliseconds(tx.now, REASSIGN_RETRY_MS);
   const overdueJobs: JobRows[] = [];
   for (const job of dueJobs) {
     // The order may have been cancelled since it was assigned.
     if (getJobStage(job) !== 'assigned') updateDelivery(tx, job, { reassignAt: null });
-    else if (onDutyCouriers.some(({ id }) => id === job.order.courierId)) overdueJobs.push(updateDelivery(tx, job, { reassignAt: retryAt }));
+    else if (onDutyCouriers.some(({ id }) => id === job.order.courierId))
+      overdueJobs.push(updateDelivery(tx, job, { reassignAt: retryAt }));
     else overdueJobs.push(unassignJob(tx, job));
   }
   await dispatchJobs(tx, overdueJobs);

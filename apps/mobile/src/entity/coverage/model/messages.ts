@@ -10,6 +10,8 @@ export const useCoverageMessages = defineMessages({
     en: 'No delivery to {{destination}} yet',
     ar: 'التوصيل إلى {{destination}} غير متاح حالياً',
   },
+  route: { en: '{{origin}} to {{destination}}', ar: 'من {{origin}} إلى {{destination}}' },
+  localRoute: { en: 'Within {{origin}}', ar: 'داخل {{origin}}' },
   usualDays: {
     en: { one: 'Usually within a day', other: 'Usually within {{count}} days' },
     ar: {

@@ -8,7 +8,6 @@ export const useMessages = defineMessages({
   late: { en: 'Late', ar: 'متأخرة' },
   failed: { en: 'Failed', ar: 'متعثرة' },
   searchJobs: { en: 'Order number', ar: 'رقم الطلب' },
-  route: { en: '{{origin}} to {{destination}}', ar: 'من {{origin}} إلى {{destination}}' },
   lateBy: { en: 'Late by {{duration}}', ar: 'متأخر منذ {{duration}}' },
   noJobs: { en: 'No orders here', ar: 'لا توجد طلبات هنا' },
   noJobsHint: { en: 'The board updates by itself.', ar: 'تتحدّث اللوحة تلقائياً.' },

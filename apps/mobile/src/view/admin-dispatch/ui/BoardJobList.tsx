@@ -1,5 +1,4 @@
 import { type BoardView, dispatchEndpoints, type Job } from '@qamariya/contracts/delivery';
-import { GOVERNORATE_NAMES } from '@qamariya/contracts/geography';
 import { isolateText } from '@qamariya/contracts/language';
 import { MINUTE_MS } from '@qamariya/contracts/time';
 import Package from 'lucide-react-native/icons/package';
@@ -7,6 +6,7 @@ import PackageX from 'lucide-react-native/icons/package-x';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { useRouteFormatter } from '~/entity/coverage';
 import { STAGE_TONES, StageBadge } from '~/entity/delivery';
 import { useOrderMessages } from '~/entity/order';
 import { useEndpointList } from '~/shared/api';
@@ -31,11 +31,9 @@ function BoardJobRow({
   const orderText = useOrderMessages();
   const language = useLanguage();
   const { formatDuration } = useFormatters();
+  const formatRoute = useRouteFormatter();
   const delayMs = now - Date.parse(job.dueAt);
-  const route = t('route', {
-    origin: GOVERNORATE_NAMES[job.pickup.governorate][language],
-    destination: GOVERNORATE_NAMES[job.dropOff.governorate][language],
-  });
+  const route = formatRoute(job.pickup.governorate, job.dropOff.governorate);
 
   return (
     <ListRow

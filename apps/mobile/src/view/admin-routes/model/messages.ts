@@ -3,7 +3,6 @@ import { defineMessages } from '~/shared/i18n';
 export const useMessages = defineMessages({
   title: { en: 'Delivery routes', ar: 'خطوط التوصيل' },
   origin: { en: 'From shops in', ar: 'من متاجر محافظة' },
-  route: { en: '{{origin}} to {{destination}}', ar: 'من {{origin}} إلى {{destination}}' },
   notServed: { en: 'Buyers cannot order here', ar: 'الطلب غير متاح للمشترين' },
   active: { en: 'We deliver on this route', ar: 'التوصيل متاح على هذا الخط' },
   activeHint: { en: 'Open orders keep their terms', ar: 'تبقى الطلبات المفتوحة على شروطها' },

@@ -8,6 +8,7 @@ import { createTypedAmountSchema, CURRENCY_SYMBOLS, formatAmount } from '@qamari
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
+import { useRouteFormatter } from '~/entity/coverage';
 import { callEndpoint } from '~/shared/api';
 import { FormField, FormTextField, typedDaysSchema, useZodForm } from '~/shared/form';
 import { useLanguage } from '~/shared/i18n';
@@ -29,10 +30,7 @@ const formSchema = z.object({
 export function RouteForm({ route }: { route: ManagedRoute }): ReactNode {
   const t = useMessages();
   const language = useLanguage();
-  const names = {
-    origin: GOVERNORATE_NAMES[route.origin][language],
-    destination: GOVERNORATE_NAMES[route.destination][language],
-  };
+  const formatRoute = useRouteFormatter();
   const form = useZodForm(formSchema, {
     active: route.active,
     fee: formatAmount(route.fee, 'YER'),
@@ -49,7 +47,7 @@ export function RouteForm({ route }: { route: ManagedRoute }): ReactNode {
   }
 
   return (
-    <RecordForm title={t('route', names)} form={form} onSave={saveRoute}>
+    <RecordForm title={formatRoute(route.origin, route.destination)} form={form} onSave={saveRoute}>
       <FormField control={form.control} name="active">
         {(field) => <SwitchRow {...field} label={t('active')} description={t('activeHint')} />}
       </FormField>
@@ -71,7 +69,11 @@ export function RouteForm({ route }: { route: ManagedRoute }): ReactNode {
       />
       <FormField control={form.control} name="appliesToAll">
         {(field) => (
-          <SwitchRow {...field} label={t('applyToAll')} description={t('applyToAllHint', names)} />
+          <SwitchRow
+            {...field}
+            label={t('applyToAll')}
+            description={t('applyToAllHint', { origin: GOVERNORATE_NAMES[route.origin][language] })}
+          />
         )}
       </FormField>
     </RecordForm>

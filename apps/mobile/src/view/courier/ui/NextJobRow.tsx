@@ -18,13 +18,18 @@ export function NextJobRow({ job, onPress }: { job: LocalJob; onPress: () => voi
   const language = useLanguage();
   const { formatMoney, formatRecent } = useFormatters();
   const { stage } = job;
-  const location = stage === 'assigned' ? isolateText(job.pickup.district, language) : deliveryText(stage);
+  const location =
+    stage === 'assigned' ? isolateText(job.pickup.district, language) : deliveryText(stage);
 
   function describeNextStep(): string {
     if (stage === 'returning') return t('returnJob');
     const nextAttemptAt = job.attempts.at(-1)?.nextAttemptAt;
-    if (stage === 'in_transit' && nextAttemptAt) return deliveryText('nextAttempt', { time: formatRecent(nextAttemptAt) });
-    return t(job.payMethod === 'cod' ? 'cashJob' : 'walletJob', { district: isolateText(job.dropOff.district, language), amount: formatMoney(job.cashDue) });
+    if (stage === 'in_transit' && nextAttemptAt)
+      return deliveryText('nextAttempt', { time: formatRecent(nextAttemptAt) });
+    return t(job.payMethod === 'cod' ? 'cashJob' : 'walletJob', {
+      district: isolateText(job.dropOff.district, language),
+      amount: formatMoney(job.cashDue),
+    });
   }
 
   return (

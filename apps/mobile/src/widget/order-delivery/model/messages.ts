@@ -28,7 +28,7 @@ export const useMessages = defineMessages({
     ar: 'أرسل المندوب هذه الصورة. يُدفع المبلغ للمتجر عند تأكيدك.',
   },
   received: { en: 'Yes, I have it', ar: 'نعم، استلمته' },
-  notReceived: { en: 'No, I do not', ar: 'لم أستلمه' },
+  notReceived: { en: 'It did not arrive', ar: 'لم أستلمه' },
   disputed: {
     en: 'Our staff are looking into it. Your money is still held',
     ar: 'موظفونا يراجعون الأمر، وما زال مبلغك محجوزاً',
