@@ -27,10 +27,10 @@ export function loadSampleData(server: DevServer): Promise<void> {
     await loadCash(server, people);
     await loadCoverage(server);
     await loadCatalog(server, people);
+    await loadReviews(server, people);
     await loadOrders(server, people);
     await loadDeliveries(server, people);
     await loadRefunds(server, people);
-    await loadReviews(server, people);
     await loadAds(server, people);
     await loadPrivacy(server, people);
     await loadBooks(server, people);

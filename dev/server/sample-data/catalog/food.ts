@@ -12,7 +12,7 @@ export const HONEY: SampleProduct[] = [
   {
     title: 'عسل سمر حضرمي، 1 كجم',
     description: 'عسل داكن قوي النكهة من أزهار السمر.',
-    icons: ['honey-pot', 'herb'],
+    icons: ['honeybee', 'honey-pot'],
     price: 18_000,
     previousPrice: 21_000,
     stock: 45,
@@ -20,14 +20,14 @@ export const HONEY: SampleProduct[] = [
   {
     title: 'عسل مراعي، 1 كجم',
     description: 'عسل خفيف للفطور وبنت الصحن.',
-    icons: ['blossom', 'honey-pot'],
+    icons: ['honey-pot', 'blossom'],
     price: 9000,
     stock: 60,
   },
   {
     title: 'عسل بالمكسرات، 500 جم',
     description: 'عسل مراعي مع اللوز البلدي والحبة السوداء.',
-    icons: ['jar', 'peanuts'],
+    icons: ['peanuts', 'honey-pot'],
     price: 12_500,
     stock: 3,
   },

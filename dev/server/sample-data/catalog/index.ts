@@ -15,7 +15,7 @@ import type { People } from '../people';
 import { APPROVED_SHOPS, PENDING_SHOPS } from './shops';
 import type { SampleProduct, SampleShop } from './types';
 
-const BACKGROUNDS = ['#FBEFD0', '#F0E4D8', '#E4ECF7', '#FBE5E3', '#E1F1EA', '#E9EDEC', '#EEE8F6'];
+const BACKGROUNDS = ['#FBEFD0', '#F0E4D8', '#E4ECF7', '#FBE5E3', '#E1F1EA', '#EEE8F6'];
 const PICTURE_EDGE = 480;
 
 interface Listing {

@@ -84,7 +84,7 @@ export const BEAUTY: SampleProduct[] = [
   {
     title: 'عطر الفل اللحجي، 50 مل',
     description: 'عطر زيتي من فل لحج.',
-    icons: ['white-flower'],
+    icons: ['bouquet'],
     price: 8500,
     previousPrice: 10_000,
     stock: 24,

@@ -38,7 +38,6 @@ export {
   shopEndpoints,
   shopInputSchema,
   shopQueue,
-  type ShopStatus,
   type ShopSummary,
 } from './shops';
 export {

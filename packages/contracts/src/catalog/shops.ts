@@ -8,7 +8,7 @@ import { createTextSchema, phoneSchema } from '../text';
 import { timestampSchema } from '../time';
 
 export const SHOP_STATUSES = ['pending', 'approved', 'rejected', 'suspended'] as const;
-export type ShopStatus = (typeof SHOP_STATUSES)[number];
+type ShopStatus = (typeof SHOP_STATUSES)[number];
 
 const SHOP_ACTIONS = ['approve', 'reject', 'reapply', 'edit', 'suspend', 'reinstate'] as const;
 export type ShopAction = (typeof SHOP_ACTIONS)[number];

@@ -110,12 +110,13 @@ export type PresetFieldProps<Value> = Omit<SelectFieldProps<Value>, 'options' | 
   label?: string;
 };
 
+export function useGovernorateOptions(): { value: Governorate; label: string }[] {
+  const language = useLanguage();
+  return GOVERNORATES.map((value) => ({ value, label: GOVERNORATE_NAMES[value][language] }));
+}
+
 export function GovernorateField({ label, ...props }: PresetFieldProps<Governorate>): ReactNode {
   const t = useMessages();
-  const language = useLanguage();
-  const options = GOVERNORATES.map((value) => ({
-    value,
-    label: GOVERNORATE_NAMES[value][language],
-  }));
+  const options = useGovernorateOptions();
   return <SelectField label={label ?? t('governorate')} options={options} {...props} />;
 }

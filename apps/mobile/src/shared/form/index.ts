@@ -7,6 +7,6 @@ export { FormField, FormTextField } from './FormField';
 export { FormLocalizedField } from './FormLocalizedField';
 export { PhoneField } from './PhoneField';
 export { ReasonSheet } from './ReasonSheet';
-export { GovernorateField, OptionSheet, SelectField } from './SelectField';
+export { GovernorateField, OptionSheet, SelectField, useGovernorateOptions } from './SelectField';
 export { typedDaysSchema } from './typedDaysSchema';
 export { useZodForm } from './useZodForm';

@@ -9,6 +9,9 @@ import { Button, SkeletonRows, SkeletonTiles, useCommonMessages } from '~/shared
 import { OfflineBanner } from './OfflineBanner';
 import { QueryView } from './QueryView';
 
+/** About one row ahead, because each tile that is drawn downloads a picture. */
+const GRID_DRAW_DISTANCE = 100;
+
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
   getKey: (item: Item) => string;
@@ -66,6 +69,7 @@ export function PagedList<Item>({
       data={rows}
       keyExtractor={(row) => row.map(getKey).join()}
       renderItem={({ item }) => renderRow(item)}
+      drawDistance={columnCount > 1 ? GRID_DRAW_DISTANCE : undefined}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       onRefresh={() => void query.refetch()}

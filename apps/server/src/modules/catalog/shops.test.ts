@@ -9,6 +9,8 @@ import {
   createAccount,
   createProduct,
   getOperator,
+  placeOrder,
+  prepareOrder,
   runConcurrently,
   setUpTestServer,
 } from '#test';
@@ -134,6 +136,12 @@ describe('an approved shop', () => {
     await suspendShop();
     await owner.call(shopEndpoints.update, { body: { paused: false } });
     expect(await listProducts()).toEqual([]);
+  });
+
+  it('still prepares an open order while suspended', async () => {
+    const order = await placeOrder(await createAccount(server), product, { payMethod: 'cod' });
+    await suspendShop();
+    expect(await prepareOrder(owner, order)).toMatchObject({ status: 'ready' });
   });
 
   it('shows operators the reason of a suspension', async () => {

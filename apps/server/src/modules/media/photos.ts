@@ -8,17 +8,20 @@ import { isUnexpired, registerFile } from './file-lifetime';
 import { transcodePhoto } from './transcode-photo';
 
 const CONTENT_TYPE = 'image/webp';
-const QUALITY = 72;
-
-/** A first store screen loads eight thumbnails and must stay under 150 kB. */
-const MAX_THUMBNAIL_BYTES = 16_000;
 const SHRINK_FACTOR = 0.85;
 
-/** Encodes a photo within `maxEdge` pixels, and shrinks it further until it fits `maxBytes`. */
-async function encodeRendition(bytes: Buffer, maxEdge: number, maxBytes: number): Promise<Buffer> {
-  const content = await transcodePhoto(bytes, maxEdge, (image) => image.webp({ quality: QUALITY }));
+const ENCODINGS: Record<PhotoSize, { quality: number; maxBytes: number }> = {
+  // A first store screen loads eight thumbnails and must stay under 150 kB.
+  thumbnail: { quality: 62, maxBytes: 16_000 },
+  full: { quality: 72, maxBytes: Infinity },
+};
+
+/** Encodes a photo within `maxEdge` pixels, and shrinks it further until it fits its byte limit. */
+async function encodeRendition(bytes: Buffer, size: PhotoSize, maxEdge: number): Promise<Buffer> {
+  const { quality, maxBytes } = ENCODINGS[size];
+  const content = await transcodePhoto(bytes, maxEdge, (image) => image.webp({ quality }));
   if (content.length <= maxBytes) return content;
-  return encodeRendition(bytes, Math.floor(maxEdge * SHRINK_FACTOR), maxBytes);
+  return encodeRendition(bytes, size, Math.floor(maxEdge * SHRINK_FACTOR));
 }
 
 /** Stores a public photo in every size of `PHOTO_EDGES` and returns its id. */
@@ -26,11 +29,7 @@ export async function savePhoto(context: Context, ownerId: string, bytes: Buffer
   const renditions = await Promise.all(
     Object.entries(PHOTO_EDGES).map(async ([size, maxEdge]) => ({
       size,
-      content: await encodeRendition(
-        bytes,
-        maxEdge,
-        size === 'thumbnail' ? MAX_THUMBNAIL_BYTES : Infinity
-      ),
+      content: await encodeRendition(bytes, size as PhotoSize, maxEdge),
     }))
   );
   const id = await registerFile(

@@ -15,7 +15,7 @@ export const useReportMessages = defineMessages({
   review: { en: 'Report this review', ar: 'الإبلاغ عن هذا التقييم' },
   privacy: {
     en: 'Only our staff see who reported it.',
-    ar: 'لن يعرف صاحبَ البلاغ أحدٌ غير موظفينا.',
+    ar: 'بلاغك سرّي ولا يراه إلا موظفونا.',
   },
   cause: { en: 'What is wrong?', ar: 'ما المشكلة؟' },
   note: { en: 'Details', ar: 'التفاصيل' },

@@ -91,7 +91,9 @@ export function AdminCategoriesPage(): ReactNode {
         subtitle: `${t('position')} ${position}`,
         isInactive: !active,
       })}
-      renderForm={(category) => <CategoryForm category={category} nextPosition={nextPosition} />}
+      renderForm={(category) =>
+        categories.data && <CategoryForm category={category} nextPosition={nextPosition} />
+      }
     />
   );
 }

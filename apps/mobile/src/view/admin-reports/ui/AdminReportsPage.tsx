@@ -19,6 +19,10 @@ const useMessages = defineMessages({
   manageShop: { en: 'Shop details and suspension', ar: 'بيانات المتجر وإيقافه' },
   removeProduct: { en: 'Remove product', ar: 'إزالة المنتج' },
   removeReview: { en: 'Remove review', ar: 'إزالة التقييم' },
+  removalWarning: {
+    en: 'This cannot be undone. Its publisher will be told why.',
+    ar: 'لا يمكن التراجع عن الإزالة، وسنبلغ الناشر بسببها.',
+  },
   dismiss: { en: 'Dismiss report', ar: 'رفض البلاغ' },
 });
 
@@ -76,6 +80,7 @@ export function AdminReportsPage(): ReactNode {
       renderDetails={({ details }) => <ReportCase report={details} />}
       getActionLabels={({ details }) => ({
         approve: t(details.review ? 'removeReview' : 'removeProduct'),
+        approvalWarning: t('removalWarning'),
         reject: t('dismiss'),
       })}
     />

@@ -1,9 +1,9 @@
-import { type Governorate, GOVERNORATE_NAMES, GOVERNORATES } from '@qamariya/contracts/geography';
+import { type Governorate, GOVERNORATE_NAMES } from '@qamariya/contracts/geography';
 import Truck from 'lucide-react-native/icons/truck';
 import { type ReactNode, useState } from 'react';
 
 import { useCoverageMessages, useDeliveryRoutes } from '~/entity/coverage';
-import { OptionSheet } from '~/shared/form';
+import { OptionSheet, useGovernorateOptions } from '~/shared/form';
 import { useFormatters, useLanguage } from '~/shared/i18n';
 import { ListRow } from '~/shared/ui';
 
@@ -16,6 +16,7 @@ export function DeliveryRow({ origin }: { origin: Governorate }): ReactNode {
   const language = useLanguage();
   const { formatMoney } = useFormatters();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const governorates = useGovernorateOptions();
   const governorate = useDestination();
   const routes = useDeliveryRoutes(governorate).data?.items;
   const route = routes?.find((candidate) => candidate.origin === origin);
@@ -44,10 +45,7 @@ export function DeliveryRow({ origin }: { origin: Governorate }): ReactNode {
       {isPickerOpen && (
         <OptionSheet
           label={t('destination')}
-          options={GOVERNORATES.map((value) => ({
-            value,
-            label: GOVERNORATE_NAMES[value][language],
-          }))}
+          options={governorates}
           value={governorate}
           onChange={chooseDestination}
           onClose={() => setIsPickerOpen(false)}

@@ -15,6 +15,7 @@ export function Gallery({ photos }: { photos: readonly string[] }): ReactNode {
   const scrollView = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const [visibleIndex, setVisibleIndex] = useState(0);
+  const counter = isolateLtr(`${visibleIndex + 1} / ${photos.length}`);
 
   if (photos.length <= 1)
     return <Photo id={photos[0]} size="full" fit="contain" className="aspect-square w-full" />;
@@ -59,7 +60,7 @@ export function Gallery({ photos }: { photos: readonly string[] }): ReactNode {
         ))}
       </ScrollView>
       <Touchable
-        aria-label={t('nextPhoto')}
+        aria-label={`${counter} ${t('nextPhoto')}`}
         onPress={() =>
           scrollView.current?.scrollTo({
             x: convertPosition((visibleIndex + 1) % photos.length) * width,
@@ -68,7 +69,7 @@ export function Gallery({ photos }: { photos: readonly string[] }): ReactNode {
         className="absolute bottom-1 end-5 min-h-11 justify-center">
         <View className="rounded-full bg-white px-2.5 py-1">
           <Text variant="caption" weight="semibold">
-            {isolateLtr(`${visibleIndex + 1} / ${photos.length}`)}
+            {counter}
           </Text>
         </View>
       </Touchable>

@@ -3,13 +3,13 @@ import { defineMessages } from '~/shared/i18n';
 export const useMessages = defineMessages({
   title: { en: 'My products', ar: 'منتجاتي' },
   search: { en: 'Search your products', ar: 'ابحث في منتجاتك' },
-  active: { en: 'On sale', ar: 'المعروضة' },
+  active: { en: 'Listed', ar: 'المعروضة' },
   low_stock: { en: 'Low stock', ar: 'توشك أن تنفد' },
   archived: { en: 'Archive', ar: 'الأرشيف' },
   add: { en: 'Add a product', ar: 'إضافة منتج' },
   stockCount: { en: 'Stock {{stock}}', ar: 'الكمية {{stock}}' },
   removed: { en: 'Removed', ar: 'أُزيل' },
-  activeEmpty: { en: 'You have no products on sale', ar: 'ليس لديك منتجات معروضة' },
+  activeEmpty: { en: 'You have no listed products', ar: 'ليس لديك منتجات معروضة' },
   activeEmptyHint: {
     en: 'Add one, or import many from a sheet.',
     ar: 'أضف منتجاً، أو استورد منتجاتك من ملف إكسل.',
@@ -50,11 +50,12 @@ export const useMessages = defineMessages({
     en: 'It moves to your archive. Existing orders are not affected.',
     ar: 'ينتقل إلى أرشيفك، ولا تتأثر الطلبات السابقة.',
   },
+  deleted: { en: 'Moved to your archive', ar: 'نُقل إلى الأرشيف' },
   archivedNotice: {
     en: 'This product is archived. Buyers cannot see it.',
     ar: 'هذا المنتج في الأرشيف ولا يراه المشترون.',
   },
-  restore: { en: 'Save and put on sale', ar: 'حفظ وإعادة العرض' },
+  restore: { en: 'Save and list again', ar: 'حفظ وإعادة العرض' },
   removedTitle: { en: 'Our staff removed this product', ar: 'أزال موظفونا هذا المنتج' },
 
   sheetTitle: { en: 'Import and export', ar: 'الاستيراد والتصدير' },

@@ -1,4 +1,9 @@
-import { INVENTORY_FILTERS, type OwnProduct, productEndpoints } from '@qamariya/contracts/catalog';
+import {
+  INVENTORY_FILTERS,
+  LOW_STOCK_THRESHOLD,
+  type OwnProduct,
+  productEndpoints,
+} from '@qamariya/contracts/catalog';
 import { isolateText } from '@qamariya/contracts/language';
 import { router, useLocalSearchParams } from 'expo-router';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
@@ -30,18 +35,25 @@ function InventoryRow({ product }: { product: OwnProduct }): ReactNode {
   const t = useMessages();
   const language = useLanguage();
   const { formatMoney } = useFormatters();
-  const lowestStock = Math.min(product.stock, ...product.options.map((option) => option.stock));
+  const describeStock = (label: string, stock: number): string =>
+    `${label} · ${t('stockCount', { stock })}`;
+  const lines = [
+    describeStock(formatMoney(product.price), product.stock),
+    ...product.options
+      .filter(({ stock }) => stock <= LOW_STOCK_THRESHOLD)
+      .map(({ name, stock }) => describeStock(isolateText(name, language), stock)),
+  ];
 
   return (
     <ListRow
       leading={<Photo id={product.photos[0]} className="h-14 w-14 rounded-xl" />}
       title={isolateText(product.title, language)}
-      subtitle={`${formatMoney(product.price)} · ${t('stockCount', { stock: product.stock })}`}
+      subtitle={lines.join('\n')}
       trailing={
         product.removalReason ? (
           <Badge label={t('removed')} tone="ruby" />
         ) : (
-          <StockBadge stock={lowestStock} />
+          <StockBadge stock={product.stock} />
         )
       }
       onPress={() => router.push(`/shop/products/${product.id}`)}

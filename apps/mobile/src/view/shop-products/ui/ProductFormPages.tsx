@@ -23,12 +23,11 @@ import {
 import { useMessages } from '../model/messages';
 import { ProductForm } from './ProductForm';
 
-/** The options of `mutate` that confirm a save and leave the form, unless the user already left. */
-function useSaveCallbacks(): { onSuccess: () => void } {
-  const common = useCommonMessages();
+/** The options of `mutate` that show `message` and leave the form, unless the user already left. */
+function createExitCallbacks(message: string): { onSuccess: () => void } {
   return {
     onSuccess() {
-      showToast(common('saved'));
+      showToast(message);
       goBack('/shop/products');
     },
   };
@@ -36,15 +35,17 @@ function useSaveCallbacks(): { onSuccess: () => void } {
 
 export function NewProductPage(): ReactNode {
   const t = useMessages();
+  const common = useCommonMessages();
   const [requestId] = useState(() => randomUUID());
   const creation = useEndpointMutation(productEndpoints.create);
-  const callbacks = useSaveCallbacks();
   return (
     <ProductForm
       title={t('add')}
       submitLabel={t('publish')}
       action={creation}
-      onSubmit={(body) => creation.mutate({ body: { ...body, requestId } }, callbacks)}
+      onSubmit={(body) =>
+        creation.mutate({ body: { ...body, requestId } }, createExitCallbacks(common('saved')))
+      }
     />
   );
 }
@@ -56,7 +57,6 @@ function ProductEditor({ product }: { product: OwnProduct }): ReactNode {
   const language = useLanguage();
   const update = useEndpointMutation(productEndpoints.update);
   const archival = useEndpointMutation(productEndpoints.archive);
-  const callbacks = useSaveCallbacks();
   const params = { id: product.id };
 
   async function archiveProduct(): Promise<void> {
@@ -66,7 +66,7 @@ function ProductEditor({ product }: { product: OwnProduct }): ReactNode {
       confirmLabel: t('delete'),
       destructive: true,
     });
-    if (isConfirmed) archival.mutate({ params }, callbacks);
+    if (isConfirmed) archival.mutate({ params }, createExitCallbacks(t('deleted')));
   }
 
   if (product.removalReason) {
@@ -102,7 +102,12 @@ function ProductEditor({ product }: { product: OwnProduct }): ReactNode {
       }
       submitLabel={product.active ? common('save') : t('restore')}
       action={update}
-      onSubmit={(body) => update.mutate({ params, body: { ...body, active: true } }, callbacks)}>
+      onSubmit={(body) =>
+        update.mutate(
+          { params, body: { ...body, active: true } },
+          createExitCallbacks(common('saved'))
+        )
+      }>
       <ErrorBanner error={archival.error} />
       {!product.active && <Banner tone="amber" message={t('archivedNotice')} />}
     </ProductForm>

@@ -1,10 +1,15 @@
 import { PRODUCT_SORTS } from '@qamariya/contracts/catalog';
-import { GOVERNORATE_NAMES, GOVERNORATES } from '@qamariya/contracts/geography';
 import { CURRENCY_SYMBOLS } from '@qamariya/contracts/money';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FormField, FormTextField, SelectField, useZodForm } from '~/shared/form';
+import {
+  FormField,
+  FormTextField,
+  SelectField,
+  useGovernorateOptions,
+  useZodForm,
+} from '~/shared/form';
 import { useLanguage } from '~/shared/i18n';
 import { Button, ChipGroup, FieldFrame, Sheet, SwitchRow } from '~/shared/ui';
 
@@ -21,10 +26,7 @@ export function FilterSheet({ filters, onChange, onClose }: FilterSheetProps): R
   const t = useMessages();
   const language = useLanguage();
   const { control, handleSubmit } = useZodForm(filterFormSchema, createFilterValues(filters));
-  const governorates = [
-    { value: null, label: t('anyGovernorate') },
-    ...GOVERNORATES.map((value) => ({ value, label: GOVERNORATE_NAMES[value][language] })),
-  ];
+  const governorates = [{ value: null, label: t('anyGovernorate') }, ...useGovernorateOptions()];
 
   function applyFilters(newFilters: StoreFilters): void {
     onChange(newFilters);

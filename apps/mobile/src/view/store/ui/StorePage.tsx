@@ -3,7 +3,6 @@ import { isolateText } from '@qamariya/contracts/language';
 import { router } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import Package from 'lucide-react-native/icons/package';
-import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -122,7 +121,7 @@ export function StorePage(): ReactNode {
           <View className="gap-1 pb-1">
             {correction ? (
               <Banner
-                icon={Search}
+                tone="amber"
                 message={t('correction', { correction: isolateText(correction, language) })}
               />
             ) : null}

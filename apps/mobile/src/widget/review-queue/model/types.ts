@@ -15,5 +15,7 @@ export interface CasePresentation<Details extends z.ZodType> {
     reject?: string | null;
     /** The button that submits the reason. */
     confirmRejection?: string;
+    /** Makes approving ask for confirmation with this message. */
+    approvalWarning?: string;
   };
 }

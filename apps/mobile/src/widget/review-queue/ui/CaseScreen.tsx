@@ -8,7 +8,15 @@ import { useEndpointMutation, useEndpointQuery } from '~/shared/api';
 import { ReasonSheet } from '~/shared/form';
 import { useIsWide } from '~/shared/lib';
 import { ErrorBanner, QueryView } from '~/shared/query';
-import { Banner, Button, Screen, showToast, Text, useCommonMessages } from '~/shared/ui';
+import {
+  Banner,
+  Button,
+  requestConfirmation,
+  Screen,
+  showToast,
+  Text,
+  useCommonMessages,
+} from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
 import type { CasePresentation, DetailedCase } from '../model/types';
@@ -50,6 +58,21 @@ export function CaseScreen<Details extends z.ZodType>({
   const actionLabels = (reviewCase && getActionLabels?.(reviewCase)) ?? {};
   const { approve = t('approve'), reject = t('rejectWithReason') } = actionLabels;
 
+  async function approveCase(label: string): Promise<void> {
+    const message = actionLabels.approvalWarning;
+    if (
+      !message ||
+      (await requestConfirmation({
+        title: label,
+        message,
+        confirmLabel: common('confirm'),
+        destructive: true,
+      }))
+    ) {
+      approval.mutate({ params, body: { version } });
+    }
+  }
+
   const footer = reviewCase?.status === 'pending' && (
     <>
       <ErrorBanner error={approval.error} />
@@ -59,7 +82,7 @@ export function CaseScreen<Details extends z.ZodType>({
             label={approve}
             loading={approval.isPending}
             className="min-w-52"
-            onPress={() => approval.mutate({ params, body: { version } })}
+            onPress={() => approveCase(approve)}
           />
         )}
         {reject !== null && (
