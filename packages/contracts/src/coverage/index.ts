@@ -13,7 +13,6 @@ const deliveryRouteSchema = z.object({
   fee: z.int(),
   usualDays: z.int(),
 });
-export type DeliveryRoute = z.infer<typeof deliveryRouteSchema>;
 
 const managedRouteSchema = deliveryRouteSchema.extend({
   /** What the company pays the courier for one delivery, in YER. */

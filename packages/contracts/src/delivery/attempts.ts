@@ -4,7 +4,7 @@ import type { LocalizedText } from '../language';
 import { createTextSchema } from '../text';
 import { timestampSchema } from '../time';
 
-export const MAX_DELIVERY_ATTEMPTS = 3;
+const MAX_DELIVERY_ATTEMPTS = 3;
 
 export const ATTEMPT_REASONS = [
   'unreachable',

@@ -4,7 +4,6 @@ export {
   ATTEMPT_REASONS,
   type AttemptInput,
   attemptInputSchema,
-  MAX_DELIVERY_ATTEMPTS,
   requiresReturn,
 } from './attempts';
 export {

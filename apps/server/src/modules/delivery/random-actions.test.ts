@@ -128,7 +128,10 @@ const ACTIONS = {
 };
 
 /** A step without an action name takes its order one status further, so that runs reach deep states. */
-const NEXT_ACTIONS = { placed: 'prepare', ready: 'pickUp', picked_up: 'deliver' };
+function getNextAction({ status, codCollected, total }, { flag }) {
+  if (flag && codCollected !== null && codCollected < total) return 'recordRest';
+  return { placed: 'prepare', ready: 'pickUp', picked_up: 'deliver' }[status];
+}
 
 const stepArbitrary = fc.record({
   actionName: fc.oneof(fc.constant(undefined), fc.constantFrom(...Object.keys(ACTIONS))),
@@ -161,7 +164,7 @@ async function readState({ buyer, trader, product }, couriers) {
 /** Returns the name of the action if the server accepted it. */
 async function runStep({ fixture, couriers, orders, model }, step) {
   const order = orders[step.slot] && (await getOrder(fixture.buyer, orders[step.slot]));
-  const actionName = order && (step.actionName ?? NEXT_ACTIONS[order.status]);
+  const actionName = order && (step.actionName ?? getNextAction(order, step));
   if (!actionName) {
     const qty = 1 + (step.amount % 2);
     const payMethod = step.amount % 3 === 0 ? 'wallet' : 'cod';
