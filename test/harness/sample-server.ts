@@ -19,7 +19,9 @@ for (const [name, { phone }] of Object.entries(TEST_ACCOUNTS)) {
   };
 }
 
-/** For each route with an `[id]`, a query for a record that the route's test account may open. */
+const DELIVERED_ORDERS_QUERY = `select id from orders where buyer_id = '${people.regular.id}' and status = 'delivered'`;
+
+/** For each URL with an `[id]`, a query for a record that the route's test account may open. */
 const ID_QUERIES = {
   '/admin/books/partners/[id]': 'select id from partners',
   '/admin/cash-desk/[id]': 'select id from cash_operations',
@@ -33,6 +35,8 @@ const ID_QUERIES = {
   '/orders/[id]': `select id from orders where buyer_id = '${people.regular.id}'`,
   '/products/[id]': 'select id from products',
   '/products/[id]/reviews': 'select product_id as id from reviews',
+  '/refunds/new?orderId=[id]': DELIVERED_ORDERS_QUERY,
+  '/reviews/new?orderId=[id]': DELIVERED_ORDERS_QUERY,
   '/remittances/[id]': `select id from remittances where sender_id = '${people.regular.id}'`,
   '/shop/products/[id]': `select id from products where shop_id = (select id from shops where owner_id = '${people.trader.id}')`,
   '/shops/[id]': `select id from shops where owner_id = '${people.trader.id}'`,
@@ -40,9 +44,10 @@ const ID_QUERIES = {
 };
 
 const urlsByRoute = {};
-for (const [route, query] of Object.entries(ID_QUERIES)) {
+for (const [urlPattern, query] of Object.entries(ID_QUERIES)) {
+  const [route] = urlPattern.split('?');
   const { rows } = await server.context.db.$client.query(`${query} order by 1 limit 1`);
-  if (rows[0]) urlsByRoute[route] = route.replace('[id]', rows[0].id);
+  if (rows[0]) urlsByRoute[route] = urlPattern.replace('[id]', rows[0].id);
 }
 
 process.send({ url: server.url, pin: TEST_PIN, sessions, urlsByRoute });

@@ -31,3 +31,4 @@ jest.mock('expo-crypto', () => {
     randomUUID,
   };
 });
+jest.mock('expo-video', () => ({ useVideoPlayer: () => ({}), VideoView: 'VideoView' }));
