@@ -8,7 +8,7 @@ const NATIVE_TEXTS = {
     ios: {
       CFBundleDisplayName: 'Qamariya',
       NSCameraUsageDescription:
-        'Qamariya uses the camera to scan QR codes and to capture your ID and face for verification.',
+        'Qamariya uses the camera to scan QR codes, to capture your ID and face for verification, and to photograph deliveries.',
       NSMicrophoneUsageDescription:
         'Qamariya records your voice in the short video that verifies your identity.',
       NSPhotoLibraryUsageDescription:
@@ -20,7 +20,7 @@ const NATIVE_TEXTS = {
     ios: {
       CFBundleDisplayName: 'قمرية',
       NSCameraUsageDescription:
-        'تستخدم قمرية الكاميرا لمسح رموز QR ولتصوير هويتك ووجهك عند التوثيق.',
+        'تستخدم قمرية الكاميرا لمسح رموز QR، وتصوير هويتك ووجهك عند التوثيق، وتصوير الطلبات عند تسليمها.',
       NSMicrophoneUsageDescription: 'تسجّل قمرية صوتك في الفيديو القصير الذي يوثّق هويتك.',
       NSPhotoLibraryUsageDescription: 'تستخدم قمرية الصور التي تختارها لهويتك ومنتجاتك وإعلاناتك.',
     },
@@ -56,10 +56,13 @@ module.exports = ({ projectRoot }) => {
       adaptiveIcon: { foregroundImage: resolveAsset('adaptive-icon.png'), backgroundColor },
       // Cached balances and unresolved payments must not be copied to a cloud backup.
       allowBackup: false,
-      // Expo's template and libraries add these. The system pickers need none of them.
+      // Expo's template and libraries add these. WRITE_EXTERNAL_STORAGE stays, because
+      // `launchCameraAsync` requires it on Android 9 and earlier.
       blockedPermissions: [
         'READ_EXTERNAL_STORAGE',
-        'WRITE_EXTERNAL_STORAGE',
+        'ACCESS_WIFI_STATE',
+        'USE_BIOMETRIC',
+        'USE_FINGERPRINT',
         'SYSTEM_ALERT_WINDOW',
         'VIBRATE',
       ].map((name) => `android.permission.${name}`),

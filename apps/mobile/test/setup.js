@@ -21,7 +21,11 @@ jest.mock('expo-font', () => ({
 }));
 jest.mock('expo-secure-store', () => {
   const { getItem, setItem, removeItem } = require('@react-native-async-storage/async-storage');
-  return { getItemAsync: getItem, setItemAsync: setItem, deleteItemAsync: removeItem };
+  return {
+    getItemAsync: getItem,
+    setItemAsync: (key, value) => setItem(key, value),
+    deleteItemAsync: removeItem,
+  };
 });
 jest.mock('expo-crypto', () => {
   const { createHash, randomUUID } = require('node:crypto');

@@ -13,5 +13,6 @@ export async function copyText(text: string): Promise<void> {
 }
 
 export async function callPhone(phone: string): Promise<void> {
-  await openURL(`tel:${phone}`);
+  // `openURL` rejects on a device without a dialler, such as a tablet.
+  await openURL(`tel:${phone}`).catch(() => copyText(phone));
 }

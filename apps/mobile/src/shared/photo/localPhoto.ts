@@ -7,6 +7,7 @@ import {
 } from 'expo-image-picker';
 
 import type { UploadFile } from '~/shared/api';
+import { presentSystemScreen } from '~/shared/lib';
 
 const INITIAL_MAX_EDGE = 1600;
 const EDGE_REDUCTION = 0.75;
@@ -45,11 +46,13 @@ export async function compressPhoto(
 
 /** Opens the gallery and compresses the selection. Resolves with no photos when cancelled. */
 export async function pickPhotos(maxCount = 1): Promise<LocalPhoto[]> {
-  const { assets } = await launchImageLibraryAsync({
-    mediaTypes: 'images',
-    allowsMultipleSelection: maxCount > 1,
-    selectionLimit: maxCount,
-  });
+  const { assets } = await presentSystemScreen(() =>
+    launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+    })
+  );
   return Promise.all((assets ?? []).slice(0, maxCount).map((asset) => compressPhoto(asset)));
 }
 
@@ -57,6 +60,6 @@ export async function pickPhotos(maxCount = 1): Promise<LocalPhoto[]> {
 export async function takePhoto(): Promise<LocalPhoto[]> {
   const { granted } = await requestCameraPermissionsAsync();
   if (!granted) return pickPhotos();
-  const { assets } = await launchCameraAsync({ mediaTypes: 'images' });
+  const { assets } = await presentSystemScreen(() => launchCameraAsync({ mediaTypes: 'images' }));
   return Promise.all((assets ?? []).map((asset) => compressPhoto(asset)));
 }

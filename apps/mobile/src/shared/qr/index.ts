@@ -1,2 +1,2 @@
 export { QrCode } from './QrCode';
-export { buildQrLink, parseQrLink, type QrLink } from './qrLink';
+export { buildQrLink, parseQrLink, type QrLink, stripLinkScheme } from './qrLink';

@@ -10,6 +10,11 @@ export function buildQrLink(path: string, params: Record<string, string>): strin
   return `${LINK_PREFIX}${path}?${new URLSearchParams(params).toString()}`;
 }
 
+/** Converts one of the app's links to a route with its query. Any other `url` is unchanged. */
+export function stripLinkScheme(url: string): string {
+  return url.replace(new RegExp(`^${LINK_PREFIX}/*`), '/');
+}
+
 /** Returns `undefined` for content that is not one of the app's links. */
 export function parseQrLink(content: string): QrLink | undefined {
   if (!content.startsWith(LINK_PREFIX)) return undefined;

@@ -24,6 +24,8 @@ const VARIANTS = {
   caption: { fontSize: 12, lineHeight: 18, weight: 'regular', maxScale: 1.6 },
 } as const;
 
+const DIRECTION_MARKS = { ltr: '\u200e', rtl: '\u200f' };
+
 export type TextVariant = keyof typeof VARIANTS;
 type Alignment = 'start' | 'center' | 'end';
 
@@ -55,19 +57,28 @@ export function Text({
   align = 'start',
   ltr,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const isRtl = useIsRtl();
   const { fontSize, lineHeight, weight: defaultWeight, maxScale } = VARIANTS[variant];
+  const direction = isRtl && !ltr ? 'rtl' : 'ltr';
+  // Android ignores `writingDirection` and takes the direction from the first letter or mark.
+  const needsDirectionMark = isRtl && Platform.OS === 'android';
   const textStyle: TextStyle = {
     fontSize,
     lineHeight,
     fontFamily: FONT_FAMILIES[weight ?? defaultWeight],
     color: FOREGROUND_COLORS[tone],
     textAlign: resolveAlignment(align, isRtl),
-    writingDirection: isRtl && !ltr ? 'rtl' : 'ltr',
+    writingDirection: direction,
   };
-  return <NativeText maxFontSizeMultiplier={maxScale} style={[textStyle, style]} {...props} />;
+  return (
+    <NativeText maxFontSizeMultiplier={maxScale} style={[textStyle, style]} {...props}>
+      {needsDirectionMark && DIRECTION_MARKS[direction]}
+      {children}
+    </NativeText>
+  );
 }
 
 /** The style of a text input. Unlike text, an input never swaps left and right. */

@@ -1,6 +1,6 @@
 import { MAX_VIDEO_BYTES, MAX_VIDEO_SECONDS, MIN_VIDEO_SECONDS } from '@qamariya/contracts/media';
 import { useMutation } from '@tanstack/react-query';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { launchImageLibraryAsync, VideoExportPreset } from 'expo-image-picker';
 import Lock from 'lucide-react-native/icons/lock';
 import VideoIcon from 'lucide-react-native/icons/video';
 import { type ReactNode, useRef, useState } from 'react';
@@ -20,7 +20,12 @@ class VideoTooLargeError extends Error {}
 
 /** Resolves with `undefined` when the user cancels. */
 async function pickFromGallery(): Promise<string | undefined> {
-  const [asset] = (await launchImageLibraryAsync({ mediaTypes: 'videos' })).assets ?? [];
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: 'videos',
+    // An iPhone's original is often HEVC, which a reviewer's browser may not play, or too large.
+    videoExportPreset: VideoExportPreset.H264_640x480,
+  });
+  const asset = assets?.[0];
   if (!asset) return undefined;
   const uri = await adoptTemporaryFile(asset.uri);
   if ((asset.fileSize ?? 0) > MAX_VIDEO_BYTES) throw new VideoTooLargeError();

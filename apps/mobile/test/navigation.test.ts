@@ -1,0 +1,33 @@
+import * as Linking from 'expo-linking';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter, Platform } from 'react-native';
+
+import { buildQrLink } from '~/shared/qr';
+
+import { renderApp, sample, waitForRequests } from './render-app';
+
+const { phone } = sample.sessions.abroad.user;
+
+afterEach(() => jest.restoreAllMocks());
+
+it('finds the recipient of a QR link that the system opens', async () => {
+  const addEventListener = jest.spyOn(Linking, 'addEventListener');
+  await renderApp('/help', { as: 'regular' });
+  const [, handleLink] = addEventListener.mock.lastCall;
+
+  await act(() => handleLink({ url: buildQrLink('/transfer', { phone }) }));
+  await waitForRequests();
+
+  expect(screen.getByLabelText('Amount')).toBeOnTheScreen();
+});
+
+if (Platform.OS === 'android') {
+  it('returns to the previous step on the back button', async () => {
+    await renderApp(`/transfer?phone=${encodeURIComponent(phone)}`, { as: 'regular' });
+    fireEvent.changeText(screen.getByLabelText('Amount'), '150');
+
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.getByLabelText('Step 1 of 2')).toBeOnTheScreen();
+  });
+}
