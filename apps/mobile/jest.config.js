@@ -30,6 +30,8 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   globalSetup: '<rootDir>/test/start-server.js',
   globalTeardown: '<rootDir>/test/stop-server.js',
+  // One worker per platform. On two cores, the default is a single worker.
+  maxWorkers: 2,
   // The query cache leaves garbage-collection timers of several minutes running.
   forceExit: true,
   testTimeout: 180_000,

@@ -31,6 +31,7 @@ const ID_QUERIES = {
   '/cash/[id]': `select id from cash_operations where user_id = '${people.regular.id}'`,
   '/checkout/[id]': `select checkout_id as id from orders where buyer_id = '${people.regular.id}'`,
   '/courier/hand-ins/[id]': `select id from courier_cash_movements where kind = 'branch_hand_in'`,
+  '/courier/job?id=[id]': `select id from orders where status in ('ready', 'picked_up') and courier_id = '${people.courier.id}'`,
   '/exchange/[id]': `select id from exchanges where user_id = '${people.regular.id}'`,
   '/orders/[id]': `select id from orders where buyer_id = '${people.regular.id}'`,
   '/products/[id]': 'select id from products',

@@ -18,6 +18,12 @@ const routes = readdirSync(ROUTES_DIRECTORY, { recursive: true })
   .filter((filename) => filename.endsWith('.tsx') && !filename.endsWith('_layout.tsx'))
   .map((filename) => `/${filename.replace(/\(\w+\)\/|\/?index\.tsx$|\.tsx$/g, '')}`);
 
+/** A browser shows a string outside `Text`. A phone does not. */
+function findBareStrings(node) {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(findBareStrings);
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 it.each(routes)('renders %s with sample data', async (route) => {
@@ -30,5 +36,6 @@ it.each(routes)('renders %s with sample data', async (route) => {
 
   expect(screen.getAllByRole('button').length).toBeGreaterThan(0);
   expect(screen.queryByText(/could not be shown|could not load|offline/)).toBeNull();
+  expect([screen.toJSON()].flat().flatMap(findBareStrings)).toEqual([]);
   expect(logError).not.toHaveBeenCalled();
 });
