@@ -1,23 +1,30 @@
 import path from 'node:path';
 
 import { ExpoRoot } from 'expo-router';
-import { act, getMockContext, render } from 'expo-router/testing-library';
+import { getMockContext, render, waitFor } from 'expo-router/testing-library';
 
 import { queryClient } from '~/shared/api';
 import { setLanguage } from '~/shared/i18n';
 import { clearSession, startSession, useSessionStore } from '~/shared/session';
 
-const POLL_INTERVAL_MS = 25;
+const POLL_INTERVAL_MS = 20;
+const IDLE_CHECK_COUNT = 4;
+const TIMEOUT_MS = 120_000;
 
 export const ROUTES_DIRECTORY = path.join(__dirname, '../src/app');
 export const sample = JSON.parse(process.env.SAMPLE_SERVER);
 
-/** Waits until two checks in a row find no request in progress. */
+/** Waits until `IDLE_CHECK_COUNT` consecutive checks find no request in progress. */
 export async function waitForRequests() {
-  for (let idleCount = 0; idleCount < 2;) {
-    await act(() => new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS)));
-    idleCount = queryClient.isFetching() === 0 ? idleCount + 1 : 0;
-  }
+  let idleCount = 0;
+  await waitFor(
+    () => {
+      const requestCount = queryClient.isFetching() + queryClient.isMutating();
+      idleCount = requestCount === 0 ? idleCount + 1 : 0;
+      if (idleCount < IDLE_CHECK_COUNT) throw new Error(`${requestCount} requests are in progress`);
+    },
+    { interval: POLL_INTERVAL_MS, timeout: TIMEOUT_MS }
+  );
 }
 
 /** Renders the whole app at `url`, signed in as the named test account. */
