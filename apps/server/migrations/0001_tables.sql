@@ -459,6 +459,13 @@ CREATE TABLE "notices" (
 	CONSTRAINT "notices_user_id_created_at_id_pk" PRIMARY KEY("user_id","created_at","id")
 );
 --> statement-breakpoint
+CREATE TABLE "sms_outbox" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"ciphertext" "bytea" NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone DEFAULT 'epoch' NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "addresses" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -867,6 +874,7 @@ CREATE INDEX "files_owner_id_id_index" ON "files" USING btree ("owner_id","id");
 CREATE INDEX "files_content_hash_index" ON "files" USING btree ("content_hash");--> statement-breakpoint
 CREATE INDEX "files_expires_at_index" ON "files" USING btree ("expires_at") WHERE "files"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "notices_mentioned_user_id_index" ON "notices" USING btree ("mentioned_user_id") WHERE "notices"."mentioned_user_id" is not null;--> statement-breakpoint
+CREATE INDEX "sms_outbox_next_attempt_at_index" ON "sms_outbox" USING btree ("next_attempt_at");--> statement-breakpoint
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "debt_payments_trader_id_created_at_id_index" ON "debt_payments" USING btree ("trader_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_buyer_id_created_at_id_index" ON "orders" USING btree ("buyer_id","created_at","id");--> statement-breakpoint

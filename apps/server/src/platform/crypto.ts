@@ -1,9 +1,9 @@
 import {
   createCipheriv,
   createDecipheriv,
-  createHash,
   createHmac,
   createSecretKey,
+  hash,
   hkdfSync,
   randomBytes,
   randomInt,
@@ -90,7 +90,7 @@ export function generateCode(length: number, alphabet = '0123456789'): string {
 }
 
 export function hashSha256(data: Buffer | string): string {
-  return createHash('sha256').update(data).digest('hex');
+  return hash('sha256', data);
 }
 
 /** Compares two secrets in constant time. */

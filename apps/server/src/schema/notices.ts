@@ -1,9 +1,9 @@
 import type { LocalizedText } from '@qamariya/contracts/language';
 import { NOTICE_KINDS } from '@qamariya/contracts/notices';
 import { sql } from 'drizzle-orm';
-import { index, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
-import { timestampColumn } from './columns';
+import { bytesColumn, timestampColumn } from './columns';
 import { users } from './identity';
 
 export const notices = pgTable(
@@ -36,3 +36,17 @@ export const inboxStates = pgTable('inbox_states', {
   /** Notices created at or before this time are read. */
   readUntil: timestampColumn(),
 });
+
+/** Messages waiting to be sent. They are encrypted, since they hold a phone number and codes. */
+export const smsOutbox = pgTable(
+  'sms_outbox',
+  {
+    id: uuid().primaryKey(),
+    ciphertext: bytesColumn().notNull(),
+    attemptCount: integer().notNull().default(0),
+    nextAttemptAt: timestampColumn()
+      .notNull()
+      .default(sql`'epoch'`),
+  },
+  (table) => [index().on(table.nextAttemptAt)]
+);
