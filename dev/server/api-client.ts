@@ -51,7 +51,7 @@ function encodeBody(body: unknown, file: Uint8Array | undefined): FormData | Blo
       : new Blob([JSON.stringify(body)], { type: 'application/json' });
   const form = new FormData();
   for (const [name, value] of listDefinedFields(body)) form.append(name, value);
-  form.append('file', new Blob([file]), 'upload');
+  form.append('file', new Blob([new Uint8Array(file)]), 'upload');
   return form;
 }
 

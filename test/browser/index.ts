@@ -2,10 +2,10 @@ import { writeFile } from 'node:fs/promises';
 
 import { chromium, expect, test as base } from '@playwright/test';
 
+import { openAppPage, WEB_DIRECTORY } from '../../dev/browser/app-page';
+import { getLaunchOptions } from '../../dev/browser/chromium';
 import { startTemporaryServer } from '../../dev/server/temporary-server';
 import { listLedgerErrors } from '../harness/helpers';
-import { openAppPage, WEB_DIRECTORY } from './app-page';
-import { getLaunchOptions } from './chromium';
 
 export { createAccount, getOperator } from '../../dev/server/accounts';
 export { advanceClock, waitForJobs } from '../../dev/server/background-work';

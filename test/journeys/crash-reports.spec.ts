@@ -1,3 +1,4 @@
+import { openAppPage } from '../../dev/browser/app-page';
 import {
   createAccount,
   enterPhoneAndCode,
@@ -7,7 +8,6 @@ import {
   pressButton,
   test,
 } from '../browser';
-import { openAppPage } from '../browser/app-page';
 
 const EVENT_FIELDS = [
   'event_id',

@@ -12,6 +12,7 @@ import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vites
 
 import { createAccount, createApiClient, drawIdCard, getBalance, setUpTestServer } from '#test';
 
+import { getLaunchOptions } from '../../dev/browser/chromium';
 import {
   buildEnvironment,
   PROXY_HEADERS,
@@ -28,7 +29,6 @@ import {
 import { loadSampleData } from '../../dev/server/sample-data';
 import { startTemporaryServer } from '../../dev/server/temporary-server';
 import { enterPin, getBalances, getField, getText, pressButton } from '../browser/actions';
-import { getLaunchOptions } from '../browser/chromium';
 import { startKannel } from './kannel';
 import { startSeaweedFs } from './seaweedfs';
 

@@ -4,11 +4,11 @@ import { expect, test as base } from '@playwright/test';
 import axe from 'axe-core';
 import sharp from 'sharp';
 
+import { openAppPage, WEB_DIRECTORY } from '../../dev/browser/app-page';
 import { findAccount } from '../../dev/server/accounts';
 import { loadSampleData } from '../../dev/server/sample-data';
 import { startTemporaryServer } from '../../dev/server/temporary-server';
 import { TEST_ACCOUNTS } from '../../dev/server/test-accounts';
-import { openAppPage, WEB_DIRECTORY } from '../browser/app-page';
 
 const OUTPUT_DIRECTORY = '.data/screens';
 const PHONE_WIDTHS = [390, 320];

@@ -1,19 +1,32 @@
 import { fileURLToPath } from 'node:url';
 
+import type { Browser, Page } from '@playwright/test';
 import { identityEndpoints } from '@qamariya/contracts/identity';
+import type { Language } from '@qamariya/contracts/language';
 
-export const WEB_DIRECTORY = fileURLToPath(new URL('../../dev/app/dist', import.meta.url));
+import type { DevAccount } from '../server/accounts';
+import type { DevServer } from '../server/dev-server';
+
+export const WEB_DIRECTORY = fileURLToPath(new URL('../app/dist', import.meta.url));
 
 /** Chromium logs every 4xx reply and failed request. The app handles those, so they are not errors. */
 const NETWORK_LOG = /^Failed to load resource/;
 
+export interface AppPageOptions {
+  account?: DevAccount;
+  path?: string;
+  language?: Language;
+  width?: number;
+  beforeLoad?: (page: Page) => unknown;
+}
+
 /** Opens the app in a new browser context, signed in as `account` if one is given. */
 export async function openAppPage(
-  browser,
-  server,
-  { account, path = '/', language = 'en', width = 390, beforeLoad },
-  errors
-) {
+  browser: Browser,
+  server: DevServer,
+  { account, path = '/', language = 'en', width = 390, beforeLoad }: AppPageOptions,
+  errors: string[]
+): Promise<Page> {
   const context = await browser.newContext({
     baseURL: `${server.url}/app/`,
     viewport: { width, height: 844 },

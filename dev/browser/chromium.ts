@@ -1,10 +1,12 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
+import type { LaunchOptions } from '@playwright/test';
+
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-function findChromium() {
-  const directories = process.env.PATH.split(delimiter);
+function findChromium(): string {
+  const directories = process.env.PATH?.split(delimiter) ?? [];
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => join(directory, name))
   );
@@ -14,7 +16,7 @@ function findChromium() {
 }
 
 /** With `cameraFeedPath`, an MJPEG file, the browser has a camera that shows it. */
-export function getLaunchOptions(cameraFeedPath) {
+export function getLaunchOptions(cameraFeedPath?: string): LaunchOptions {
   const cameraArguments = [
     '--use-fake-ui-for-media-stream',
     '--use-fake-device-for-media-stream',
