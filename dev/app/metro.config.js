@@ -1,1 +1,9 @@
+const { cpSync } = require('node:fs');
+const path = require('node:path');
+
+// Expo reads the HTML template only from a public directory inside the project root.
+cpSync(path.join(__dirname, '../../apps/mobile/public'), path.join(__dirname, 'public'), {
+  recursive: true,
+});
+
 module.exports = require('../../apps/mobile/create-metro-config')(__dirname);

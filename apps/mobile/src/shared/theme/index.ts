@@ -2,22 +2,26 @@ import { IBMPlexSansArabic_400Regular } from '@expo-google-fonts/ibm-plex-sans-a
 import { IBMPlexSansArabic_600SemiBold } from '@expo-google-fonts/ibm-plex-sans-arabic/600SemiBold';
 import { IBMPlexSansArabic_700Bold } from '@expo-google-fonts/ibm-plex-sans-arabic/700Bold';
 import { FontDisplay } from 'expo-font';
+import { Platform } from 'react-native';
 
 import colors from './colors.json';
 
 export { colors };
 
+/** A browser shows this font while the files download. Its own default is a serif font. */
+const FONT_FALLBACK = Platform.OS === 'web' ? ', sans-serif' : '';
+
 export const FONT_FAMILIES = {
-  regular: 'PlexRegular',
-  semibold: 'PlexSemiBold',
-  bold: 'PlexBold',
-} as const;
+  regular: `PlexRegular${FONT_FALLBACK}`,
+  semibold: `PlexSemiBold${FONT_FALLBACK}`,
+  bold: `PlexBold${FONT_FALLBACK}`,
+};
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
 export const FONT_FILES = {
-  [FONT_FAMILIES.regular]: { uri: IBMPlexSansArabic_400Regular, display: FontDisplay.SWAP },
-  [FONT_FAMILIES.semibold]: { uri: IBMPlexSansArabic_600SemiBold, display: FontDisplay.SWAP },
-  [FONT_FAMILIES.bold]: { uri: IBMPlexSansArabic_700Bold, display: FontDisplay.SWAP },
+  PlexRegular: { uri: IBMPlexSansArabic_400Regular, display: FontDisplay.SWAP },
+  PlexSemiBold: { uri: IBMPlexSansArabic_600SemiBold, display: FontDisplay.SWAP },
+  PlexBold: { uri: IBMPlexSansArabic_700Bold, display: FontDisplay.SWAP },
 };
 
 /** brand: money in, done. sky: telecom, in progress. amber: store, cash, waiting. ruby: refused. */
