@@ -1,2 +1,2 @@
-export { CartPage as default } from '~/view/checkout';
+export { CartPage as default } from '~/view/checkout/ui/CartPage';
 export { ErrorBoundary } from '~/widget/access';

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { preloadRoute } from '~/shared/lib';
 import { SendPage } from '~/view/send';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';
+
+preloadRoute(() => import('./remittances/[id]'));
 
 export default function SendRoute(): ReactNode {
   return (

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { preloadRoute } from '~/shared/lib';
 import { TransferPage } from '~/view/transfer';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';
+
+preloadRoute(() => import('./transfers/[id]'));
 
 export default function TransferRoute(): ReactNode {
   return (

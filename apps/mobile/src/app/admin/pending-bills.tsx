@@ -1,2 +1,2 @@
-export { AdminPendingBillsPage as default } from '~/view/admin-billing';
+export { AdminPendingBillsPage as default } from '~/view/admin-billing/ui/AdminPendingBillsPage';
 export { ErrorBoundary } from '~/widget/access';

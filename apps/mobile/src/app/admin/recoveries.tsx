@@ -1,2 +1,2 @@
-export { AdminRecoveriesPage as default } from '~/view/admin-kyc';
+export { AdminRecoveriesPage as default } from '~/view/admin-kyc/ui/AdminRecoveriesPage';
 export { ErrorBoundary } from '~/widget/access';

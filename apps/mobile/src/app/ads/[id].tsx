@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { AdPage } from '~/view/ads';
+import { AdPage } from '~/view/ads/ui/AdPage';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { AdsPage } from '~/view/ads';
+import { AdsPage } from '~/view/ads/ui/AdsPage';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { BillsPage } from '~/view/bills';
+import { preloadRoute } from '~/shared/lib';
+import { BillsPage } from '~/view/bills/ui/BillsPage';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';
+
+preloadRoute(() => import('./[id]'));
 
 export default function BillsRoute(): ReactNode {
   return (

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { BundlesPage } from '~/view/bills';
+import { preloadRoute } from '~/shared/lib';
+import { BundlesPage } from '~/view/bills/ui/BundlesPage';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';
+
+preloadRoute(() => import('./[id]'));
 
 export default function BundlesRoute(): ReactNode {
   return (

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { WithdrawPage } from '~/view/cash';
+import { preloadRoute } from '~/shared/lib';
+import { WithdrawPage } from '~/view/cash/ui/WithdrawPage';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';
+
+preloadRoute(() => import('./[id]'));
 
 export default function WithdrawRoute(): ReactNode {
   return (

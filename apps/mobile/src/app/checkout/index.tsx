@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { CheckoutPage } from '~/view/checkout';
+import { preloadRoute } from '~/shared/lib';
+import { CheckoutPage } from '~/view/checkout/ui/CheckoutPage';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';
+
+preloadRoute(() => import('./[id]'));
 
 export default function CheckoutRoute(): ReactNode {
   return (

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { CourierCashPage } from '~/view/courier-cash';
+import { preloadRoute } from '~/shared/lib';
+import { CourierCashPage } from '~/view/courier-cash/ui/CourierCashPage';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';
+
+preloadRoute(() => import('./hand-ins/[id]'));
 
 export default function CourierCashRoute(): ReactNode {
   return (

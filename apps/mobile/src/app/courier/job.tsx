@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { JobPage } from '~/view/courier';
+import { JobPage } from '~/view/courier/ui/JobPage';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

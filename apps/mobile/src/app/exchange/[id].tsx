@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ExchangeReceiptPage } from '~/view/exchange';
+import { ExchangeReceiptPage } from '~/view/exchange/ui/ExchangeReceiptPage';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

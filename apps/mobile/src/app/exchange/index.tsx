@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { ExchangePage } from '~/view/exchange';
+import { preloadRoute } from '~/shared/lib';
+import { ExchangePage } from '~/view/exchange/ui/ExchangePage';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';
+
+preloadRoute(() => import('./[id]'));
 
 export default function ExchangeRoute(): ReactNode {
   return (

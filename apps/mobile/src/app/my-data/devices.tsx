@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { DevicesPage } from '~/view/my-data';
+import { DevicesPage } from '~/view/my-data/ui/DevicesPage';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { PrivateFilesPage } from '~/view/my-data';
+import { PrivateFilesPage } from '~/view/my-data/ui/PrivateFilesPage';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

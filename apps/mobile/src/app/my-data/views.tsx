@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { DocumentViewsPage } from '~/view/my-data';
+import { DocumentViewsPage } from '~/view/my-data/ui/DocumentViewsPage';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ShopSalesPage } from '~/view/shop-dashboard';
+import { ShopSalesPage } from '~/view/shop-dashboard/ui/ShopSalesPage';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,2 +1,2 @@
-export { ShopPage as default } from '~/view/store';
+export { ShopPage as default } from '~/view/store/ui/ShopPage';
 export { ErrorBoundary } from '~/widget/access';

@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, which i18next needs for Arabic's six plural forms.
-import 'intl-pluralrules';
+import './pluralRules';
 
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';

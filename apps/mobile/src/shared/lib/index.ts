@@ -1,5 +1,6 @@
 export { computePinDigest } from './computePinDigest';
 export { goBack, goHome } from './navigation';
+export { preloadRoute } from './preloadRoute';
 export { presentSystemScreen, useIsSystemScreenOpen } from './systemScreen';
 export { useAndroidBack } from './useAndroidBack';
 export { useDebouncedValue } from './useDebouncedValue';

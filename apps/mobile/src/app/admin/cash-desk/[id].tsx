@@ -1,2 +1,2 @@
-export { TellerReceiptPage as default } from '~/view/admin-cash-desk';
+export { TellerReceiptPage as default } from '~/view/admin-cash-desk/ui/TellerReceiptPage';
 export { ErrorBoundary } from '~/widget/access';

@@ -1,2 +1,2 @@
-export { DepositPage as default } from '~/view/admin-cash-desk';
+export { DepositPage as default } from '~/view/admin-cash-desk/ui/DepositPage';
 export { ErrorBoundary } from '~/widget/access';

@@ -1,2 +1,2 @@
-export { PayoutPage as default } from '~/view/admin-cash-desk';
+export { PayoutPage as default } from '~/view/admin-cash-desk/ui/PayoutPage';
 export { ErrorBoundary } from '~/widget/access';

@@ -1,2 +1,2 @@
-export { InboundImportPage as default } from '~/view/admin-remittances';
+export { InboundImportPage as default } from '~/view/admin-remittances/ui/InboundImportPage';
 export { ErrorBoundary } from '~/widget/access';

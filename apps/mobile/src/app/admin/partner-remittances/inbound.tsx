@@ -1,2 +1,2 @@
-export { InboundListPage as default } from '~/view/admin-remittances';
+export { InboundListPage as default } from '~/view/admin-remittances/ui/InboundListPage';
 export { ErrorBoundary } from '~/widget/access';

@@ -1,2 +1,2 @@
-export { InboundFormPage as default } from '~/view/admin-remittances';
+export { InboundFormPage as default } from '~/view/admin-remittances/ui/InboundFormPage';
 export { ErrorBoundary } from '~/widget/access';

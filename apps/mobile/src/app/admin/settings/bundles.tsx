@@ -1,2 +1,2 @@
-export { AdminBundlesPage as default } from '~/view/admin-billing';
+export { AdminBundlesPage as default } from '~/view/admin-billing/ui/AdminBundlesPage';
 export { ErrorBoundary } from '~/widget/access';

@@ -1,2 +1,2 @@
-export { AdminProvidersPage as default } from '~/view/admin-billing';
+export { AdminProvidersPage as default } from '~/view/admin-billing/ui/AdminProvidersPage';
 export { ErrorBoundary } from '~/widget/access';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { HandInReceiptPage } from '~/view/courier-cash';
+import { HandInReceiptPage } from '~/view/courier-cash/ui/HandInReceiptPage';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

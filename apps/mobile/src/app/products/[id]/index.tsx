@@ -1,2 +1,2 @@
-export { ProductPage as default } from '~/view/product';
+export { ProductPage as default } from '~/view/product/ui/ProductPage';
 export { ErrorBoundary } from '~/widget/access';

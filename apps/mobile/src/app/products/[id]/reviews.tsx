@@ -1,2 +1,2 @@
-export { ProductReviewsPage as default } from '~/view/product';
+export { ProductReviewsPage as default } from '~/view/product/ui/ProductReviewsPage';
 export { ErrorBoundary } from '~/widget/access';

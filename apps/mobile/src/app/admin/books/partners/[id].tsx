@@ -1,2 +1,2 @@
-export { PartnerAccountPage as default } from '~/view/admin-books';
+export { PartnerAccountPage as default } from '~/view/admin-books/ui/PartnerAccountPage';
 export { ErrorBoundary } from '~/widget/access';

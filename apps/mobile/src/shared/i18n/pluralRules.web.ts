@@ -1,0 +1,2 @@
+// Browsers implement Intl.PluralRules, so the web build omits the polyfill.
+export {};

@@ -1,2 +1,0 @@
-export { AdminBooksPage } from './ui/AdminBooksPage';
-export { PartnerAccountPage } from './ui/PartnerAccountPage';

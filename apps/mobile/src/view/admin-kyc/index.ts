@@ -1,2 +1,0 @@
-export { AdminKycPage } from './ui/AdminKycPage';
-export { AdminRecoveriesPage } from './ui/AdminRecoveriesPage';

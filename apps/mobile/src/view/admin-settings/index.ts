@@ -1,2 +1,0 @@
-export { AdminContactsPage } from './ui/AdminContactsPage';
-export { AdminSettingsPage } from './ui/AdminSettingsPage';

@@ -1,2 +1,0 @@
-export { AdPage } from './ui/AdPage';
-export { AdsPage } from './ui/AdsPage';

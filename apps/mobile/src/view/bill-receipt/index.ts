@@ -1,2 +1,0 @@
-export { BillReceiptPage } from './ui/BillReceiptPage';
-export { BundleReceiptPage } from './ui/BundleReceiptPage';

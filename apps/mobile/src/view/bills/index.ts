@@ -1,2 +1,0 @@
-export { BillsPage } from './ui/BillsPage';
-export { BundlesPage } from './ui/BundlesPage';

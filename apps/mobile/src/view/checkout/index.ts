@@ -1,3 +1,0 @@
-export { CartPage } from './ui/CartPage';
-export { CheckoutPage } from './ui/CheckoutPage';
-export { OrderPlacedPage } from './ui/OrderPlacedPage';

@@ -1,2 +1,0 @@
-export { CourierCashPage } from './ui/CourierCashPage';
-export { HandInReceiptPage } from './ui/HandInReceiptPage';

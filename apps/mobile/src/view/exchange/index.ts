@@ -1,2 +1,0 @@
-export { ExchangePage } from './ui/ExchangePage';
-export { ExchangeReceiptPage } from './ui/ExchangeReceiptPage';

@@ -1,2 +1,0 @@
-export { NoticeSettingsPage } from './ui/NoticeSettingsPage';
-export { NoticesPage } from './ui/NoticesPage';

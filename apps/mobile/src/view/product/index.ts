@@ -1,2 +1,0 @@
-export { ProductPage } from './ui/ProductPage';
-export { ProductReviewsPage } from './ui/ProductReviewsPage';

@@ -1,2 +1,0 @@
-export { ShopApplicationPage } from './ui/ShopApplicationPage';
-export { ShopSettingsPage } from './ui/ShopSettingsPage';
