@@ -1,1 +1,1 @@
-module.exports = require('../../apps/mobile/app.config');
+module.exports = require('@qamariya/mobile/app.config');

@@ -1,1 +1,1 @@
-module.exports = require('../../apps/mobile/babel.config');
+module.exports = require('@qamariya/mobile/babel.config');

@@ -6,4 +6,4 @@ cpSync(path.join(__dirname, '../../apps/mobile/public'), path.join(__dirname, 'p
   recursive: true,
 });
 
-module.exports = require('../../apps/mobile/create-metro-config')(__dirname);
+module.exports = require('@qamariya/mobile/create-metro-config')(__dirname);

@@ -1,1 +1,1 @@
-module.exports = require('../../apps/mobile/tailwind.config');
+module.exports = require('@qamariya/mobile/tailwind.config');

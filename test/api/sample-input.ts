@@ -66,7 +66,7 @@ function buildValue(schema, name, includesOptional) {
 }
 
 /** Builds a well-formed value for a zod schema. Its ids refer to no record. */
-export function buildSampleInput(schema, { includesOptional = false } = {}) {
+function buildSampleInput(schema, { includesOptional = false } = {}) {
   return (
     schema &&
     buildValue(

@@ -53,7 +53,7 @@ export {
   type Session,
 } from './http/route';
 export { WEB_APP_PATH } from './http/web-app';
-export { defineJob, enqueueJob, type Job, startJobWorker } from './jobs';
+export { defineJob, enqueueJob, startJobWorker } from './jobs';
 export { createLogger, type Logger } from './logger';
 export {
   consumeRateLimit,

@@ -7,7 +7,7 @@ import { createDigitsSchema, createTextSchema } from '../text';
 import { timestampSchema } from '../time';
 
 export const AD_STATUSES = ['pending', 'live', 'ended', 'rejected'] as const;
-export type AdStatus = (typeof AD_STATUSES)[number];
+type AdStatus = (typeof AD_STATUSES)[number];
 
 /** Matched against the country of residence. */
 export const AD_AUDIENCES = ['both', 'inside', 'abroad'] as const;

@@ -8,7 +8,6 @@ export {
   type AdActor,
   type AdAudience,
   type AdEndCause,
-  type AdStatus,
   type Company,
   companyInputSchema,
   type FeedAd,

@@ -5,13 +5,11 @@ export {
   type DayFigures,
   type LedgerCheck,
   type LedgerDifference,
-  type PartnerPosition,
   SETTLED_ACCOUNTS,
   type Settlement,
   SETTLEMENT_DIRECTIONS,
 } from './reports';
 export {
-  type BalanceSummary,
   MAX_PRINTED_LINES,
   STATEMENT_LABELS,
   statementEndpoints,

@@ -64,7 +64,6 @@ const partnerPositionSchema = z.object({
   /** Positive when the company owes the partner. A settled currency is left out. */
   balances: z.array(moneySchema),
 });
-export type PartnerPosition = z.infer<typeof partnerPositionSchema>;
 
 const dayFiguresSchema = z.object({ date: z.string(), volume: z.int(), income: z.int() });
 export type DayFigures = z.infer<typeof dayFiguresSchema>;

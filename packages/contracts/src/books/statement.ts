@@ -36,7 +36,6 @@ export const balanceSummarySchema = z.object({
   moneyOut: z.int(),
   closingBalance: z.int(),
 });
-export type BalanceSummary = z.infer<typeof balanceSummarySchema>;
 
 const statementLineSchema = z.object({
   id: z.int(),

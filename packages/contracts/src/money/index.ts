@@ -12,4 +12,4 @@ export {
   moneySchema,
 } from './currency';
 export { formatAmount, formatBasisPoints, formatCount, formatDecimal, formatMoney } from './format';
-export { createTypedAmountSchema, parseAmount, parseDecimal, type ParsedNumber } from './parse';
+export { createTypedAmountSchema, parseAmount, parseDecimal } from './parse';

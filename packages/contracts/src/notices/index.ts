@@ -21,7 +21,6 @@ export const OPTIONAL_NOTICE_KINDS = [
   'ad',
   'account',
 ] as const;
-export type OptionalNoticeKind = (typeof OPTIONAL_NOTICE_KINDS)[number];
 
 export const NOTICE_KINDS = [...OPTIONAL_NOTICE_KINDS, 'security'] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];

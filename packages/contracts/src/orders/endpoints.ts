@@ -20,7 +20,7 @@ import { orderSchema, PAY_METHODS } from './order';
 import { cartItemsSchema, quoteSchema } from './quote';
 import { ORDER_STATUSES } from './transitions';
 
-export const handoverCodeSchema = createDigitsSchema(/^\d{4}$/, {
+const handoverCodeSchema = createDigitsSchema(/^\d{4}$/, {
   en: 'Enter the 4 digits of the hand-over code',
   ar: 'أدخل رمز التسليم المكوّن من 4 أرقام',
 });

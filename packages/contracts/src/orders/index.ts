@@ -5,7 +5,7 @@ export {
   type SavedAddress,
   savedAddressInputSchema,
 } from './addresses';
-export { handoverCodeSchema, orderEndpoints, type ShopDashboard } from './endpoints';
+export { orderEndpoints, type ShopDashboard } from './endpoints';
 export {
   COMMISSION_BASIS_POINTS,
   DASHBOARD_DAY_COUNT,

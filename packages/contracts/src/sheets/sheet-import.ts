@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Endpoint, Role } from '../http';
 import type { LocalizedText } from '../language';
 
-export const MAX_SHEET_BYTES = 2_000_000;
+const MAX_SHEET_BYTES = 2_000_000;
 
 export interface SheetColumn {
   /** The heading in both languages. Case, spacing and Arabic spelling variants are ignored. */

@@ -1,4 +1,4 @@
-export { changeLanguage, signOut, useProfileRefresh } from './api/profile';
+export { signOut, useProfileRefresh } from './api/profile';
 export { type CheckedCode, useRecoveryCodeStore } from './model/checkedCode';
 export { DeviceRow } from './ui/DeviceRow';
 export { KycBadge } from './ui/KycBadge';

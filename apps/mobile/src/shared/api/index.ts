@@ -1,5 +1,5 @@
 export { ApiError, hasRefusalCode, isRefusal } from './ApiError';
-export { buildEndpointUrl, callEndpoint, type CallOptions, getAuthHeaders } from './callEndpoint';
+export { buildEndpointUrl, callEndpoint, getAuthHeaders } from './callEndpoint';
 export { useIsOnline } from './connectivity';
 export { ApiProvider, queryClient } from './queryClient';
 export type { UploadFile } from './types';

@@ -1,3 +1,3 @@
 export { defineMessages } from './defineMessages';
 export { getLanguage, restoreLanguage, setLanguage, useIsRtl, useLanguage } from './language';
-export { type Formatters, useFormatters } from './useFormatters';
+export { useFormatters } from './useFormatters';

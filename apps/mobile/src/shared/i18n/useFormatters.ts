@@ -63,7 +63,7 @@ const useMessages = defineMessages({
 type TimeInput = string | number;
 
 /** All times are shown in Asia/Aden, with Western digits. */
-export interface Formatters {
+interface Formatters {
   formatMoney: (amount: number, currency?: Currency) => string;
   /** "7 Jan 2027", or another dayjs `pattern`. */
   formatDate: (time: TimeInput, pattern?: string) => string;

@@ -1,3 +1,3 @@
-export { compressPhoto, type LocalPhoto, pickPhotos } from './localPhoto';
+export { compressPhoto, type LocalPhoto } from './localPhoto';
 export { Photo, PrivatePhoto } from './Photo';
 export { PhotoListField } from './PhotoListField';

@@ -4,7 +4,7 @@ import { personalData } from './personal-data';
 import { routes } from './routes';
 import { smsSweep } from './sms';
 
-export { type Notice, sendNotice } from './send-notice';
+export { sendNotice } from './send-notice';
 export { enqueueSms, sendDueSms } from './sms';
 
 export const noticesFeature: Feature = {

@@ -4,7 +4,7 @@ import type { NoticeKind } from '@qamariya/contracts/notices';
 import { createId, createPlaceholders, prepareStatement, type Transaction } from '#platform';
 import { notices } from '#schema/notices';
 
-export interface Notice {
+interface Notice {
   userId: string;
   kind: NoticeKind;
   text: LocalizedText;

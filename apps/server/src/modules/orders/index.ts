@@ -6,7 +6,7 @@ import { holdings } from './holdings';
 import { personalData } from './personal-data';
 import { routes } from './routes';
 
-export { fundEscrow, refundEscrow } from './escrow';
+export { fundEscrow } from './escrow';
 export { lockOrder, type OrderRow, setOrderCourier } from './order-rows';
 export { getOrderViewer, presentOrder } from './present-order';
 export { addTraderDebt } from './trader-debt';

@@ -3,6 +3,6 @@ import type { Feature } from '#platform';
 import { routes } from './routes';
 
 export { saveContacts } from './contacts';
-export { getSettings, updateSettings } from './settings';
+export { getSettings } from './settings';
 
 export const settingsFeature: Feature = { routes };
