@@ -21,6 +21,7 @@ export {
 export { defineBatchLoader } from './database/batch-loader';
 export { defineCachedQuery } from './database/cached-query';
 export { connectDatabase, type Database } from './database/connection';
+export { buildDateFilter } from './database/date-filter';
 export { getViolatedConstraint } from './database/errors';
 export { buildContainsPattern } from './database/like-pattern';
 export { migrateDatabase } from './database/migrate';

@@ -7,6 +7,9 @@ export type Language = (typeof LANGUAGES)[number];
 export const localizedTextSchema = z.object({ ar: z.string(), en: z.string() });
 export type LocalizedText = Record<Language, string>;
 
+export const EMPTY_TEXT: LocalizedText = { ar: '', en: '' };
+export const BRAND_NAME: LocalizedText = { ar: 'قمرية', en: 'Qamariya' };
+
 /** Builds a `LocalizedText` by calling `render` once per language. */
 export function localizeText(render: (language: Language) => string): LocalizedText {
   return { ar: render('ar'), en: render('en') };

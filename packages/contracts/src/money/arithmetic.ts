@@ -19,3 +19,7 @@ export function splitByBasisPoints(
 export function calculateFee(amount: number, basisPoints: number, minimumFee: number): number {
   return Math.max(takeBasisPoints(amount, basisPoints), minimumFee);
 }
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}

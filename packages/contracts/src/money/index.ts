@@ -1,4 +1,10 @@
-export { calculateFee, divideHalfUp, splitByBasisPoints, takeBasisPoints } from './arithmetic';
+export {
+  calculateFee,
+  divideHalfUp,
+  splitByBasisPoints,
+  sumBy,
+  takeBasisPoints,
+} from './arithmetic';
 export {
   amountSchema,
   CURRENCIES,

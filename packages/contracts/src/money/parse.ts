@@ -24,8 +24,7 @@ const PARSE_ERRORS = {
   zero: { en: 'Enter an amount above zero', ar: 'أدخل مبلغاً أكبر من صفر' },
 } satisfies Record<string, LocalizedText>;
 
-type ParsedNumber =
-  { value: number; error?: never } | { value?: never; error: LocalizedText };
+type ParsedNumber = { value: number; error?: never } | { value?: never; error: LocalizedText };
 
 function hasValidGrouping([first = '', ...rest]: string[]): boolean {
   return (

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { governorateSchema } from '../geography';
 import { idSchema, type Wire } from '../http';
 import type { LocalizedText } from '../language';
+import { sumBy } from '../money';
 import { timestampSchema } from '../time';
 import { addressSchema } from './addresses';
 import {
@@ -44,7 +45,7 @@ export const orderLineSchema = z.object({
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
 export function sumLines(lines: readonly Pick<OrderLine, 'qty' | 'price'>[]): number {
-  return lines.reduce((sum, { qty, price }) => sum + qty * price, 0);
+  return sumBy(lines, ({ qty, price }) => qty * price);
 }
 
 /** All amounts are in YER. */

@@ -1,8 +1,10 @@
+import { BRAND_NAME } from '@qamariya/contracts/language';
+
 import { defineMessages } from '~/shared/i18n';
 
 /** Words that many screens share. */
 export const useCommonMessages = defineMessages({
-  appName: { en: 'Qamariya', ar: 'قمرية' },
+  appName: BRAND_NAME,
   back: { en: 'Back', ar: 'رجوع' },
   close: { en: 'Close', ar: 'إغلاق' },
   cancel: { en: 'Cancel', ar: 'إلغاء' },

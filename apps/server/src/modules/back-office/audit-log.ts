@@ -1,11 +1,11 @@
 import type { auditEndpoints } from '@qamariya/contracts/audit';
 import { foldText } from '@qamariya/contracts/text';
-import { addDays, getAdenDayStart } from '@qamariya/contracts/time';
-import { and, desc, eq, gte, ilike, inArray, like, lt, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, ilike, inArray, like, or, type SQL } from 'drizzle-orm';
 
 import { buildUserSearch, holdsRole, selectUserName } from '#modules/identity';
 import {
   buildContainsPattern,
+  buildDateFilter,
   buildTimeCursorFilter,
   buildTimePage,
   type Database,
@@ -36,13 +36,6 @@ async function buildSearchFilter(db: Database, searchText: string): Promise<SQL 
   );
 }
 
-function buildDateFilter(date: string): SQL | undefined {
-  return and(
-    gte(auditEvents.createdAt, getAdenDayStart(date)),
-    lt(auditEvents.createdAt, getAdenDayStart(addDays(date, 1)))
-  );
-}
-
 export async function searchAuditLog({
   context,
   query: { q, userId, date, cursor, limit },
@@ -66,7 +59,7 @@ export async function searchAuditLog({
       and(
         q ? await buildSearchFilter(context.db, q) : undefined,
         userId ? or(eq(operatorId, userId), eq(subjectUserId, userId)) : undefined,
-        date ? buildDateFilter(date) : undefined,
+        date ? buildDateFilter(auditEvents.createdAt, date) : undefined,
         buildTimeCursorFilter(auditEvents, cursor)
       )
     )

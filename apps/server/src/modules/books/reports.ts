@@ -1,6 +1,6 @@
 import type { booksEndpoints, DayFigures } from '@qamariya/contracts/books';
 import type { EntryKind } from '@qamariya/contracts/ledger';
-import type { Currency } from '@qamariya/contracts/money';
+import { type Currency, sumBy } from '@qamariya/contracts/money';
 import { addDays, getAdenDate } from '@qamariya/contracts/time';
 import { and, eq } from 'drizzle-orm';
 
@@ -24,10 +24,6 @@ type Request<Name extends keyof typeof booksEndpoints> = RouteRequest<
 type Reply<Name extends keyof typeof booksEndpoints> = RouteReply<(typeof booksEndpoints)[Name]>;
 
 const CHARTED_DAY_COUNT = 14;
-
-function sumBy<Row>(rows: readonly Row[], getValue: (row: Row) => number): number {
-  return rows.reduce((total, row) => total + getValue(row), 0);
-}
 
 /** Volume is what customers deposited plus what they paid from their wallets. */
 function getVolume(walletTotal: { kind: EntryKind; credits: number; debits: number }): number {

@@ -1,5 +1,5 @@
 import { STATEMENT_LABELS } from '@qamariya/contracts/books';
-import type { LocalizedText } from '@qamariya/contracts/language';
+import { BRAND_NAME, type LocalizedText } from '@qamariya/contracts/language';
 import { CURRENCY_NAMES, formatAmount } from '@qamariya/contracts/money';
 import { escapeHtml, formatPhone } from '@qamariya/contracts/text';
 
@@ -8,7 +8,6 @@ import type { UserRow } from '#modules/identity';
 import type { StatementScope } from './statement';
 import type { TableRow } from './statement-table';
 
-const COMPANY_NAME: LocalizedText = { en: 'Qamariya', ar: 'قمرية' };
 const DATE_LOCALES: LocalizedText = { en: 'en-GB', ar: 'ar-YE-u-nu-latn' };
 
 const STYLES = `
@@ -58,7 +57,7 @@ export async function renderStatementHtml(
     <p><bdi>${escapeHtml(owner.fullName)}</bdi> · ${escapeHtml(formatPhone(owner.phone))}</p>
     <p>${CURRENCY_NAMES[currency][language]} · ${period}</p>
   </div>
-  <h2>${COMPANY_NAME[language]}</h2>
+  <h2>${BRAND_NAME[language]}</h2>
 </header>
 <table><thead>${headingRow}</thead><tbody>${bodyRows.join('\n')}</tbody></table>
 </body>

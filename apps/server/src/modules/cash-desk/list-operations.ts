@@ -1,8 +1,8 @@
 import type { cashDeskEndpoints } from '@qamariya/contracts/cash-desk';
-import { addDays, getAdenDayStart } from '@qamariya/contracts/time';
-import { and, desc, eq, gte, lt, type SQL } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 
 import {
+  buildDateFilter,
   buildPage,
   buildTimeCursorFilter,
   encodeCursor,
@@ -17,13 +17,6 @@ type ListOperations = typeof cashDeskEndpoints.listOperations;
 
 const { id, branchId, currency, effectiveAt } = cashOperations;
 
-function buildDateFilter(date: string): SQL | undefined {
-  return and(
-    gte(effectiveAt, getAdenDayStart(date)),
-    lt(effectiveAt, getAdenDayStart(addDays(date, 1)))
-  );
-}
-
 export async function listOperations({
   context,
   query,
@@ -36,7 +29,7 @@ export async function listOperations({
       and(
         eq(branchId, query.branchId),
         query.currency && eq(currency, query.currency),
-        query.date ? buildDateFilter(query.date) : undefined,
+        query.date ? buildDateFilter(effectiveAt, query.date) : undefined,
         buildTimeCursorFilter({ createdAt: effectiveAt, id }, query.cursor)
       )
     )

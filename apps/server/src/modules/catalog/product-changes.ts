@@ -6,6 +6,7 @@ import {
   type OwnProduct,
   type ProductChanges,
 } from '@qamariya/contracts/catalog';
+import { sumBy } from '@qamariya/contracts/money';
 import { foldText } from '@qamariya/contracts/text';
 
 import { createId } from '#platform';
@@ -66,7 +67,7 @@ function resolvePriceAndStock(
   if (options.length > 0) {
     return {
       price: Math.min(...options.map((option) => option.price)),
-      stock: options.reduce((total, option) => total + option.stock, 0),
+      stock: sumBy(options, (option) => option.stock),
     };
   }
   return {

@@ -1,4 +1,4 @@
-import { MAX_AMOUNT } from '@qamariya/contracts/money';
+import { MAX_AMOUNT, sumBy } from '@qamariya/contracts/money';
 import { type LineChange, type orderEndpoints, orderRefusals } from '@qamariya/contracts/orders';
 import { addMilliseconds, HOUR_MS } from '@qamariya/contracts/time';
 
@@ -96,7 +96,7 @@ export function checkOut(request: RouteRequest<CreateOrders>): Promise<RouteRepl
         newOrders.push(buildOrder(checkout, { ...shopCart, route, number }));
       }
 
-      const total = newOrders.reduce((sum, order) => sum + order.total, 0);
+      const total = sumBy(newOrders, (order) => order.total);
       if (total > MAX_AMOUNT) throw orderRefusals.totalTooLarge();
       assertExpectedTotal(expectedTotal, total, 'YER');
 

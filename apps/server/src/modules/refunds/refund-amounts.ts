@@ -1,4 +1,4 @@
-import { divideHalfUp } from '@qamariya/contracts/money';
+import { divideHalfUp, sumBy } from '@qamariya/contracts/money';
 import { getLineKey, type OrderLine, sumLines } from '@qamariya/contracts/orders';
 
 interface RefundedOrder {
@@ -13,9 +13,10 @@ export function listRemainingLines(
 ): OrderLine[] {
   return items
     .map((line) => {
-      const refundedQty = refundedLines
-        .filter((refundedLine) => getLineKey(refundedLine) === getLineKey(line))
-        .reduce((sum, { qty }) => sum + qty, 0);
+      const refundedQty = sumBy(
+        refundedLines.filter((refundedLine) => getLineKey(refundedLine) === getLineKey(line)),
+        ({ qty }) => qty
+      );
       return { ...line, qty: line.qty - refundedQty };
     })
     .filter((line) => line.qty > 0);

@@ -1,4 +1,9 @@
-import { type Language, type LocalizedText, localizeText } from '@qamariya/contracts/language';
+import {
+  BRAND_NAME,
+  type Language,
+  type LocalizedText,
+  localizeText,
+} from '@qamariya/contracts/language';
 import { formatMoney } from '@qamariya/contracts/money';
 import { maskName } from '@qamariya/contracts/text';
 
@@ -11,7 +16,6 @@ import type { RemittanceRow } from './remittance-rows';
 /** The account that has the receiver's phone, if there is one. */
 export type ReceiverAccount = Pick<UserRow, 'id' | 'lang'> | undefined;
 
-const SMS_PREFIX: LocalizedText = { en: 'Qamariya', ar: 'قمرية' };
 const DEFAULT_SMS_LANGUAGE: Language = 'ar';
 
 export function describeAmount({
@@ -46,7 +50,7 @@ export function notifyReceiver(
   text: LocalizedText
 ): void {
   const language = account?.lang ?? DEFAULT_SMS_LANGUAGE;
-  enqueueSms(tx, { phone: receiverPhone, text: `${SMS_PREFIX[language]}: ${text[language]}` });
+  enqueueSms(tx, { phone: receiverPhone, text: `${BRAND_NAME[language]}: ${text[language]}` });
   if (account) {
     sendNotice(tx, {
       userId: account.id,

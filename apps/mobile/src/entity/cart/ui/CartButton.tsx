@@ -1,3 +1,4 @@
+import { sumBy } from '@qamariya/contracts/money';
 import { router } from 'expo-router';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactNode } from 'react';
@@ -10,7 +11,7 @@ import { useMessages } from '../model/messages';
 /** Opens the cart and shows how many units it holds. */
 export function CartButton({ background }: { background?: 'ink' | 'white' }): ReactNode {
   const t = useMessages();
-  const unitCount = useCartLines().reduce((sum, line) => sum + line.qty, 0);
+  const unitCount = sumBy(useCartLines(), (line) => line.qty);
   return (
     <IconButton
       icon={ShoppingCart}

@@ -1,4 +1,5 @@
 import { courierEndpoints, jobEndpoints } from '@qamariya/contracts/delivery';
+import { sumBy } from '@qamariya/contracts/money';
 import { SECOND_MS } from '@qamariya/contracts/time';
 
 import {
@@ -54,7 +55,7 @@ export function useJobs({ enabled = true } = {}): { query: JobsQuery; jobs: Loca
 
 /** Returns the cash of deliveries that the server has not heard of yet. */
 export function useUnsentCash(): number {
-  return useQueuedReports().unsentReports.reduce((sum, report) => sum + getReportedCash(report), 0);
+  return sumBy(useQueuedReports().unsentReports, getReportedCash);
 }
 
 /** Keeps the cached replies right even if the connection drops before they are refetched. */

@@ -5,6 +5,7 @@ import {
   type ManagedBundle,
   type Provider,
 } from '@qamariya/contracts/billing';
+import { EMPTY_TEXT } from '@qamariya/contracts/language';
 import { createTypedAmountSchema, CURRENCY_SYMBOLS, formatAmount } from '@qamariya/contracts/money';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
@@ -33,8 +34,8 @@ const formSchema = bundleInputSchema.extend({
 const EMPTY_FORM: z.input<typeof formSchema> = {
   operator: '',
   code: '',
-  name: { ar: '', en: '' },
-  description: { ar: '', en: '' },
+  name: EMPTY_TEXT,
+  description: EMPTY_TEXT,
   kind: 'combo',
   price: '',
   validityDays: '30',

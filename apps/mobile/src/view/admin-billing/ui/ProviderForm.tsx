@@ -4,6 +4,7 @@ import {
   providerEndpoints,
   providerSchema,
 } from '@qamariya/contracts/billing';
+import { EMPTY_TEXT } from '@qamariya/contracts/language';
 import { createTypedAmountSchema, CURRENCY_SYMBOLS, formatAmount } from '@qamariya/contracts/money';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -34,7 +35,7 @@ const formSchema = z
 
 const EMPTY_FORM: z.input<typeof formSchema> = {
   id: '',
-  name: { ar: '', en: '' },
+  name: EMPTY_TEXT,
   kind: 'mobile',
   patterns: '',
   minAmount: '',

@@ -1,7 +1,9 @@
+import { sumBy } from '@qamariya/contracts/money';
+
 import type { Figure } from '~/entity/books';
 
 export function sumFigures(figures: readonly Figure[]): number {
-  return figures.reduce((total, { amount }) => total + amount, 0);
+  return sumBy(figures, (figure) => figure.amount);
 }
 
 export function sortFigures(figures: readonly Figure[]): Figure[] {

@@ -5,6 +5,7 @@ import {
   branchInputSchema,
 } from '@qamariya/contracts/branches';
 import { GOVERNORATE_NAMES } from '@qamariya/contracts/geography';
+import { EMPTY_TEXT } from '@qamariya/contracts/language';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactNode } from 'react';
 
@@ -27,7 +28,6 @@ const useMessages = defineMessages({
   },
 });
 
-const EMPTY_TEXT = { ar: '', en: '' };
 const NEW_BRANCH = { name: EMPTY_TEXT, address: EMPTY_TEXT, hours: EMPTY_TEXT, active: true };
 
 function BranchForm({ branch }: { branch: Branch | undefined }): ReactNode {

@@ -3,6 +3,7 @@ import {
   type CategoryRecord,
   typedCountSchema,
 } from '@qamariya/contracts/catalog';
+import { EMPTY_TEXT } from '@qamariya/contracts/language';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 
@@ -44,7 +45,7 @@ function CategoryForm({
   const t = useMessages();
   const language = useLanguage();
   const form = useZodForm(formSchema, {
-    name: category?.name ?? { ar: '', en: '' },
+    name: category?.name ?? EMPTY_TEXT,
     position: String(category?.position ?? nextPosition),
     active: category?.active ?? true,
   });

@@ -1,3 +1,4 @@
+import { EMPTY_TEXT } from '@qamariya/contracts/language';
 import { formatDecimal, parseDecimal } from '@qamariya/contracts/money';
 import {
   PARTNER_SECRET_PREFIX,
@@ -32,7 +33,7 @@ export type PartnerFormOutput = z.output<typeof partnerFormSchema>;
 export function createFormValues(partner: PartnerRecord | undefined): PartnerFormValues {
   if (!partner)
     return {
-      name: { ar: '', en: '' },
+      name: EMPTY_TEXT,
       countries: [],
       feeBasisPoints: '',
       active: true,

@@ -1,3 +1,4 @@
+import { EMPTY_TEXT } from '@qamariya/contracts/language';
 import { type Contacts, contactsSchema, settingsEndpoints } from '@qamariya/contracts/settings';
 import type { ReactNode } from 'react';
 
@@ -9,7 +10,6 @@ import { Screen, showToast, Text, useCommonMessages } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
 
-const EMPTY_TEXT = { ar: '', en: '' };
 const EMPTY_CONTACTS: Contacts = { phone: '', email: '', address: EMPTY_TEXT, hours: EMPTY_TEXT };
 
 function ContactsForm({ contacts }: { contacts: Contacts }): ReactNode {

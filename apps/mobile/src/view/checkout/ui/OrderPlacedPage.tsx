@@ -1,3 +1,4 @@
+import { sumBy } from '@qamariya/contracts/money';
 import { orderEndpoints } from '@qamariya/contracts/orders';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
@@ -36,7 +37,7 @@ export function OrderPlacedPage(): ReactNode {
   const [firstOrder] = orders;
   if (!firstOrder) return <Redirect href="/orders" />;
 
-  const total = formatMoney(orders.reduce((sum, order) => sum + order.total, 0));
+  const total = formatMoney(sumBy(orders, (order) => order.total));
   return (
     <Screen
       tinted

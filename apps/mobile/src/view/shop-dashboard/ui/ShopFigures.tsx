@@ -1,4 +1,5 @@
 import type { Shop } from '@qamariya/contracts/catalog';
+import { sumBy } from '@qamariya/contracts/money';
 import type { ShopDashboard } from '@qamariya/contracts/orders';
 import { getAdenDate } from '@qamariya/contracts/time';
 import { router } from 'expo-router';
@@ -21,7 +22,7 @@ export function ShopFigures({
   const t = useMessages();
   const { formatDate, formatMoney } = useFormatters();
   const { earnings, refundedAmount, heldAmount, debt, productCount, lowStockCount } = dashboard;
-  const earnedAmount = earnings.reduce((sum, day) => sum + day.amount, 0);
+  const earnedAmount = sumBy(earnings, (day) => day.amount);
   const today = getAdenDate(new Date());
   const tiles = [
     { label: t('products'), value: productCount, tone: 'ink', path: '/shop/products' },

@@ -1,4 +1,5 @@
 import type { Governorate } from '@qamariya/contracts/geography';
+import { sumBy } from '@qamariya/contracts/money';
 import {
   type CartItem,
   getLineKey,
@@ -73,9 +74,7 @@ export function useCartReview(governorate: Governorate | undefined): CartReview 
     items,
     shops,
     goodsTotal: sumLines(lines),
-    deliveryFee: isDeliverable
-      ? shops.reduce((sum, shop) => sum + (shop.terms?.fee ?? 0), 0)
-      : undefined,
+    deliveryFee: isDeliverable ? sumBy(shops, (shop) => shop.terms?.fee ?? 0) : undefined,
     hasChanges: lines.some((line) => line.change),
     quote,
   };
