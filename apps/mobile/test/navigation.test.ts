@@ -1,4 +1,3 @@
-import * as Linking from 'expo-linking';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
@@ -11,7 +10,7 @@ const { phone } = sample.sessions.abroad.user;
 afterEach(() => jest.restoreAllMocks());
 
 it('finds the recipient of a QR link that the system opens', async () => {
-  const addEventListener = jest.spyOn(Linking, 'addEventListener');
+  const addEventListener = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');
   await renderApp('/help', { as: 'regular' });
   const [, handleLink] = addEventListener.mock.lastCall;
 

@@ -38,4 +38,6 @@ it.each(routes)('renders %s with sample data', async (route) => {
   expect(screen.queryByText(/could not be shown|could not load|offline/)).toBeNull();
   expect([screen.toJSON()].flat().flatMap(findBareStrings)).toEqual([]);
   expect(logError).not.toHaveBeenCalled();
+  // A polling timer could otherwise update the tree before the automatic cleanup.
+  screen.unmount();
 });
