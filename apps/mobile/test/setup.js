@@ -40,3 +40,15 @@ jest.mock('expo-crypto', () => {
   };
 });
 jest.mock('expo-video', () => ({ useVideoPlayer: () => ({}), VideoView: 'VideoView' }));
+
+// Without sizes, a list renders every row and loads every page. This follows FlashList's
+// `jestSetup`, which cannot be used: it mocks `FlashList` with an export that does not exist.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const viewport = { x: 0, y: 0, width: 390, height: 700 };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => viewport,
+    measureFirstChildLayout: () => viewport,
+    measureItemLayout: () => ({ ...viewport, height: 150 }),
+  };
+});
