@@ -1,10 +1,16 @@
 import type { StdioOptions } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 
+import manifest from '../../package.json';
 import { DEV_SECRETS, type DevServerOptions } from '../server/dev-server';
 import { type ChildProcessHandle, findFreePorts, startProcess, waitUntil } from './processes';
 
 const SERVER_SCRIPT = fileURLToPath(new URL('../../dist/server/main.js', import.meta.url));
+
+/** The Node options of `npm start`. */
+export const START_FLAGS = manifest.scripts.start
+  .split(' ')
+  .filter((word) => word.startsWith('--'));
 
 /** What a TLS proxy adds to each request. */
 export const PROXY_HEADERS = { 'X-Forwarded-Proto': 'https' };
@@ -41,7 +47,7 @@ export async function startBuiltServer(
   environment: NodeJS.ProcessEnv,
   {
     script = SERVER_SCRIPT,
-    nodeArguments = [],
+    nodeArguments = START_FLAGS,
     stdio,
   }: { script?: string; nodeArguments?: string[]; stdio?: StdioOptions } = {}
 ): Promise<NodeServer> {
