@@ -11,7 +11,7 @@ const POLL_INTERVAL_MS = 20;
 const IDLE_CHECK_COUNT = 4;
 const TIMEOUT_MS = 120_000;
 
-export const ROUTES_DIRECTORY = path.join(__dirname, '../src/app');
+const ROUTES_DIRECTORY = path.join(__dirname, '../src/app');
 export const sample = JSON.parse(process.env.SAMPLE_SERVER);
 
 /** Waits until `IDLE_CHECK_COUNT` consecutive checks find no request in progress. */

@@ -1,22 +1,6 @@
-import { readdirSync } from 'node:fs';
-
 import { screen } from 'expo-router/testing-library';
 
-import { renderApp, ROUTES_DIRECTORY, sample } from './render-app';
-
-const ACCOUNTS_BY_AREA = {
-  admin: 'operator',
-  shop: 'trader',
-  courier: 'courier',
-  ads: 'advertiser',
-  welcome: null,
-  'sign-in': null,
-  recover: null,
-};
-
-const routes = readdirSync(ROUTES_DIRECTORY, { recursive: true })
-  .filter((filename) => filename.endsWith('.tsx') && !filename.endsWith('_layout.tsx'))
-  .map((filename) => `/${filename.replace(/\(\w+\)\/|\/?index\.tsx$|\.tsx$/g, '')}`);
+import { renderApp, sample } from './render-app';
 
 /** A browser shows a string outside `Text`. A phone does not. */
 function findBareStrings(node) {
@@ -26,13 +10,11 @@ function findBareStrings(node) {
 
 afterEach(() => jest.restoreAllMocks());
 
-it.each(routes)('renders %s with sample data', async (route) => {
+it.each(sample.routes)('renders $route with sample data', async ({ path, accountName }) => {
   const logError = jest.spyOn(console, 'error');
-  const { [route.split('/')[1]]: account = 'regular' } = ACCOUNTS_BY_AREA;
-  const url = sample.urlsByRoute[route] ?? route;
-  expect(url).not.toContain('[');
+  expect(path).not.toContain('[');
 
-  await renderApp(url, { as: account });
+  await renderApp(path, { as: accountName });
 
   expect(screen.getAllByRole('button').length).toBeGreaterThan(0);
   expect(screen.queryByText(/could not be shown|could not load|offline/)).toBeNull();
