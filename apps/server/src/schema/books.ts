@@ -11,6 +11,7 @@ import {
   integer,
   jsonb,
   pgTable,
+  primaryKey,
   text,
   unique,
   uuid,
@@ -40,6 +41,20 @@ export const ledgerDayTotals = pgTable(
       .nullsNotDistinct(),
     index().on(table.lastEntryId),
   ]
+);
+
+/** The same entries as in `ledgerDayTotals`, summed for each wallet. */
+export const walletDayTotals = pgTable(
+  'wallet_day_totals',
+  {
+    ownerId: uuid().notNull(),
+    currency: currencyColumn().notNull(),
+    date: date().notNull(),
+    credits: amountColumn().notNull(),
+    debits: amountColumn().notNull(),
+    entryCount: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.ownerId, table.currency, table.date] })]
 );
 
 export const ledgerChecks = pgTable('ledger_checks', {

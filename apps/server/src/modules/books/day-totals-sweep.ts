@@ -4,7 +4,7 @@ import { SECOND_MS } from '@qamariya/contracts/time';
 import { sql } from 'drizzle-orm';
 
 import { type Context, type Database, runTransaction, type Sweep } from '#platform';
-import { ledgerDayTotals } from '#schema/books';
+import { ledgerDayTotals, walletDayTotals } from '#schema/books';
 
 import {
   buildDayTotalsQuery,
@@ -13,10 +13,14 @@ import {
   LAST_SUMMED_ENTRY_ID,
   selectNumber,
 } from './day-totals';
+import { buildNewWalletTotalsQuery, WALLET_DAY_TOTAL_COLUMNS } from './wallet-day-totals';
 
 const BATCH_SIZE = 100_000;
 const POLL_INTERVAL_MS = 20;
 const MAX_POLL_COUNT = 50;
+
+const ADDED_SUMS = sql`credits = stored.credits + excluded.credits, debits = stored.debits + excluded.debits,
+  entry_count = stored.entry_count + excluded.entry_count`;
 
 /** Lists the open transactions that have started to insert entries. */
 async function listWriterIds(db: Database): Promise<string[]> {
@@ -43,12 +47,16 @@ function addToDayTotals(context: Context, lastId: number): Promise<void> {
   return runTransaction(context, async (tx) => {
     // Serializes the servers that run this sweep. Readers are not blocked.
     await tx.execute(sql`lock table ${ledgerDayTotals} in share row exclusive mode`);
+    // The next statement advances `LAST_SUMMED_ENTRY_ID`, so this one comes first.
+    await tx.execute(sql`
+      insert into ${walletDayTotals} as stored (${WALLET_DAY_TOTAL_COLUMNS})
+      ${buildNewWalletTotalsQuery(lastId)}
+      on conflict (owner_id, currency, date) do update set ${ADDED_SUMS}`);
     await tx.execute(sql`
       insert into ${ledgerDayTotals} as stored (${DAY_TOTAL_COLUMNS})
       ${buildDayTotalsQuery(LAST_SUMMED_ENTRY_ID, lastId)}
-      on conflict on constraint ledger_day_totals_key do update set
-        credits = stored.credits + excluded.credits, debits = stored.debits + excluded.debits,
-        entry_count = stored.entry_count + excluded.entry_count, last_entry_id = excluded.last_entry_id`);
+      on conflict on constraint ledger_day_totals_key do update
+      set ${ADDED_SUMS}, last_entry_id = excluded.last_entry_id`);
   });
 }
 

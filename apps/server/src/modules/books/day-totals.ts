@@ -38,6 +38,10 @@ export const DAY_TOTAL_COLUMNS = sql`account, owner_id, date, currency, kind, cr
 export const LAST_SUMMED_ENTRY_ID = sql`(select coalesce(max(last_entry_id), 0) from ${ledgerDayTotals})`;
 export const LAST_ENTRY_ID = sql`(select coalesce(max(id), 0) from ${ledgerEntries})`;
 
+export const ENTRY_DATE = sql`(created_at at time zone 'Asia/Aden')::date as date`;
+export const ENTRY_SUMS = sql`sum(greatest(amount, 0))::bigint as credits,
+  sum(greatest(-amount, 0))::bigint as debits, count(*) as entry_count`;
+
 export async function selectNumber(executor: Executor, expression: SQL): Promise<number> {
   const { rows } = await executor.execute(sql`select ${expression} as value`);
   return Number(rows[0]?.value);
@@ -47,9 +51,7 @@ export async function selectNumber(executor: Executor, expression: SQL): Promise
 export function buildDayTotalsQuery(afterId: SQL | number, lastId: SQL | number): SQL {
   return sql`
     select account, case when account in ('till', 'partner') then owner_id end as owner_id,
-      (created_at at time zone 'Asia/Aden')::date as date, currency, kind,
-      sum(greatest(amount, 0))::bigint as credits, sum(greatest(-amount, 0))::bigint as debits,
-      count(*) as entry_count, max(id) as last_entry_id
+      ${ENTRY_DATE}, currency, kind, ${ENTRY_SUMS}, max(id) as last_entry_id
     from ${ledgerEntries} where id > ${afterId} and id <= ${lastId}
     group by 1, 2, 3, 4, 5`;
 }

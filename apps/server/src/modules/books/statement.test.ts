@@ -8,6 +8,8 @@ import { postEntries } from '#modules/ledger';
 import { createId, runTransaction } from '#platform';
 import { createAccount, setUpTestServer } from '#test';
 
+import { dayTotalsSweep } from './day-totals-sweep';
+
 const server = setUpTestServer();
 let customer;
 let query;
@@ -37,7 +39,10 @@ beforeAll(async () => {
   await sendTransfer(customer, other, 1000);
   moveClockTo(date, 0);
   await sendTransfer(customer, other, 2000);
+  // The period has both swept and newer entries.
+  await dayTotalsSweep.run(server.context);
   await sendTransfer(other, customer, 500);
+  await dayTotalsSweep.run(server.context);
   moveClockTo(date, DAY_MS - 60_000);
   await sendTransfer(customer, other, 300);
   moveClockTo(date, DAY_MS);

@@ -18,6 +18,8 @@ import {
 } from '#platform';
 import { ledgerEntries, wallets } from '#schema/ledger';
 
+import { CURRENT_WALLET_TOTALS } from './wallet-day-totals';
+
 export type StatementSummary = RouteReply<typeof statementEndpoints.getSummary>;
 export type Line = RouteReply<typeof statementEndpoints.listLines>['items'][number];
 
@@ -36,35 +38,35 @@ const cursorSchema = z.tuple([z.iso.datetime().startsWith('2'), z.int(), z.int()
 
 const { id, account, ownerId, currency, amount, kind, refId, createdAt } = ledgerEntries;
 
-function buildSinceStartFilter(scope: StatementScope): SQL | undefined {
+function buildPeriodFilter(scope: StatementScope): SQL | undefined {
   return and(
     eq(ownerId, scope.userId),
     eq(account, 'wallet'),
     eq(currency, scope.currency),
-    gte(createdAt, getAdenDayStart(scope.from))
+    gte(createdAt, getAdenDayStart(scope.from)),
+    lt(createdAt, getAdenDayStart(addDays(scope.to, 1)))
   );
 }
 
-function buildBeforeEndFilter({ to }: StatementScope): SQL {
-  return lt(createdAt, getAdenDayStart(addDays(to, 1)));
-}
-
-/** Works back from the current balance, so entries older than the period are never read. */
+/** Works back from the current balance by day totals, so its cost does not grow with the entries. */
 export async function getStatementSummary(scope: StatementScope): Promise<StatementSummary> {
-  const isInPeriod = buildBeforeEndFilter(scope);
-  const sumAmounts = (condition: SQL): SQL =>
-    sql`coalesce(sum(${amount}) filter (where ${condition}), 0)`;
-
+  const sumPeriod = (column: SQL): SQL<number> =>
+    sql`coalesce(sum(${column}) filter (where totals.date <= ${scope.to}), 0)`.mapWith(Number);
   const totals = requireRow(
     await scope.db
       .select({
-        openingBalance: sql`${wallets.balance} - coalesce(sum(${amount}), 0)`.mapWith(Number),
-        moneyIn: sumAmounts(sql`${isInPeriod} and ${amount} > 0`).mapWith(Number),
-        moneyOut: sql`-${sumAmounts(sql`${isInPeriod} and ${amount} < 0`)}`.mapWith(Number),
-        lineCount: sql`count(*) filter (where ${isInPeriod})`.mapWith(Number),
+        openingBalance: sql`${wallets.balance} - coalesce(sum(credits - debits), 0)`.mapWith(
+          Number
+        ),
+        moneyIn: sumPeriod(sql`credits`),
+        moneyOut: sumPeriod(sql`debits`),
+        lineCount: sumPeriod(sql`entry_count`),
       })
       .from(wallets)
-      .leftJoin(ledgerEntries, buildSinceStartFilter(scope))
+      .leftJoin(
+        sql`${CURRENT_WALLET_TOTALS} totals`,
+        sql`totals.owner_id = ${scope.userId} and totals.currency = ${scope.currency} and totals.date >= ${scope.from}`
+      )
       .where(and(eq(wallets.userId, scope.userId), eq(wallets.currency, scope.currency)))
       .groupBy(wallets.balance)
   );
@@ -104,7 +106,7 @@ export async function listStatementLines(
   const entries = await scope.db
     .select({ id, kind, refId, amount, createdAt })
     .from(ledgerEntries)
-    .where(and(buildSinceStartFilter(scope), buildBeforeEndFilter(scope), isAfterCursor))
+    .where(and(buildPeriodFilter(scope), isAfterCursor))
     .orderBy(createdAt, id)
     .limit(limit + 1);
   const counterparties = await findCounterparties(

@@ -86,6 +86,13 @@ describe('verifyLedger', () => {
     ]);
   });
 
+  it('finds wallet day totals that differ from the entries', async () => {
+    await plantDifference('wallet_day_totals', 'credits', `currency = 'USD'`);
+    expect(await listDifferences()).toMatchObject([
+      { invariant: 'day_totals', account: 'wallet', expected: 500, actual: 507 },
+    ]);
+  });
+
   it('finds an unbalanced posting', async () => {
     const postingId = createId();
     await insertUncheckedEntry(postingId, 7);

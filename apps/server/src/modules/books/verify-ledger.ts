@@ -7,6 +7,7 @@ import { type Database, type Executor, type Feature, readSnapshot } from '#platf
 import { ledgerEntries, wallets } from '#schema/ledger';
 
 import { buildDayTotalsQuery, LAST_ENTRY_ID, selectNumber, sumLedger } from './day-totals';
+import { CURRENT_WALLET_TOTALS } from './wallet-day-totals';
 
 const DEFAULT_BATCH_SIZE = 50_000;
 
@@ -144,6 +145,22 @@ async function compareHoldings(
   return compareSubtotals('holding', { expected: openItems, actual: balances });
 }
 
+async function compareWalletDayTotals(
+  snapshot: Executor,
+  accounts: readonly Subtotal[]
+): Promise<LedgerDifference[]> {
+  const totals = await snapshot
+    .select({
+      account: sql<Account>`'wallet'`,
+      currency: sql<Currency>`currency`,
+      amount: sql`sum(credits - debits)`.mapWith(Number),
+    })
+    .from(sql`${CURRENT_WALLET_TOTALS} totals`)
+    .groupBy(sql`currency`);
+  const entryTotals = accounts.filter(({ account }) => account === 'wallet');
+  return compareSubtotals('day_totals', { expected: entryTotals, actual: totals });
+}
+
 /**
  * Recomputes the ledger from its entries in one snapshot, so payments can continue meanwhile.
  * `batchSize` is the number of entry ids, or of wallets, that one query reads.
@@ -165,6 +182,7 @@ export function verifyLedger(
         ...compareSubtotals('posting', { expected: [], actual: postings }),
         ...walletScan.differences,
         ...(await compareHoldings(snapshot, features, accounts)),
+        ...(await compareWalletDayTotals(snapshot, accounts)),
         ...compareSubtotals('day_totals', {
           expected: accounts,
           actual: dayTotals.map((total) => ({ ...total, subjectId: total.ownerId })),
