@@ -27,6 +27,7 @@ const SERVER_LAYERS = [
   ],
   ['settings'],
   ['audit'],
+  ['streaming'],
 ];
 
 const SLICE_INDEX = 'index.{ts,tsx}';

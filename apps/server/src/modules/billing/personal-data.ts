@@ -1,5 +1,6 @@
 import { and, eq, not, or, type SQL } from 'drizzle-orm';
 
+import { getCreationKey, streamRows } from '#modules/streaming';
 import type { PersonalDataPolicy } from '#platform';
 import { billPayments, savedNumbers } from '#schema/billing';
 
@@ -18,7 +19,11 @@ export const personalData: PersonalDataPolicy = {
   name: 'bills',
   tables: [billPayments, savedNumbers],
   exportData: async (executor, user) => ({
-    payments: await executor.select().from(billPayments).where(eq(billPayments.userId, user.id)),
+    payments: streamRows(
+      executor.select().from(billPayments),
+      { kind: billPayments.kind, ...getCreationKey(billPayments) },
+      eq(billPayments.userId, user.id)
+    ),
     savedNumbers: await listSavedNumbers(executor, user.id),
   }),
   async listClosureBlockers(tx, user) {

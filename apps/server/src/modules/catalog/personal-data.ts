@@ -1,6 +1,7 @@
 import { CLOSED_ACCOUNT_NAME } from '@qamariya/contracts/identity';
 import { eq, inArray } from 'drizzle-orm';
 
+import { streamRows } from '#modules/streaming';
 import type { PersonalDataPolicy, Transaction } from '#platform';
 import { favourites, products, productSearch, shops } from '#schema/catalog';
 
@@ -47,10 +48,11 @@ export const personalData: PersonalDataPolicy = {
   async exportData(executor, user) {
     return {
       shop: await findOwnShop(executor, user.id),
-      products: await executor
-        .select(ownProductColumns)
-        .from(products)
-        .where(eq(products.shopId, selectShopId(user.id))),
+      products: streamRows(
+        executor.select(ownProductColumns).from(products),
+        { id: products.id },
+        eq(products.shopId, selectShopId(user.id))
+      ),
       favourites: await executor
         .select({ productId: products.id, title: products.title })
         .from(favourites)

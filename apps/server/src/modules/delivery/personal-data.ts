@@ -2,6 +2,7 @@ import { formatMoney } from '@qamariya/contracts/money';
 import { and, eq, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
 
 import { releaseFiles } from '#modules/media';
+import { getCreationKey, streamRows } from '#modules/streaming';
 import type { ClosureBlocker, PersonalDataPolicy, Transaction } from '#platform';
 import {
   courierCashMovements,
@@ -66,18 +67,31 @@ export const personalData: PersonalDataPolicy = {
 
   exportData: async (executor, user) => ({
     courier: (await findCourier(executor, user.id)) ?? null,
-    trips: await executor.select().from(trips).where(eq(trips.courierId, user.id)),
-    cashMovements: await executor
-      .select()
-      .from(courierCashMovements)
-      .where(eq(courierCashMovements.courierId, user.id)),
+    trips: streamRows(
+      executor.select().from(trips),
+      getCreationKey(trips),
+      eq(trips.courierId, user.id)
+    ),
+    cashMovements: streamRows(
+      executor.select().from(courierCashMovements),
+      { id: courierCashMovements.id },
+      eq(courierCashMovements.courierId, user.id)
+    ),
     exceptions: await executor.select().from(exceptions).where(eq(exceptions.courierId, user.id)),
-    receivedDeliveries: await executor
-      .select({ number: orders.number, attempts: deliveries.attempts, rating: trips.rating })
-      .from(orders)
-      .innerJoin(deliveries, eq(deliveries.orderId, orders.id))
-      .leftJoin(trips, eq(trips.orderId, orders.id))
-      .where(eq(orders.buyerId, user.id)),
+    receivedDeliveries: streamRows(
+      executor
+        .select({
+          ...getCreationKey(orders),
+          number: orders.number,
+          attempts: deliveries.attempts,
+          rating: trips.rating,
+        })
+        .from(orders)
+        .innerJoin(deliveries, eq(deliveries.orderId, orders.id))
+        .leftJoin(trips, eq(trips.orderId, orders.id)),
+      getCreationKey(orders),
+      eq(orders.buyerId, user.id)
+    ),
   }),
 
   listClosureBlockers: (tx, user) => listCourierBlockers(tx, user.id),

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import { getCreationKey, streamRows } from '#modules/streaming';
 import type { Feature } from '#platform';
 import { exchanges } from '#schema/exchange';
 
@@ -13,6 +14,12 @@ export const exchangeFeature: Feature = {
     name: 'exchanges',
     tables: [exchanges],
     exportData: (executor, user) =>
-      executor.select().from(exchanges).where(eq(exchanges.userId, user.id)),
+      Promise.resolve(
+        streamRows(
+          executor.select().from(exchanges),
+          getCreationKey(exchanges),
+          eq(exchanges.userId, user.id)
+        )
+      ),
   },
 };

@@ -1,5 +1,6 @@
 import { eq, or } from 'drizzle-orm';
 
+import { getCreationKey, streamRows } from '#modules/streaming';
 import type { PersonalDataPolicy } from '#platform';
 import { inboxStates, notices } from '#schema/notices';
 
@@ -10,10 +11,11 @@ export const personalData: PersonalDataPolicy = {
   tables: [notices, inboxStates],
   exportData: async (executor, user) => ({
     mutedKinds: (await getInboxState(executor, user.id)).mutedKinds,
-    notices: await executor
-      .select({ text: notices.text, createdAt: notices.createdAt })
-      .from(notices)
-      .where(eq(notices.userId, user.id)),
+    notices: streamRows(
+      executor.select({ ...getCreationKey(notices), text: notices.text }).from(notices),
+      getCreationKey(notices),
+      eq(notices.userId, user.id)
+    ),
   }),
   async eraseData(tx, user) {
     await tx.delete(inboxStates).where(eq(inboxStates.userId, user.id));

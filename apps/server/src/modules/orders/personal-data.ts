@@ -1,6 +1,7 @@
 import { formatMoney } from '@qamariya/contracts/money';
 import { and, eq, isNotNull, or } from 'drizzle-orm';
 
+import { getCreationKey, streamRows } from '#modules/streaming';
 import type { ClosureBlocker, PersonalDataPolicy } from '#platform';
 import { addresses, debtPayments, orders, traderDebts } from '#schema/orders';
 
@@ -8,8 +9,8 @@ import { listAddresses } from './addresses';
 import { IS_UNSETTLED } from './order-rows';
 import { getTraderDebt } from './trader-debt';
 
-const { number, status, items, total, payMethod, cancelReason, createdAt } = orders;
-const exportedColumns = { number, status, items, total, payMethod, cancelReason, createdAt };
+const { id, number, status, items, total, payMethod, cancelReason, createdAt } = orders;
+const exportedColumns = { id, number, status, items, total, payMethod, cancelReason, createdAt };
 
 export const personalData: PersonalDataPolicy = {
   name: 'orders',
@@ -17,14 +18,18 @@ export const personalData: PersonalDataPolicy = {
 
   exportData: async (executor, user) => ({
     addresses: await listAddresses(executor, user.id),
-    purchases: await executor
-      .select({ ...exportedColumns, address: orders.address, note: orders.note })
-      .from(orders)
-      .where(eq(orders.buyerId, user.id)),
-    sales: await executor
-      .select({ ...exportedColumns, commission: orders.commission })
-      .from(orders)
-      .where(eq(orders.traderId, user.id)),
+    purchases: streamRows(
+      executor
+        .select({ ...exportedColumns, address: orders.address, note: orders.note })
+        .from(orders),
+      getCreationKey(orders),
+      eq(orders.buyerId, user.id)
+    ),
+    sales: streamRows(
+      executor.select({ ...exportedColumns, commission: orders.commission }).from(orders),
+      getCreationKey(orders),
+      eq(orders.traderId, user.id)
+    ),
     debt: await getTraderDebt(executor, user.id),
     debtPayments: await executor
       .select()

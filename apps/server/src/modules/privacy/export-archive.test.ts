@@ -1,9 +1,12 @@
 import { mediaEndpoints } from '@qamariya/contracts/media';
 import { privacyEndpoints } from '@qamariya/contracts/privacy';
+import { sql } from 'drizzle-orm';
 import { strFromU8, unzipSync } from 'fflate';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { createAccount, setUpTestServer, submitApplication } from '#test';
+
+const EXCHANGE_COUNT = 2500;
 
 const server = setUpTestServer();
 let account;
@@ -12,6 +15,10 @@ let entries;
 beforeAll(async () => {
   account = await createAccount(server, { balances: { YER: 4321 } });
   await submitApplication(account);
+  await server.context.db.execute(sql`
+    insert into exchanges (id, credit_id, user_id, from_currency, from_amount, to_currency, to_amount, created_at)
+    select gen_random_uuid(), gen_random_uuid(), ${account.id}, 'YER', amount, 'USD', 1, '2026-01-01'
+    from generate_series(1, ${EXCHANGE_COUNT}) amount`);
   const archive = await account.call(privacyEndpoints.exportData, {
     body: { pinDigest: account.pinDigest },
   });
@@ -23,6 +30,13 @@ const readRecords = (name) => JSON.parse(strFromU8(entries[`data/${name}.json`])
 describe('the data export', () => {
   it('holds the balances', () => {
     expect(readRecords('ledger').wallets[0]).toMatchObject({ currency: 'YER', balance: 4321 });
+  });
+
+  it('holds each record once when they span several batches', () => {
+    const amounts = readRecords('exchanges').map((exchange) => exchange.fromAmount);
+    expect(amounts.sort((first, second) => first - second)).toEqual(
+      Array.from({ length: EXCHANGE_COUNT }, (_, index) => index + 1)
+    );
   });
 
   it('holds the document number decrypted', () => {

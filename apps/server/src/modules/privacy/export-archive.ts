@@ -9,6 +9,7 @@ import { listOwnedFiles, readFileContent } from '#modules/media';
 import { consumeRateLimit, type FileReply, type RateLimit, type RouteRequest } from '#platform';
 
 import type { Policies } from './close-account';
+import { streamJson } from './stream-json';
 
 const EXPORT_LIMIT: RateLimit = { name: 'data-export', maxAttempts: 5, windowMs: HOUR_MS };
 
@@ -39,26 +40,27 @@ export async function exportArchive(
   await consumeRateLimit(context, EXPORT_LIMIT, user.id);
 
   const archive = new ZipFile();
-  archive.addBuffer(Buffer.from(README), 'README.txt');
-  for (const policy of policies) {
-    const records = await policy.exportData(context.db, user, context.keyring);
-    archive.addBuffer(
-      Buffer.from(JSON.stringify(records ?? null, null, 2)),
-      `data/${policy.name}.json`
-    );
-  }
-
   const content = new PassThrough();
   const abortDownload = (error: Error): void => void content.destroy(error);
-  // Each file is read when its turn comes, so that only one is in memory at a time.
-  for (const file of await listOwnedFiles(context, user.id)) {
-    const path = `files/${file.id}.${FILE_EXTENSIONS[file.contentType]}`;
-    archive.addReadStreamLazy(path, { compress: false }, (provideStream) => {
-      readFileContent(context, file).then(
-        (bytes) => provideStream(null, Readable.from(bytes)),
+  // Each entry is read when its turn comes, so that only one is in memory at a time.
+  function addEntry(path: string, compress: boolean, openStream: () => Promise<Readable>): void {
+    archive.addReadStreamLazy(path, { compress }, (provideStream) => {
+      openStream().then(
+        (stream) => provideStream(null, stream.on('error', abortDownload)),
         abortDownload
       );
     });
+  }
+
+  archive.addBuffer(Buffer.from(README), 'README.txt');
+  for (const policy of policies) {
+    addEntry(`data/${policy.name}.json`, true, async () =>
+      streamJson(await policy.exportData(context.db, user, context.keyring))
+    );
+  }
+  for (const file of await listOwnedFiles(context, user.id)) {
+    const path = `files/${file.id}.${FILE_EXTENSIONS[file.contentType]}`;
+    addEntry(path, false, async () => Readable.from(await readFileContent(context, file)));
   }
   archive.on('error', abortDownload).outputStream.pipe(content);
   archive.end();

@@ -1,6 +1,7 @@
 import { and, eq, not, or, type SQL } from 'drizzle-orm';
 
-import type { ClosureBlocker, PersonalDataPolicy } from '#platform';
+import { getCreationKey, streamRows } from '#modules/streaming';
+import type { ClosureBlocker, Executor, PersonalDataPolicy } from '#platform';
 import { remittances } from '#schema/remittances';
 
 import { remittanceFilters } from './filters';
@@ -29,29 +30,33 @@ function isReceivedBy(user: { id: string; phone: string }): SQL | undefined {
   return or(eq(remittances.collectorId, user.id), eq(remittances.receiverPhone, user.phone));
 }
 
+async function* streamRemittances(
+  executor: Executor,
+  user: { id: string; phone: string }
+): AsyncGenerator<CustomerView> {
+  const { id, senderId, collectorId, receiverPhone, paidAt } = remittances;
+  const query = executor.select().from(remittances);
+  const sentRows = streamRows(query, getCreationKey(remittances), eq(senderId, user.id));
+  const collectedRows = streamRows(query, { paidAt, id }, eq(collectorId, user.id));
+  const waitingRows = streamRows(
+    query,
+    { id },
+    and(eq(receiverPhone, user.phone), remittanceFilters.open)
+  );
+
+  for await (const row of sentRows) yield presentToSender(executor, row, 'en');
+  for (const rows of [collectedRows, waitingRows]) {
+    for await (const row of rows) {
+      if (row.senderId !== user.id) yield presentToReceiver(executor, row, 'en');
+    }
+  }
+}
+
 export const personalData: PersonalDataPolicy = {
   name: 'remittances',
   tables: [remittances],
 
-  async exportData(executor, user) {
-    const rows = await executor
-      .select()
-      .from(remittances)
-      .where(
-        or(
-          eq(remittances.senderId, user.id),
-          eq(remittances.collectorId, user.id),
-          and(eq(remittances.receiverPhone, user.phone), remittanceFilters.open)
-        )
-      )
-      .orderBy(remittances.id);
-    const views: CustomerView[] = [];
-    for (const row of rows) {
-      const present = row.senderId === user.id ? presentToSender : presentToReceiver;
-      views.push(await present(executor, row, 'en'));
-    }
-    return views;
-  },
+  exportData: (executor, user) => Promise.resolve(streamRemittances(executor, user)),
 
   async listClosureBlockers(tx, user) {
     const involvesUser = or(

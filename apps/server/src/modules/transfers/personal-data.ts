@@ -1,5 +1,6 @@
 import { eq, or, type SQL } from 'drizzle-orm';
 
+import { getCreationKey, streamRows } from '#modules/streaming';
 import type { PersonalDataPolicy } from '#platform';
 import { transfers } from '#schema/transfers';
 
@@ -10,6 +11,14 @@ function involvesUser(userId: string): SQL | undefined {
 export const personalData: PersonalDataPolicy = {
   name: 'transfers',
   tables: [transfers],
-  exportData: (executor, user) => executor.select().from(transfers).where(involvesUser(user.id)),
+  exportData: (executor, user) =>
+    Promise.resolve(
+      streamRows(
+        executor.select().from(transfers),
+        getCreationKey(transfers),
+        eq(transfers.fromUserId, user.id),
+        eq(transfers.toUserId, user.id)
+      )
+    ),
   eraseData: (tx, user) => tx.update(transfers).set({ note: '' }).where(involvesUser(user.id)),
 };
