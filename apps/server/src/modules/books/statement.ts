@@ -4,7 +4,7 @@ import { CLOSED_ACCOUNT_NAME } from '@qamariya/contracts/identity';
 import type { Language } from '@qamariya/contracts/language';
 import { maskName } from '@qamariya/contracts/text';
 import { addDays, getAdenDayStart } from '@qamariya/contracts/time';
-import { and, eq, gte, inArray, lt, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, lt, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import {
@@ -78,14 +78,17 @@ async function findCounterparties(
   { db, userId, language, sources }: StatementScope,
   refIds: string[]
 ): Promise<Map<string, string>> {
-  const selects = sources.map((source) => {
-    const name = source.selectCounterparty?.(language) ?? sql`null`;
-    const condition = and(eq(source.userId, userId), inArray(source.id, refIds), source.filter);
-    return sql`select ${source.id} as id, (${name})::text as name,
-      ${source.masksCounterparty ?? false}::boolean as masked from ${source.table} where ${condition}`;
+  const selects = sources.flatMap((source) => {
+    const name = source.selectCounterparty?.(language);
+    if (!name) return [];
+    const isReferenced = sql`${source.id} = any((select ids from refs)::uuid[])`;
+    const condition = and(eq(source.userId, userId), isReferenced, source.filter);
+    return sql`select ${source.id} as id, (${name})::text as name, ${source.masksCounterparty ?? false}::boolean as masked
+      from ${source.table} where ${condition}`;
   });
   const { rows } = await db.execute<{ id: string; name: string; masked: boolean }>(
-    sql`select * from (${sql.join(selects, sql` union all `)}) counterparties where name <> ''`
+    sql`with refs as materialized (select ${sql.param(refIds)}::uuid[] as ids)
+      select * from (${sql.join(selects, sql` union all `)}) counterparties where name <> ''`
   );
   return new Map(
     rows.map((row) => [
