@@ -3,7 +3,7 @@ import { adsFeature } from '#modules/ads';
 import { auditFeature } from '#modules/audit';
 import { createBackOfficeFeature } from '#modules/back-office';
 import { billingFeature } from '#modules/billing';
-import { createBooksFeature } from '#modules/books';
+import { createBooksFeature, dayTotalsFeature } from '#modules/books';
 import { branchesFeature } from '#modules/branches';
 import { cashDeskFeature } from '#modules/cash-desk';
 import { catalogFeature } from '#modules/catalog';
@@ -40,6 +40,7 @@ const domainFeatures: Feature[] = [
   cashDeskFeature,
   catalogFeature,
   coverageFeature,
+  dayTotalsFeature,
   deliveryFeature,
   exchangeFeature,
   geographyFeature,

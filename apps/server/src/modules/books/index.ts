@@ -4,6 +4,7 @@ import { defineRoute, type Feature } from '#platform';
 
 import { dayTotalsSweep } from './day-totals-sweep';
 import { createLedgerChecks } from './ledger-checks';
+import { personalData } from './personal-data';
 import {
   getDailyFigures,
   getIncome,
@@ -16,6 +17,8 @@ import { createStatementRoutes } from './statement-routes';
 
 export { formatLedgerDifference, formatLedgerReport } from './format-report';
 export { verifyLedger } from './verify-ledger';
+
+export const dayTotalsFeature: Feature = { sweeps: [dayTotalsSweep], personalData };
 
 export function createBooksFeature(features: readonly Feature[]): Feature {
   const checks = createLedgerChecks(features);
@@ -32,6 +35,6 @@ export function createBooksFeature(features: readonly Feature[]): Feature {
       ...checks.routes,
     ],
     jobs: checks.jobs,
-    sweeps: [dayTotalsSweep, ...checks.sweeps],
+    sweeps: checks.sweeps,
   };
 }
