@@ -1,4 +1,4 @@
-import { type OwnProduct, SHOP_STATUSES } from '@qamariya/contracts/catalog';
+import { LOW_STOCK_THRESHOLD, type OwnProduct, SHOP_STATUSES } from '@qamariya/contracts/catalog';
 import { GOVERNORATES } from '@qamariya/contracts/geography';
 import type { LocalizedText } from '@qamariya/contracts/language';
 import { sql } from 'drizzle-orm';
@@ -7,11 +7,13 @@ import {
   boolean,
   check,
   customType,
+  foreignKey,
   index,
   integer,
   jsonb,
   pgTable,
   text,
+  unique,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -57,7 +59,7 @@ export const shops = pgTable(
   },
   (table) => [
     index().on(table.status, table.id),
-    index().on(table.governorate),
+    unique().on(table.id, table.governorate),
     index().using('gin', table.nameVector).with({ fastupdate: false }),
   ]
 );
@@ -67,9 +69,9 @@ export const products = pgTable(
   'products',
   {
     id: uuid().primaryKey(),
-    shopId: uuid()
-      .notNull()
-      .references(() => shops.id),
+    shopId: uuid().notNull(),
+    /** The shop's, so that the store can page by it. The foreign key keeps it current. */
+    governorate: text({ enum: GOVERNORATES }).notNull(),
     /** The id of a row of `categories`, or `OTHER_CATEGORY.id`. */
     categoryId: uuid().notNull(),
     title: text().notNull(),
@@ -84,6 +86,14 @@ export const products = pgTable(
     orderedCount: bigint({ mode: 'number' }).notNull().default(0),
     /** Stored in the row, so that one row lock covers the stock of every option. */
     options: jsonb().$type<OwnProduct['options']>().notNull(),
+    /** True when the total or any option is low. Indexing `stock` itself would slow every sale. */
+    isLowInStock: boolean()
+      .notNull()
+      .generatedAlwaysAs(
+        sql.raw(
+          `stock <= ${LOW_STOCK_THRESHOLD} or options @@ '$[*].stock <= ${LOW_STOCK_THRESHOLD}'`
+        )
+      ),
     photos: jsonb().$type<string[]>().notNull(),
     /** False once archived by the trader or removed by an operator. */
     active: boolean().notNull(),
@@ -104,12 +114,26 @@ export const products = pgTable(
         'products_stock_not_negative',
         sql`${table.stock} >= 0 and not ${table.options} @@ '$[*].stock < 0'`
       ),
+      foreignKey({
+        name: 'products_shop_fk',
+        columns: [table.shopId, table.governorate],
+        foreignColumns: [shops.id, shops.governorate],
+      }).onUpdate('cascade'),
       index().on(table.shopId, table.id),
+      index('products_low_stock_index')
+        .on(table.shopId, table.id)
+        .where(sql`${isActive} and ${table.isLowInStock}`),
+      index('products_archived_index')
+        .on(table.shopId, table.id)
+        .where(sql`not ${isActive}`),
       uniqueIndex()
         .on(table.shopId, table.requestId)
         .where(sql`${table.requestId} is not null`),
       index().on(table.price, table.id).where(isActive),
       index().on(table.ratingScore, table.id).where(isActive),
+      index().on(table.governorate, table.id).where(isActive),
+      index().on(table.governorate, table.price, table.id).where(isActive),
+      index().on(table.governorate, table.ratingScore, table.id).where(isActive),
       index().on(table.categoryId, table.id).where(isActive),
       index().on(table.categoryId, table.price, table.id).where(isActive),
       index().on(table.categoryId, table.ratingScore, table.id).where(isActive),

@@ -1,4 +1,3 @@
-import { LOW_STOCK_THRESHOLD } from '@qamariya/contracts/catalog';
 import { type SQL, sql } from 'drizzle-orm';
 
 import { products, shops } from '#schema/catalog';
@@ -19,10 +18,6 @@ export const isOnSale = sql<boolean>`(${products.active} and ${isShopOpen})`;
 export function selectShopId(ownerId: string): SQL<string> {
   return sql`(select id from ${shops} where owner_id = ${ownerId})`;
 }
-
-/** Matches a product that has at most `LOW_STOCK_THRESHOLD` units in total or of any option. */
-export const isLowInStock = sql<boolean>`(${products.stock} <= ${LOW_STOCK_THRESHOLD}
-  or ${products.options} @@ ${`$[*].stock <= ${LOW_STOCK_THRESHOLD}`})`;
 
 export const shopSummaryColumns = {
   id: shops.id,

@@ -5,9 +5,10 @@ import { routes } from './routes';
 import { queue } from './shop-queue';
 
 export { insertCategory } from './categories';
-export { isLowInStock, isPublished, isShopOpen, selectShopId } from './columns';
+export { isPublished, isShopOpen, selectShopId } from './columns';
 export { removeProduct } from './moderation';
 export { applyRatingChanges } from './ratings';
+export { buildProductSearch } from './search/conditions';
 export { getOwnShop, recordDeliveredOrder } from './shops';
 export { type CatalogLine, lockCartLines, readCartLines, returnStock, takeStock } from './stock';
 export { bulkLoadProducts } from './write-products';

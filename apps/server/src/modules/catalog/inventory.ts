@@ -1,16 +1,16 @@
 import type { InventoryFilter, OwnProduct, productEndpoints } from '@qamariya/contracts/catalog';
 import type { Page } from '@qamariya/contracts/http';
-import { and, desc, eq, inArray, lt, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lt, type SQL } from 'drizzle-orm';
 
 import { buildPage, type Executor, requireRow, type RouteRequest } from '#platform';
-import { products, productSearch } from '#schema/catalog';
+import { products } from '#schema/catalog';
 
-import { isLowInStock, ownProductColumns, selectShopId } from './columns';
-import { matchesSearchText } from './search/conditions';
+import { ownProductColumns, selectShopId } from './columns';
+import { buildProductSearch } from './search/conditions';
 
 const FILTER_CONDITIONS: Record<InventoryFilter, SQL | undefined> = {
   active: eq(products.active, true),
-  low_stock: and(eq(products.active, true), isLowInStock),
+  low_stock: and(eq(products.active, true), products.isLowInStock),
   archived: eq(products.active, false),
 };
 
@@ -19,10 +19,6 @@ export async function listOwnProducts(
   ownerId: string,
   { filter, q = '', cursor, limit }: RouteRequest<typeof productEndpoints.listMine>['query']
 ): Promise<Page<OwnProduct>> {
-  const matchingIds = executor
-    .select({ id: productSearch.productId })
-    .from(productSearch)
-    .where(matchesSearchText(productSearch.fullVector, q));
   const rows = await executor
     .select(ownProductColumns)
     .from(products)
@@ -30,7 +26,7 @@ export async function listOwnProducts(
       and(
         eq(products.shopId, selectShopId(ownerId)),
         FILTER_CONDITIONS[filter],
-        q ? inArray(products.id, matchingIds) : undefined,
+        q ? buildProductSearch(products.id, q) : undefined,
         cursor ? lt(products.id, cursor) : undefined
       )
     )

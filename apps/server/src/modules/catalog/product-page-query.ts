@@ -5,7 +5,7 @@ import { and, asc, desc, eq, gt, gte, lt, lte, type SQL, sql, type SQLWrapper } 
 import { buildPage, encodeCursor, type Executor, prepareStatement } from '#platform';
 import { products, productSearch, shops } from '#schema/catalog';
 
-import { isOnSale, isShopOpen, productSummaryColumns } from './columns';
+import { isOnSale, productSummaryColumns } from './columns';
 import { matchesPlaceholder } from './search/conditions';
 import type { SearchQueries } from './search/terms';
 
@@ -15,13 +15,10 @@ export interface ProductPageQuery extends Omit<ProductQuery, 'cursor'>, Partial<
   afterId?: string;
 }
 
-const isInGovernorate = eq(shops.governorate, sql.placeholder('governorate'));
-
 const FILTERS = {
   categoryId: eq(products.categoryId, sql.placeholder('categoryId')),
   shopId: eq(products.shopId, sql.placeholder('shopId')),
-  // EXISTS runs once, and spares a scan of every product for a governorate that has no shop.
-  governorate: sql`${isInGovernorate} and exists (select from ${shops} where ${isInGovernorate} and ${isShopOpen})`,
+  governorate: eq(products.governorate, sql.placeholder('governorate')),
   minPrice: gte(products.price, sql.placeholder('minPrice')),
   maxPrice: lte(products.price, sql.placeholder('maxPrice')),
   availability: gt(products.stock, sql`0`),

@@ -2,7 +2,7 @@ import { SHOP_TRANSITIONS, type ShopAction, shopQueue } from '@qamariya/contract
 import type { Language, LocalizedText } from '@qamariya/contracts/language';
 import type { QueueQuery } from '@qamariya/contracts/queues';
 import { getNextState } from '@qamariya/contracts/state-machine';
-import { and, eq, or, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { recordAudit } from '#modules/audit';
 import { buildUserSearch, grantRole, selectUserName } from '#modules/identity';
@@ -136,19 +136,29 @@ async function selectCases(
   }));
 }
 
+/** Matches a page of cases by shop name and a page by owner. An OR across both could use no index. */
+function buildSearchFilter(executor: Executor, query: QueueQuery, searchText: string): SQL {
+  const selectIds = (search: SQL | undefined): SQLWrapper =>
+    executor
+      .select({ id: shops.id })
+      .from(shops)
+      .innerJoin(users, eq(users.id, shops.ownerId))
+      .where(and(buildCaseFilter(caseColumns, query), search))
+      .orderBy(buildCaseOrder(caseColumns, query))
+      .limit(query.limit + 1);
+  const idsByName = selectIds(matchesSearchText(shops.nameVector, searchText));
+  const idsByOwner = selectIds(buildUserSearch(searchText));
+  return sql`${shops.id} in (${idsByName} union ${idsByOwner})`;
+}
+
 export const queue: Queue = createQueue(shopQueue, {
   summarize: (executor) => summarizeCases(executor, caseColumns),
 
   async list({ db }, query, { language }) {
-    const search = query.q
-      ? or(matchesSearchText(shops.nameVector, query.q), buildUserSearch(query.q))
-      : undefined;
-    const cases = await selectCases(
-      db,
-      and(buildCaseFilter(caseColumns, query), search),
-      query,
-      language
-    );
+    const filter = query.q
+      ? buildSearchFilter(db, query, query.q)
+      : buildCaseFilter(caseColumns, query);
+    const cases = await selectCases(db, filter, query, language);
     return buildPage(cases, query.limit, (shopCase) => shopCase.id);
   },
 

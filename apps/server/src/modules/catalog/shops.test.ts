@@ -120,6 +120,12 @@ describe('an approved shop', () => {
     expect(await listProducts()).toMatchObject([{ id: product.id }]);
   });
 
+  it('lists its products in the governorate that it moves to', async () => {
+    await owner.call(shopEndpoints.update, { body: { governorate: 'YE-TA' } });
+    const { items } = await server.call(productEndpoints.list, { query: { governorate: 'YE-TA' } });
+    expect(items).toMatchObject([{ id: product.id }]);
+  });
+
   it('lists nothing while paused', async () => {
     await owner.call(shopEndpoints.update, { body: { paused: true } });
     expect(await listProducts()).toEqual([]);

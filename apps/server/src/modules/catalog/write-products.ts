@@ -23,9 +23,10 @@ export async function writeProducts(
   await tx.execute(sql`
     insert into ${products} (
       id, shop_id, request_id, category_id, title, folded_title, description,
-      price, previous_price, stock, options, photos, active, created_at
+      price, previous_price, stock, options, photos, active, created_at, governorate
     )
-    select *, ${tx.now}::timestamptz from json_to_recordset(${JSON.stringify(rows)}) as states (
+    select *, ${tx.now}::timestamptz, (select governorate from ${shops} where shops.id = "shopId" for key share)
+    from json_to_recordset(${JSON.stringify(rows)}) as states (
       id uuid, "shopId" uuid, "requestId" uuid, "categoryId" uuid, title text, "foldedTitle" text, description text,
       price bigint, "previousPrice" bigint, stock bigint, options jsonb, photos jsonb, active boolean
     )

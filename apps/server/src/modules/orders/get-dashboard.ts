@@ -2,7 +2,6 @@ import { DASHBOARD_DAY_COUNT, isOrderOpen, type ShopDashboard } from '@qamariya/
 import { addDays, getAdenDate, getAdenDayStart } from '@qamariya/contracts/time';
 import { and, count, desc, eq, gte, type SQL, sql } from 'drizzle-orm';
 
-import { isLowInStock } from '#modules/catalog';
 import { type Context, type Database, requireRow } from '#platform';
 import { products, shops } from '#schema/catalog';
 import { orders } from '#schema/orders';
@@ -98,11 +97,11 @@ async function summarizeStock(
     from jsonb_array_elements(${products.options}) option), ${products.stock})`.mapWith(Number);
   const [productCount, lowStockCount, lowStock] = await Promise.all([
     db.$count(products, isListed),
-    db.$count(products, and(isListed, isLowInStock)),
+    db.$count(products, and(isListed, products.isLowInStock)),
     db
       .select({ ...productColumns, stock: lowestStock })
       .from(products)
-      .where(and(isListed, isLowInStock))
+      .where(and(isListed, products.isLowInStock))
       .orderBy(lowestStock, products.id)
       .limit(LISTED_PRODUCT_COUNT),
   ]);
