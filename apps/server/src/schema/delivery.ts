@@ -51,6 +51,7 @@ export const couriers = pgTable(
     lastDeliveredAt: timestampColumn(),
   },
   (table) => [
+    index().on(table.applicationId),
     index().on(table.status, table.applicationId),
     index().on(table.onDuty, table.id),
     check('couriers_on_duty_approved', sql`not ${table.onDuty} or ${table.status} = 'approved'`),

@@ -56,6 +56,7 @@ export const refunds = pgTable(
     index().on(table.buyerId, table.closedAt, table.id),
     index().on(table.traderId, table.closedAt, table.id),
     index().on(table.status, table.id),
+    index().on(table.orderNumber),
     index()
       .on(table.id)
       .where(sql`${table.isEscalated}`),

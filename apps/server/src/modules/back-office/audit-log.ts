@@ -21,13 +21,15 @@ const MAX_MATCHED_USER_COUNT = 1000;
 
 /** Users are matched in a query of their own. With a subquery, PostgreSQL scans the whole log. */
 async function buildSearchFilter(db: Database, searchText: string): Promise<SQL | undefined> {
-  const matchedUsers = await db
-    .select({ id: users.id })
-    .from(users)
-    .where(buildUserSearch(searchText))
-    .orderBy(desc(holdsRole('operator')))
-    .limit(MAX_MATCHED_USER_COUNT);
-  const userIds = matchedUsers.map(({ id }) => id);
+  const selectUsers = (filter?: SQL): Promise<{ id: string }[]> =>
+    db
+      .select({ id: users.id })
+      .from(users)
+      .where(and(buildUserSearch(searchText), filter))
+      .limit(MAX_MATCHED_USER_COUNT);
+  // Operators are selected apart, so that the limit never drops one.
+  const matchedUsers = await Promise.all([selectUsers(holdsRole('operator')), selectUsers()]);
+  const userIds = matchedUsers.flat().map(({ id }) => id);
   return or(
     like(auditEvents.foldedSummary, buildContainsPattern(foldText(searchText))),
     ilike(auditEvents.detail, buildContainsPattern(searchText)),

@@ -8,7 +8,7 @@ import { formatMoney } from '@qamariya/contracts/money';
 import type { CaseStatus } from '@qamariya/contracts/queues';
 import { and, eq, isNotNull, like, or, type SQL, sql } from 'drizzle-orm';
 
-import { buildUserSearch, selectUserName } from '#modules/identity';
+import { buildUserIdSearch, buildUserSearch, selectUserName } from '#modules/identity';
 import {
   assertCanDecide,
   buildCaseFilter,
@@ -39,9 +39,10 @@ const caseColumns: CaseColumns = {
 
 function buildSearch(searchText: string | undefined): SQL | undefined {
   const digits = accountNoSchema.safeParse(searchText).data;
+  if (!digits) return buildUserSearch(searchText);
   return or(
-    buildUserSearch(searchText),
-    digits ? like(billPayments.accountNo, `%${digits}%`) : undefined
+    buildUserIdSearch(billPayments.userId, digits),
+    like(billPayments.accountNo, `%${digits}%`)
   );
 }
 

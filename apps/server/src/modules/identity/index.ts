@@ -15,6 +15,7 @@ export { consumeSignInCode, verifySignInCode } from './sign-in-codes';
 export {
   assertRegistered,
   assertVerified,
+  buildUserIdSearch,
   buildUserSearch,
   createUser,
   findUserByPhone,

@@ -169,3 +169,8 @@ export function buildUserSearch(searchText: string | undefined): SQL | undefined
   const foldedName = foldName(searchText);
   return foldedName === '' ? sql`false` : like(users.foldedName, `%${foldedName}%`);
 }
+
+/** Builds the same search on a column of user ids. Unlike a join, it can use an index inside an OR. */
+export function buildUserIdSearch(userId: SQLWrapper, searchText: string): SQL {
+  return sql`${userId} = any(array(select ${users.id} from ${users} where ${buildUserSearch(searchText)}))`;
+}

@@ -3,10 +3,10 @@ import { formatMoney } from '@qamariya/contracts/money';
 import type { CaseStatus, queueCaseSchema } from '@qamariya/contracts/queues';
 import { refundQueue, type RefundStatus } from '@qamariya/contracts/refunds';
 import { normalizeDigits } from '@qamariya/contracts/text';
-import { and, eq, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, ne, or, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 
-import { buildUserSearch } from '#modules/identity';
+import { buildUserIdSearch, buildUserSearch } from '#modules/identity';
 import { presentOrder } from '#modules/orders';
 import {
   assertCanDecide,
@@ -56,10 +56,9 @@ function buildCase(
 /** Matches an order number, or part of the buyer's name or phone. */
 function buildSearch(searchText: string | undefined): SQL | undefined {
   if (!searchText) return undefined;
-  return or(
-    sql`${refunds.orderNumber}::text = ${normalizeDigits(searchText)}`,
-    buildUserSearch(searchText)
-  );
+  const digits = normalizeDigits(searchText);
+  if (!/^\d{1,15}$/.test(digits)) return buildUserSearch(searchText);
+  return or(eq(refunds.orderNumber, Number(digits)), buildUserIdSearch(refunds.buyerId, digits));
 }
 
 export const queue: Queue = createQueue(refundQueue, {

@@ -1,9 +1,9 @@
 import type { Language, LocalizedText } from '@qamariya/contracts/language';
 import type { QueueQuery } from '@qamariya/contracts/queues';
 import { REPORT_CAUSE_NAMES, reportQueue, type ReportTarget } from '@qamariya/contracts/reviews';
-import { foldText } from '@qamariya/contracts/text';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 
+import { buildProductSearch } from '#modules/catalog';
 import { selectUserName } from '#modules/identity';
 import {
   buildCaseFilter,
@@ -91,9 +91,7 @@ export const queue: Queue = createQueue(reportQueue, {
   summarize: (executor) => summarizeCases(executor, caseColumns),
 
   async list({ db }, query, { language }) {
-    const search = query.q
-      ? sql`strpos(${products.foldedTitle}, ${foldText(query.q)}) > 0`
-      : undefined;
+    const search = query.q ? buildProductSearch(reports.productId, query.q) : undefined;
     const cases = await selectCases(
       db,
       and(buildCaseFilter(caseColumns, query), search),
