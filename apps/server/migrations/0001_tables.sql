@@ -144,6 +144,16 @@ CREATE TABLE "settlements" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "wallet_day_totals" (
+	"owner_id" uuid NOT NULL,
+	"currency" text NOT NULL,
+	"date" date NOT NULL,
+	"credits" bigint NOT NULL,
+	"debits" bigint NOT NULL,
+	"entry_count" bigint NOT NULL,
+	CONSTRAINT "wallet_day_totals_owner_id_currency_date_pk" PRIMARY KEY("owner_id","currency","date")
+);
+--> statement-breakpoint
 CREATE TABLE "branches" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" jsonb NOT NULL,
@@ -199,6 +209,7 @@ CREATE TABLE "product_search" (
 CREATE TABLE "products" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"shop_id" uuid NOT NULL,
+	"governorate" text NOT NULL,
 	"category_id" uuid NOT NULL,
 	"title" text NOT NULL,
 	"folded_title" text NOT NULL,
@@ -208,6 +219,7 @@ CREATE TABLE "products" (
 	"stock" bigint NOT NULL,
 	"ordered_count" bigint DEFAULT 0 NOT NULL,
 	"options" jsonb NOT NULL,
+	"is_low_in_stock" boolean GENERATED ALWAYS AS (stock <= 5 or options @@ '$[*].stock <= 5') STORED NOT NULL,
 	"photos" jsonb NOT NULL,
 	"active" boolean NOT NULL,
 	"removal_reason" jsonb,
@@ -242,7 +254,8 @@ CREATE TABLE "shops" (
 	"rating_count" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"applied_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "shops_ownerId_unique" UNIQUE("owner_id")
+	CONSTRAINT "shops_ownerId_unique" UNIQUE("owner_id"),
+	CONSTRAINT "shops_id_governorate_unique" UNIQUE("id","governorate")
 );
 --> statement-breakpoint
 CREATE TABLE "delivery_routes" (
@@ -761,7 +774,7 @@ ALTER TABLE "cash_operations" ADD CONSTRAINT "cash_operations_remittance_id_remi
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "product_search" ADD CONSTRAINT "product_search_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "products" ADD CONSTRAINT "products_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "products" ADD CONSTRAINT "products_shop_fk" FOREIGN KEY ("shop_id","governorate") REFERENCES "public"."shops"("id","governorate") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "shops" ADD CONSTRAINT "shops_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "courier_cash_movements" ADD CONSTRAINT "courier_cash_movements_courier_id_users_id_fk" FOREIGN KEY ("courier_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "courier_cash_movements" ADD CONSTRAINT "courier_cash_movements_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -819,8 +832,10 @@ CREATE INDEX "audit_events_operator_id_created_at_index" ON "audit_events" USING
 CREATE INDEX "audit_events_ref_id_index" ON "audit_events" USING btree ("ref_id") WHERE "audit_events"."detail" is not null;--> statement-breakpoint
 CREATE INDEX "audit_events_folded_summary_detail_index" ON "audit_events" USING gin ("folded_summary" gin_trgm_ops,"detail" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "bill_payments_user_id_kind_created_at_id_index" ON "bill_payments" USING btree ("user_id","kind","created_at","id");--> statement-breakpoint
+CREATE INDEX "bill_payments_activity_status_index" ON "bill_payments" USING btree ("user_id","kind",(case "status" when 'success' then 'completed' else "status" end),"created_at","id") WHERE (case "bill_payments"."status" when 'success' then 'completed' else "bill_payments"."status" end) <> 'completed';--> statement-breakpoint
 CREATE INDEX "bill_payments_account_no_index" ON "bill_payments" USING btree ("account_no");--> statement-breakpoint
 CREATE INDEX "bill_payments_next_check_at_index" ON "bill_payments" USING btree ("next_check_at") WHERE "bill_payments"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "bill_payments_escalated_account_no_index" ON "bill_payments" USING gin ("account_no" gin_trgm_ops) WHERE "bill_payments"."escalated_at" is not null;--> statement-breakpoint
 CREATE INDEX "bill_payments_escalated_index" ON "bill_payments" USING btree ("id") WHERE "bill_payments"."escalated_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "bundles_code_unique" ON "bundles" USING btree ("operator","code");--> statement-breakpoint
 CREATE UNIQUE INDEX "saved_numbers_user_id_provider_account_no_index" ON "saved_numbers" USING btree ("user_id","provider","account_no");--> statement-breakpoint
@@ -828,6 +843,7 @@ CREATE INDEX "saved_numbers_account_no_index" ON "saved_numbers" USING btree ("a
 CREATE INDEX "ledger_day_totals_last_entry_id_index" ON "ledger_day_totals" USING btree ("last_entry_id");--> statement-breakpoint
 CREATE INDEX "settlements_owner_id_id_index" ON "settlements" USING btree ("owner_id","id");--> statement-breakpoint
 CREATE INDEX "cash_operations_user_id_type_created_at_id_index" ON "cash_operations" USING btree ("user_id","type","created_at","id");--> statement-breakpoint
+CREATE INDEX "cash_operations_activity_status_index" ON "cash_operations" USING btree ("user_id","type",(case "status" when 'reversed' then 'completed' when 'rejected' then 'failed' when 'expired' then 'cancelled' else "status" end),"created_at","id") WHERE (case "cash_operations"."status" when 'reversed' then 'completed' when 'rejected' then 'failed' when 'expired' then 'cancelled' else "cash_operations"."status" end) <> 'completed';--> statement-breakpoint
 CREATE INDEX "cash_operations_branch_id_effective_at_id_index" ON "cash_operations" USING btree ("branch_id","effective_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "cash_operations_voucher_code_index" ON "cash_operations" USING btree ("voucher_code") WHERE "cash_operations"."voucher_code" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "cash_operations_remittance_id_index" ON "cash_operations" USING btree ("remittance_id") WHERE "cash_operations"."remittance_id" is not null;--> statement-breakpoint
@@ -839,17 +855,22 @@ CREATE UNIQUE INDEX "favourites_user_id_product_id_index" ON "favourites" USING 
 CREATE INDEX "favourites_user_id_id_index" ON "favourites" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "product_search_full_vector_index" ON "product_search" USING gin ("full_vector") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "products_shop_id_id_index" ON "products" USING btree ("shop_id","id");--> statement-breakpoint
+CREATE INDEX "products_low_stock_index" ON "products" USING btree ("shop_id","id") WHERE "products"."active" and "products"."is_low_in_stock";--> statement-breakpoint
+CREATE INDEX "products_archived_index" ON "products" USING btree ("shop_id","id") WHERE not "products"."active";--> statement-breakpoint
 CREATE UNIQUE INDEX "products_shop_id_request_id_index" ON "products" USING btree ("shop_id","request_id") WHERE "products"."request_id" is not null;--> statement-breakpoint
 CREATE INDEX "products_price_id_index" ON "products" USING btree ("price","id") WHERE "products"."active";--> statement-breakpoint
 CREATE INDEX "products_rating_score_id_index" ON "products" USING btree ("rating_score","id") WHERE "products"."active";--> statement-breakpoint
+CREATE INDEX "products_governorate_id_index" ON "products" USING btree ("governorate","id") WHERE "products"."active";--> statement-breakpoint
+CREATE INDEX "products_governorate_price_id_index" ON "products" USING btree ("governorate","price","id") WHERE "products"."active";--> statement-breakpoint
+CREATE INDEX "products_governorate_rating_score_id_index" ON "products" USING btree ("governorate","rating_score","id") WHERE "products"."active";--> statement-breakpoint
 CREATE INDEX "products_category_id_id_index" ON "products" USING btree ("category_id","id") WHERE "products"."active";--> statement-breakpoint
 CREATE INDEX "products_category_id_price_id_index" ON "products" USING btree ("category_id","price","id") WHERE "products"."active";--> statement-breakpoint
 CREATE INDEX "products_category_id_rating_score_id_index" ON "products" USING btree ("category_id","rating_score","id") WHERE "products"."active";--> statement-breakpoint
 CREATE INDEX "shops_status_id_index" ON "shops" USING btree ("status","id");--> statement-breakpoint
-CREATE INDEX "shops_governorate_index" ON "shops" USING btree ("governorate");--> statement-breakpoint
 CREATE INDEX "shops_name_vector_index" ON "shops" USING gin ("name_vector") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "courier_cash_movements_courier_id_id_index" ON "courier_cash_movements" USING btree ("courier_id","id");--> statement-breakpoint
 CREATE INDEX "courier_wallet_hand_ins_index" ON "courier_cash_movements" USING btree ("courier_id","created_at","id") WHERE "courier_cash_movements"."kind" = 'wallet_hand_in';--> statement-breakpoint
+CREATE INDEX "couriers_application_id_index" ON "couriers" USING btree ("application_id");--> statement-breakpoint
 CREATE INDEX "couriers_status_application_id_index" ON "couriers" USING btree ("status","application_id");--> statement-breakpoint
 CREATE INDEX "couriers_on_duty_id_index" ON "couriers" USING btree ("on_duty","id");--> statement-breakpoint
 CREATE INDEX "deliveries_reassign_at_index" ON "deliveries" USING btree ("reassign_at") WHERE "deliveries"."reassign_at" is not null;--> statement-breakpoint
@@ -860,6 +881,7 @@ CREATE UNIQUE INDEX "delivery_exceptions_open_index" ON "delivery_exceptions" US
 CREATE INDEX "delivery_exceptions_payee_id_decided_at_id_index" ON "delivery_exceptions" USING btree ("payee_id","decided_at","id") WHERE "delivery_exceptions"."payee_id" is not null;--> statement-breakpoint
 CREATE INDEX "trips_courier_id_created_at_id_index" ON "trips" USING btree ("courier_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "exchanges_user_id_created_at_id_index" ON "exchanges" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "exchanges_user_id_created_at_credit_id_index" ON "exchanges" USING btree ("user_id","created_at","credit_id");--> statement-breakpoint
 CREATE INDEX "consent_records_user_id_id_index" ON "consent_records" USING btree ("user_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "devices_user_id_installation_id_index" ON "devices" USING btree ("user_id","installation_id");--> statement-breakpoint
 CREATE INDEX "devices_installation_id_index" ON "devices" USING btree ("installation_id");--> statement-breakpoint
@@ -878,7 +900,9 @@ CREATE INDEX "sms_outbox_next_attempt_at_index" ON "sms_outbox" USING btree ("ne
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "debt_payments_trader_id_created_at_id_index" ON "debt_payments" USING btree ("trader_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_buyer_id_created_at_id_index" ON "orders" USING btree ("buyer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_activity_status_index" ON "orders" USING btree ("buyer_id","pay_method",(case "status" when 'delivered' then 'completed' when 'cancelled' then 'cancelled' else 'pending' end),"created_at","id") WHERE (case "orders"."status" when 'delivered' then 'completed' when 'cancelled' then 'cancelled' else 'pending' end) <> 'completed';--> statement-breakpoint
 CREATE INDEX "orders_open_index" ON "orders" USING btree ("buyer_id","created_at","id") WHERE "orders"."status" not in ('delivered', 'cancelled');--> statement-breakpoint
+CREATE INDEX "orders_unsettled_index" ON "orders" USING btree ("buyer_id") WHERE "orders"."status" <> 'cancelled' and "orders"."settled_at" is null;--> statement-breakpoint
 CREATE INDEX "orders_checkout_id_index" ON "orders" USING btree ("checkout_id");--> statement-breakpoint
 CREATE INDEX "orders_trader_id_created_at_id_index" ON "orders" USING btree ("trader_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_trader_id_status_created_at_id_index" ON "orders" USING btree ("trader_id","status","created_at","id");--> statement-breakpoint
@@ -902,12 +926,14 @@ CREATE UNIQUE INDEX "refunds_order_id_index" ON "refunds" USING btree ("order_id
 CREATE INDEX "refunds_buyer_id_closed_at_id_index" ON "refunds" USING btree ("buyer_id","closed_at","id");--> statement-breakpoint
 CREATE INDEX "refunds_trader_id_closed_at_id_index" ON "refunds" USING btree ("trader_id","closed_at","id");--> statement-breakpoint
 CREATE INDEX "refunds_status_id_index" ON "refunds" USING btree ("status","id");--> statement-breakpoint
+CREATE INDEX "refunds_order_number_index" ON "refunds" USING btree ("order_number");--> statement-breakpoint
 CREATE INDEX "refunds_id_index" ON "refunds" USING btree ("id") WHERE "refunds"."is_escalated";--> statement-breakpoint
 CREATE INDEX "refunds_escalates_at_index" ON "refunds" USING btree ("escalates_at") WHERE "refunds"."escalates_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "remittances_tracking_code_index" ON "remittances" USING btree ("tracking_code");--> statement-breakpoint
 CREATE UNIQUE INDEX "remittances_partner_id_partner_reference_index" ON "remittances" USING btree ("partner_id","partner_reference") WHERE "remittances"."sender_id" is null;--> statement-breakpoint
 CREATE INDEX "remittances_partner_reference_index" ON "remittances" USING btree ("partner_reference") WHERE "remittances"."partner_reference" is not null;--> statement-breakpoint
 CREATE INDEX "remittances_sender_id_created_at_id_index" ON "remittances" USING btree ("sender_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "remittances_activity_status_index" ON "remittances" USING btree ("sender_id",(case "status" when 'paid' then 'completed' when 'cancelled' then 'cancelled' when 'failed' then 'failed' else 'pending' end),"created_at","id") WHERE (case "remittances"."status" when 'paid' then 'completed' when 'cancelled' then 'cancelled' when 'failed' then 'failed' else 'pending' end) <> 'completed';--> statement-breakpoint
 CREATE INDEX "remittances_collector_id_paid_at_id_index" ON "remittances" USING btree ("collector_id","paid_at","id") WHERE "remittances"."collector_id" is not null;--> statement-breakpoint
 CREATE INDEX "remittances_receiver_phone_status_id_index" ON "remittances" USING btree ("receiver_phone","status","id");--> statement-breakpoint
 CREATE INDEX "remittances_expiry_index" ON "remittances" USING btree ("created_at") WHERE "remittances"."channel" = 'own' and "remittances"."status" = 'available';--> statement-breakpoint

@@ -6,7 +6,7 @@ import {
   PROVIDER_KINDS,
 } from '@qamariya/contracts/billing';
 import type { LocalizedText } from '@qamariya/contracts/language';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -18,6 +18,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
+import { buildActivityStatusIndex } from './activity';
 import { amountColumn, timestampColumn } from './columns';
 import { users } from './identity';
 
@@ -75,10 +76,19 @@ export const billPayments = pgTable(
   },
   (table) => [
     index().on(table.userId, table.kind, table.createdAt, table.id),
+    buildActivityStatusIndex(
+      'bill_payments_activity_status_index',
+      [table.userId, table.kind],
+      buildActivityStatus(table.status),
+      table
+    ),
     index().on(table.accountNo),
     index()
       .on(table.nextCheckAt)
       .where(sql`${table.status} = 'pending'`),
+    index('bill_payments_escalated_account_no_index')
+      .using('gin', table.accountNo.op('gin_trgm_ops'))
+      .where(sql`${table.escalatedAt} is not null`),
     index('bill_payments_escalated_index')
       .on(table.id)
       .where(sql`${table.escalatedAt} is not null`),
@@ -101,3 +111,7 @@ export const savedNumbers = pgTable(
     index().on(table.accountNo),
   ]
 );
+
+export function buildActivityStatus(status: SQLWrapper): SQL {
+  return sql`case ${status} when 'success' then 'completed' else ${status} end`;
+}

@@ -1,7 +1,8 @@
 import { CASH_OPERATION_TYPES, CASH_STATUSES, PAYEE_ID_TYPES } from '@qamariya/contracts/cash-desk';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { boolean, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
+import { buildActivityStatusIndex } from './activity';
 import { branches } from './branches';
 import { amountColumn, bytesColumn, currencyColumn, timestampColumn } from './columns';
 import { users } from './identity';
@@ -37,6 +38,12 @@ export const cashOperations = pgTable(
   },
   (table) => [
     index().on(table.userId, table.type, table.createdAt, table.id),
+    buildActivityStatusIndex(
+      'cash_operations_activity_status_index',
+      [table.userId, table.type],
+      buildActivityStatus(table.status),
+      table
+    ),
     index().on(table.branchId, table.effectiveAt, table.id),
     uniqueIndex()
       .on(table.voucherCode)
@@ -58,3 +65,8 @@ export const cashOperations = pgTable(
       .where(sql`${table.requiresApproval} and ${table.status} = 'pending'`),
   ]
 );
+
+/** A reversed deposit stays completed, because its reversal has a row of its own. */
+export function buildActivityStatus(status: SQLWrapper): SQL {
+  return sql`case ${status} when 'reversed' then 'completed' when 'rejected' then 'failed' when 'expired' then 'cancelled' else ${status} end`;
+}

@@ -21,5 +21,8 @@ export const exchanges = pgTable(
     sellRate: integer(),
     createdAt: timestampColumn().notNull(),
   },
-  (table) => [index().on(table.userId, table.createdAt, table.id)]
+  (table) => [
+    index().on(table.userId, table.createdAt, table.id),
+    index().on(table.userId, table.createdAt, table.creditId),
+  ]
 );

@@ -6,7 +6,7 @@ import {
   type OrderLine,
   PAY_METHODS,
 } from '@qamariya/contracts/orders';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -20,6 +20,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
+import { buildActivityStatusIndex } from './activity';
 import { shops } from './catalog';
 import { amountColumn, timestampColumn } from './columns';
 import { users } from './identity';
@@ -81,9 +82,18 @@ export const orders = pgTable(
   },
   (table) => [
     index().on(table.buyerId, table.createdAt, table.id),
+    buildActivityStatusIndex(
+      'orders_activity_status_index',
+      [table.buyerId, table.payMethod],
+      buildActivityStatus(table.status),
+      table
+    ),
     index('orders_open_index')
       .on(table.buyerId, table.createdAt, table.id)
       .where(sql`${table.status} not in ('delivered', 'cancelled')`),
+    index('orders_unsettled_index')
+      .on(table.buyerId)
+      .where(sql`${table.status} <> 'cancelled' and ${table.settledAt} is null`),
     index().on(table.checkoutId),
     index().on(table.traderId, table.createdAt, table.id),
     index().on(table.traderId, table.status, table.createdAt, table.id),
@@ -147,3 +157,7 @@ export const addresses = pgTable(
   },
   (table) => [index().on(table.userId)]
 );
+
+export function buildActivityStatus(status: SQLWrapper): SQL {
+  return sql`case ${status} when 'delivered' then 'completed' when 'cancelled' then 'cancelled' else 'pending' end`;
+}

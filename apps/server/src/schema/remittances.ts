@@ -4,9 +4,10 @@ import {
   REMITTANCE_PURPOSES,
   REMITTANCE_STATUSES,
 } from '@qamariya/contracts/remittances';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
+import { buildActivityStatusIndex } from './activity';
 import { amountColumn, currencyColumn, timestampColumn } from './columns';
 import { users } from './identity';
 import { partners } from './partners';
@@ -65,6 +66,12 @@ export const remittances = pgTable(
         .on(table.partnerReference)
         .where(sql`${table.partnerReference} is not null`),
       index().on(table.senderId, table.createdAt, table.id),
+      buildActivityStatusIndex(
+        'remittances_activity_status_index',
+        [table.senderId],
+        buildActivityStatus(table.status),
+        table
+      ),
       index()
         .on(table.collectorId, table.paidAt, table.id)
         .where(sql`${table.collectorId} is not null`),
@@ -86,3 +93,7 @@ export const remittances = pgTable(
     ];
   }
 );
+
+export function buildActivityStatus(status: SQLWrapper): SQL {
+  return sql`case ${status} when 'paid' then 'completed' when 'cancelled' then 'cancelled' when 'failed' then 'failed' else 'pending' end`;
+}

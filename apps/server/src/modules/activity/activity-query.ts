@@ -20,28 +20,33 @@ export type ActivityQuery = (
   executor: Executor,
   values: {
     userId: string;
-    status: ActivityStatus | null;
     beforeTime: string;
     beforeId: string;
     limit: number;
   }
 ) => Promise<ActivityRow[]>;
 
+/** The parts of a request that determine the SQL text. */
+export interface ActivityVariant {
+  language: Language;
+  status?: ActivityStatus;
+}
+
 const limit = sql.placeholder('limit');
 
-function buildSourceSelect(source: ActivitySource, language: Language): SQL {
+function buildSourceSelect(source: ActivitySource, variant: ActivityVariant): SQL {
   const { id, createdAt, status = sql`'completed'` } = source;
-  const requestedStatus = sql`${sql.placeholder('status')}::text`;
   const condition = and(
     sql`${source.userId} = ${sql.placeholder('userId')}`,
     sql`(${createdAt}, ${id}) < (${sql.placeholder('beforeTime')}::timestamptz, ${sql.placeholder('beforeId')}::uuid)`,
-    sql`(${requestedStatus} is null or (${status}) = ${requestedStatus})`,
+    // A literal lets a generic plan use the partial index on the status.
+    variant.status && sql`(${status}) = ${sql`${variant.status}`.inlineParams()}`,
     source.filter
   );
   return sql`(
     select ${id} as id, ${source.refId ?? id} as ref_id, ${source.kind}::text as kind,
       (${status})::text as status, (${source.amount})::bigint as amount, (${source.currency})::text as currency,
-      (${source.selectCounterparty?.(language) ?? sql`null`})::text as counterparty, ${createdAt} as created_at
+      (${source.selectCounterparty?.(variant.language) ?? sql`null`})::text as counterparty, ${createdAt} as created_at
     from ${source.table} where ${condition}
     order by ${createdAt} desc, ${id} desc limit ${limit})`;
 }
@@ -49,10 +54,10 @@ function buildSourceSelect(source: ActivitySource, language: Language): SQL {
 /** Prepares a query that merges the newest rows of each source, using one index scan for each. */
 export function prepareActivityQuery(
   sources: readonly ActivitySource[],
-  language: Language
+  variant: ActivityVariant
 ): ActivityQuery {
   const union = sql.join(
-    sources.map((source) => buildSourceSelect(source, language)),
+    sources.map((source) => buildSourceSelect(source, variant)),
     sql` union all `
   );
   return prepareStatement((db) =>

@@ -17,7 +17,12 @@ import {
   timeCursorSchema,
 } from '#platform';
 
-import { type ActivityQuery, type ActivityRow, prepareActivityQuery } from './activity-query';
+import {
+  type ActivityQuery,
+  type ActivityRow,
+  type ActivityVariant,
+  prepareActivityQuery,
+} from './activity-query';
 
 type ActivityRequest = Pick<
   RouteRequest<typeof activityEndpoints.list>,
@@ -34,15 +39,15 @@ export function createActivityLister(
 
   function findQuery(
     type: ActivityType | undefined,
-    language: Language
+    { language, status }: ActivityVariant
   ): ActivityQuery | undefined {
-    const variant = `${type}:${language}`;
+    const variant = `${type}:${status}:${language}`;
     if (!queriesByVariant.has(variant)) {
       const matchingSources = sources.filter(
         ({ kind }) => !type || ACTIVITY_TYPE_BY_KIND[kind] === type
       );
       if (matchingSources.length > 0)
-        queriesByVariant.set(variant, prepareActivityQuery(matchingSources, language));
+        queriesByVariant.set(variant, prepareActivityQuery(matchingSources, { language, status }));
     }
     return queriesByVariant.get(variant);
   }
@@ -58,9 +63,8 @@ export function createActivityLister(
     const [beforeTime, beforeId] = query.cursor
       ? decodeCursor(query.cursor, timeCursorSchema)
       : ['infinity', MAX_UUID];
-    const rows = await findQuery(query.type, language)?.(context.db, {
+    const rows = await findQuery(query.type, { language, status: query.status })?.(context.db, {
       userId,
-      status: query.status ?? null,
       beforeTime,
       beforeId,
       limit: query.limit + 1,

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import type { ActivitySource } from '#platform';
-import { billPayments } from '#schema/billing';
+import { billPayments, buildActivityStatus } from '#schema/billing';
 
 export const activitySources: ActivitySource[] = billPayments.kind.enumValues.map((kind) => ({
   kind,
@@ -12,6 +12,6 @@ export const activitySources: ActivitySource[] = billPayments.kind.enumValues.ma
   createdAt: billPayments.createdAt,
   amount: sql`-${billPayments.amount}`,
   currency: sql`'YER'`,
-  status: sql`case ${billPayments.status} when 'success' then 'completed' else ${billPayments.status} end`,
+  status: buildActivityStatus(billPayments.status),
   selectCounterparty: (language) => sql`${billPayments.providerName} ->> ${language}::text`,
 }));

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import { selectBranchName } from '#modules/branches';
 import type { ActivitySource } from '#platform';
-import { cashOperations } from '#schema/cash-desk';
+import { buildActivityStatus, cashOperations } from '#schema/cash-desk';
 
 import { matchesType } from './operation-rows';
 import { isCompletedReversal } from './receipts';
@@ -13,10 +13,7 @@ const commonColumns: Omit<ActivitySource, 'kind' | 'amount'> = {
   userId: cashOperations.userId,
   createdAt: cashOperations.createdAt,
   currency: cashOperations.currency,
-  // A reversed deposit stays completed, because its reversal has a row of its own.
-  status: sql`case ${cashOperations.status}
-    when 'reversed' then 'completed' when 'rejected' then 'failed' when 'expired' then 'cancelled'
-    else ${cashOperations.status} end`,
+  status: buildActivityStatus(cashOperations.status),
   selectCounterparty: (language) => selectBranchName(cashOperations.branchId, language),
 };
 const debitAmount = sql`-${cashOperations.amount}`;

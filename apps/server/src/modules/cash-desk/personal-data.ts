@@ -2,7 +2,7 @@ import type { LocalizedText } from '@qamariya/contracts/language';
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { PersonalDataPolicy } from '#platform';
-import { cashOperations } from '#schema/cash-desk';
+import { buildActivityStatus, cashOperations } from '#schema/cash-desk';
 import { remittances } from '#schema/remittances';
 
 import { presentOperation } from './receipts';
@@ -42,10 +42,12 @@ export const personalData: PersonalDataPolicy = {
     }));
   },
   async listClosureBlockers(tx, user) {
+    // The activity status has an index by user, and `status` itself has none.
+    const isPending = eq(buildActivityStatus(cashOperations.status), 'pending');
     const pendingOperations = await tx
       .select()
       .from(cashOperations)
-      .where(and(eq(cashOperations.userId, user.id), eq(cashOperations.status, 'pending')));
+      .where(and(eq(cashOperations.userId, user.id), isPending));
     return pendingOperations.map(({ id, type, depositId }) => ({
       code: `pending_${type}`,
       text: type === 'withdrawal' ? OPEN_VOUCHER : PENDING_APPROVAL,

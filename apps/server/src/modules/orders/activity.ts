@@ -2,7 +2,7 @@ import { and, isNotNull, sql } from 'drizzle-orm';
 
 import type { ActivitySource } from '#platform';
 import { shops } from '#schema/catalog';
-import { debtPayments, orders } from '#schema/orders';
+import { buildActivityStatus, debtPayments, orders } from '#schema/orders';
 
 import { EARNINGS } from './escrow';
 import { IS_NOT_CANCELLED } from './order-rows';
@@ -18,7 +18,7 @@ export const activitySources: ActivitySource[] = [
     userId: orders.buyerId,
     createdAt: orders.createdAt,
     amount: sql`-${orders.total}`,
-    status: sql`case ${orders.status} when 'delivered' then 'completed' when 'cancelled' then 'cancelled' else 'pending' end`,
+    status: buildActivityStatus(orders.status),
     selectCounterparty: () =>
       sql`(select ${shops.name} from ${shops} where ${shops.id} = ${orders.shopId})`,
   },

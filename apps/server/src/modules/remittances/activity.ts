@@ -3,7 +3,7 @@ import type { Language } from '@qamariya/contracts/language';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { ActivitySource } from '#platform';
-import { remittances } from '#schema/remittances';
+import { buildActivityStatus, remittances } from '#schema/remittances';
 
 function selectName(name: SQLWrapper, language: Language): SQL {
   return sql`coalesce(nullif(${name}, ''), ${CLOSED_ACCOUNT_NAME[language]})`;
@@ -18,8 +18,7 @@ export const activitySources: ActivitySource[] = [
     userId: remittances.senderId,
     createdAt: remittances.createdAt,
     amount: sql`-(${remittances.amount} + ${remittances.fee})`,
-    status: sql`case ${remittances.status} when 'paid' then 'completed' when 'cancelled' then 'cancelled'
-      when 'failed' then 'failed' else 'pending' end`,
+    status: buildActivityStatus(remittances.status),
     selectCounterparty: (language) => selectName(remittances.receiverName, language),
   },
   {

@@ -103,6 +103,13 @@ describe('POST /remittances', () => {
     expect(items).toMatchObject([{ receiverPhone, receiverName: 'Fatima Ali' }]);
   });
 
+  it.each(['pending', 'cancelled'])('is found in activity by the status %s', async (status) => {
+    await cancelRemittance(sender, await sendRemittance(sender));
+    await sendRemittance(sender);
+    const { items } = await sender.call(activityEndpoints.list, { query: { status } });
+    expect(items).toMatchObject([{ status }]);
+  });
+
   it('appears in activity with its fee', async () => {
     await sendRemittance(sender);
     const { items } = await sender.call(activityEndpoints.list, { query: { type: 'remittance' } });

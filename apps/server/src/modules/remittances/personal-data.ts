@@ -2,7 +2,7 @@ import { and, eq, not, or, type SQL } from 'drizzle-orm';
 
 import { getCreationKey, streamRows } from '#modules/streaming';
 import type { ClosureBlocker, Executor, PersonalDataPolicy } from '#platform';
-import { remittances } from '#schema/remittances';
+import { buildActivityStatus, remittances } from '#schema/remittances';
 
 import { remittanceFilters } from './filters';
 import { describeAmount } from './notifications';
@@ -59,14 +59,15 @@ export const personalData: PersonalDataPolicy = {
   exportData: (executor, user) => Promise.resolve(streamRemittances(executor, user)),
 
   async listClosureBlockers(tx, user) {
-    const involvesUser = or(
-      eq(remittances.senderId, user.id),
-      eq(remittances.receiverPhone, user.phone)
+    const { senderId, receiverPhone, status } = remittances;
+    const isOpenForUser = or(
+      and(eq(senderId, user.id), eq(buildActivityStatus(status), 'pending')),
+      and(eq(receiverPhone, user.phone), remittanceFilters.open)
     );
     const rows = await tx
       .select()
       .from(remittances)
-      .where(and(involvesUser, remittanceFilters.open))
+      .where(isOpenForUser)
       .limit(MAX_LISTED_BLOCKERS);
     return rows.map((row) => describeBlocker(row, user.id));
   },
