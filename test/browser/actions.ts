@@ -3,7 +3,7 @@ import QRCode from 'qrcode';
 import sharp from 'sharp';
 
 import { TEST_PIN } from '../../dev/server/test-accounts';
-import { readSignInCode } from '../harness/helpers';
+import { readSignInCode } from '../harness/sms';
 
 /** Finds a button by its exact name, or by a pattern. */
 export function getButton(scope, name) {

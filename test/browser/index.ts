@@ -5,14 +5,15 @@ import { chromium, expect, test as base } from '@playwright/test';
 import { openAppPage, WEB_DIRECTORY } from '../../dev/browser/app-page';
 import { getLaunchOptions } from '../../dev/browser/chromium';
 import { startTemporaryServer } from '../../dev/server/temporary-server';
-import { listLedgerErrors } from '../harness/helpers';
+import { listLedgerErrors } from '../harness/ledger';
 
 export { createAccount, getOperator } from '../../dev/server/accounts';
 export { advanceClock, waitForJobs } from '../../dev/server/background-work';
 export { drawFace, signIn, submitApplication, submitRecovery } from '../../dev/server/identity';
 export { drawIdCard, drawPicture } from '../../dev/server/pictures';
 export { drawVideo } from '../../dev/server/videos';
-export { getBalance, readSignInCode, readSms } from '../harness/helpers';
+export { getBalance } from '../harness/ledger';
+export { readSignInCode, readSms } from '../harness/sms';
 export * from './actions';
 export { expect };
 

@@ -1,5 +1,5 @@
 import { advanceClock } from '../../dev/server/background-work';
-import { listLedgerErrors } from '../harness/helpers';
+import { listLedgerErrors } from '../harness/ledger';
 
 const MAX_SETTLING_ROUNDS = 10;
 const POLL_AGE_SECONDS = 7 * 3600;

@@ -8,7 +8,7 @@ function killServer({ cluster, random }) {
   return cluster.replaceServer(random.nextInt(0, 1));
 }
 
-function cutDatabaseConnections({ devServer }) {
+function terminateDatabaseConnections({ devServer }) {
   return devServer.context.db.$client.query(
     'select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and usename = current_user and pid <> pg_backend_pid()'
   );
@@ -36,7 +36,7 @@ function restartDatabase({ restartCommand }) {
 
 /** Cycles through the kinds of fault. With a restart command, the middle fault restarts PostgreSQL. */
 export function planFaults(faultCount, restartCommand) {
-  const kinds = [killServer, cutDatabaseConnections, disruptBiller, disruptPartner];
+  const kinds = [killServer, terminateDatabaseConnections, disruptBiller, disruptPartner];
   return Array.from({ length: faultCount }, (_, index) =>
     restartCommand && index === Math.floor(faultCount / 2)
       ? restartDatabase

@@ -13,15 +13,15 @@ import { deliverOrder, placeOrder, requestRefund, setOrderStatus } from '../harn
 import { cancelRemittance, receiveRemittance, sendRemittance } from '../harness/remittances';
 import { retryUntilAnswered } from './retrying-client';
 
-// A flow makes a few movements. `acknowledge(table, reply, status)` records each one that succeeds.
+// A flow makes a few movements. `recordAcknowledgement(table, reply, status)` records each one that succeeds.
 
-async function transferMoney({ payer, payee, amount, acknowledge }) {
+async function transferMoney({ payer, payee, amount, recordAcknowledgement }) {
   const body = { phone: payee.phone, amount, currency: 'YER', pinDigest: payer.pinDigest };
-  acknowledge('transfers', await payer.call(transferEndpoints.create, { body }));
+  recordAcknowledgement('transfers', await payer.call(transferEndpoints.create, { body }));
 }
 
-async function sendOnOwnNetwork({ payer, payee, amount, counter, random, acknowledge }) {
-  const remittance = acknowledge(
+async function sendOnOwnNetwork({ payer, payee, amount, counter, random, recordAcknowledgement }) {
+  const remittance = recordAcknowledgement(
     'remittances',
     await sendRemittance(payer, { amount, receiverPhone: payee.phone })
   );
@@ -31,18 +31,18 @@ async function sendOnOwnNetwork({ payer, payee, amount, counter, random, acknowl
     ['cancelled', () => cancelRemittance(payer, remittance)],
   ]);
   await settle();
-  acknowledge('remittances', remittance, status);
+  recordAcknowledgement('remittances', remittance, status);
 }
 
-async function sendThroughPartner({ devServer, payer, amount, acknowledge }) {
-  acknowledge(
+async function sendThroughPartner({ devServer, payer, amount, recordAcknowledgement }) {
+  recordAcknowledgement(
     'remittances',
     await sendRemittance(payer, { amount, partnerId: devServer.partner.id })
   );
 }
 
 /** Sends an inbound remittance twice, as a partner that missed the first reply would. */
-async function receiveFromPartner({ devServer, payee, amount, acknowledge }) {
+async function receiveFromPartner({ devServer, payee, amount, recordAcknowledgement }) {
   const messageId = randomUUID();
   const message = {
     type: 'inbound.create',
@@ -56,11 +56,11 @@ async function receiveFromPartner({ devServer, payee, amount, acknowledge }) {
   const sendMessage = () =>
     retryUntilAnswered(() => devServer.partner.sendMessage(message, { messageId }));
   const [reply] = await Promise.all([sendMessage(), sendMessage()]);
-  acknowledge('remittances', reply);
+  recordAcknowledgement('remittances', reply);
 }
 
 /** Reports a payout twice, and then a stale status. */
-async function reportPartnerPayout({ devServer: { partner }, acknowledge }) {
+async function reportPartnerPayout({ devServer: { partner }, recordAcknowledgement }) {
   const remittance = [...partner.remittances.values()].find(({ status }) => status === 'sent');
   if (!remittance) return;
   partner.setStatus(remittance.id, 'paid');
@@ -69,60 +69,70 @@ async function reportPartnerPayout({ devServer: { partner }, acknowledge }) {
       partner.sendMessage({ type: 'remittance.updated', id: remittance.id, status })
     );
   }
-  acknowledge('remittances', remittance, 'paid');
+  recordAcknowledgement('remittances', remittance, 'paid');
 }
 
-async function payBiller({ payer, amount, acknowledge }) {
-  acknowledge('bill_payments', await payBill(payer, { amount }));
-  acknowledge('bill_payments', await buyBundle(payer));
+async function payBiller({ payer, amount, recordAcknowledgement }) {
+  recordAcknowledgement('bill_payments', await payBill(payer, { amount }));
+  recordAcknowledgement('bill_payments', await buyBundle(payer));
 }
 
-async function exchangeMoney({ payer, amount, acknowledge }) {
-  acknowledge(
+async function exchangeMoney({ payer, amount, recordAcknowledgement }) {
+  recordAcknowledgement(
     'exchanges',
     await acceptQuote(payer, await requestQuote(payer, amount, 'YER', 'SAR'))
   );
 }
 
-async function useCashDesk({ payer, amount, counter, random, acknowledge }) {
-  acknowledge('cash_operations', await counter.depositCash(payer, { amount }));
-  const withdrawal = acknowledge('cash_operations', await createWithdrawal(payer, amount));
+async function useCashDesk({ payer, amount, counter, random, recordAcknowledgement }) {
+  recordAcknowledgement('cash_operations', await counter.depositCash(payer, { amount }));
+  const withdrawal = recordAcknowledgement(
+    'cash_operations',
+    await createWithdrawal(payer, amount)
+  );
   const isCancelled = random.pickItem([true, false]);
   await (isCancelled
     ? payer.call(cashEndpoints.cancelWithdrawal, { params: { id: withdrawal.id } })
     : counter.payVoucher(withdrawal.voucher.code));
-  acknowledge('cash_operations', withdrawal, isCancelled ? 'cancelled' : 'completed');
+  recordAcknowledgement('cash_operations', withdrawal, isCancelled ? 'cancelled' : 'completed');
 }
 
-async function buyAndCancel({ payer, product, acknowledge }) {
-  const order = acknowledge('orders', await placeOrder(payer, product));
-  acknowledge('orders', await setOrderStatus(payer, order, 'cancelled'), 'cancelled');
+async function buyAndCancel({ payer, product, recordAcknowledgement }) {
+  const order = recordAcknowledgement('orders', await placeOrder(payer, product));
+  recordAcknowledgement('orders', await setOrderStatus(payer, order, 'cancelled'), 'cancelled');
 }
 
-async function buyAndRefund({ payer, product, trader, courier, acknowledge }) {
-  const order = acknowledge('orders', await placeOrder(payer, product));
-  acknowledge('orders', await deliverOrder({ trader, courier }, order), 'delivered');
+async function buyAndRefund({ payer, product, trader, courier, recordAcknowledgement }) {
+  const order = recordAcknowledgement('orders', await placeOrder(payer, product));
+  recordAcknowledgement('orders', await deliverOrder({ trader, courier }, order), 'delivered');
   const { id } = await requestRefund(payer, order);
   await trader.call(refundEndpoints.agree, {
     params: { id },
     body: { pinDigest: trader.pinDigest },
   });
-  acknowledge('refunds', { id }, 'refunded');
+  recordAcknowledgement('refunds', { id }, 'refunded');
 }
 
-async function buyWithCash({ payer, product, trader, courier, acknowledge }) {
-  const order = acknowledge('orders', await placeOrder(payer, product, { payMethod: 'cod' }));
-  acknowledge('orders', await deliverOrder({ trader, courier }, order), 'delivered');
+async function buyWithCash({ payer, product, trader, courier, recordAcknowledgement }) {
+  const order = recordAcknowledgement(
+    'orders',
+    await placeOrder(payer, product, { payMethod: 'cod' })
+  );
+  recordAcknowledgement('orders', await deliverOrder({ trader, courier }, order), 'delivered');
   const body = { amount: order.total, pinDigest: courier.pinDigest };
-  acknowledge(
+  recordAcknowledgement(
     'courier_cash_movements',
     await courier.call(courierCashEndpoints.handInFromWallet, { body })
   );
 }
 
-async function holdAdBudget({ devServer, advertiser, acknowledge }) {
-  const { id } = acknowledge('ads', await submitAd(devServer, advertiser));
-  acknowledge('ads', await advertiser.call(adEndpoints.stop, { params: { id } }), 'ended');
+async function holdAdBudget({ devServer, advertiser, recordAcknowledgement }) {
+  const { id } = recordAcknowledgement('ads', await submitAd(devServer, advertiser));
+  recordAcknowledgement(
+    'ads',
+    await advertiser.call(adEndpoints.stop, { params: { id } }),
+    'ended'
+  );
 }
 
 export const FLOWS = [

@@ -9,7 +9,7 @@ import { createAccount, getOperator } from '../../dev/server/accounts';
 import { startTemporaryServer } from '../../dev/server/temporary-server';
 import { openCounter } from '../harness/cash-desk';
 import { createProduct } from '../harness/catalog';
-import { runConcurrently } from '../harness/helpers';
+import { runConcurrently } from '../harness/concurrency';
 import { listViolations, settlePendingRows } from './checks';
 import { startCluster } from './cluster';
 import { planFaults } from './faults';
@@ -38,23 +38,26 @@ const refusalCounts = {};
 let movementCount = 0;
 let areFaultsPending = true;
 
-function acknowledge(table, reply, status) {
+function recordAcknowledgement(table, reply, status) {
   (acknowledgedByTable[table] ??= new Map()).set(reply.id, status);
   movementCount += 1;
   return reply;
 }
 
 async function createParticipants(devServer, cluster) {
-  const connect = (account) =>
+  const connectParticipant = (account) =>
     connectAccount(cluster.url, account, { reusesKeys: !options['without-idempotency'] });
-  const create = (roles) => createAccount(devServer, { roles, balances: { YER: 1_000_000_000 } });
-  const trader = await create(['trader']);
+  const createFundedAccount = (roles) =>
+    createAccount(devServer, { roles, balances: { YER: 1_000_000_000 } });
+  const trader = await createFundedAccount(['trader']);
   return {
-    customers: (await Promise.all(runConcurrently(CUSTOMER_COUNT, () => create([])))).map(connect),
-    trader: connect(trader),
-    courier: connect(await create(['courier'])),
-    advertiser: connect(await create(['advertiser'])),
-    counter: await openCounter(devServer, connect(await getOperator(devServer))),
+    customers: (
+      await Promise.all(runConcurrently(CUSTOMER_COUNT, () => createFundedAccount([])))
+    ).map(connectParticipant),
+    trader: connectParticipant(trader),
+    courier: connectParticipant(await createFundedAccount(['courier'])),
+    advertiser: connectParticipant(await createFundedAccount(['advertiser'])),
+    counter: await openCounter(devServer, connectParticipant(await getOperator(devServer))),
     product: await createProduct(trader, { price: 1500, stock: 100_000 }),
   };
 }
@@ -94,7 +97,7 @@ try {
     cluster,
     random,
     restartCommand,
-    acknowledge,
+    recordAcknowledgement,
     ...(await createParticipants(devServer, cluster)),
   };
   await Promise.all([

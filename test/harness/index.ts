@@ -16,15 +16,11 @@ export { getAd, publishAd, reportAd, submitAd } from './ads';
 export * from './billing';
 export { createWithdrawal, openCounter } from './cash-desk';
 export { createProduct, deliverProduct, getStock, writeReview } from './catalog';
+export { countOutcomes, runConcurrently } from './concurrency';
 export * from './delivery';
-export {
-  countOutcomes,
-  getBalance,
-  listLedgerErrors,
-  readSignInCode,
-  readSms,
-  runConcurrently,
-} from './helpers';
+export { getBalance, listLedgerErrors } from './ledger';
 export * from './orders';
 export * from './remittances';
+export { readSignInCode, readSms } from './sms';
 export { setUpTestServer } from './test-server';
+export { sendTransfer } from './transfers';

@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, expect } from 'vitest';
 
 import { startTemporaryServer } from '../../dev/server/temporary-server';
-import { listLedgerErrors } from './helpers';
+import { listLedgerErrors } from './ledger';
 
 /** Gives a test file its own server and database, and checks the ledger after its last test. */
 export function setUpTestServer(options = {}) {

@@ -18,22 +18,22 @@ import { addAddress, fillAddress, startCheckout } from '../browser/checkout';
 import { createProduct } from '../harness/catalog';
 import { deliverOrder, placeOrder, requestRefund } from '../harness/orders';
 
-async function applyForShop(page, pick) {
-  await getField(page, pick('Shop name', 'اسم المتجر')).fill('بيت البن');
-  await pressButton(page, pick('Continue', 'متابعة'));
-  await fillAddress(page, pick);
-  await pressButton(page, pick('Send application', 'إرسال الطلب'));
-  await expect(getText(page, pick('We are reviewing', 'طلبك قيد المراجعة'))).toBeVisible();
+async function applyForShop(page, selectText) {
+  await getField(page, selectText('Shop name', 'اسم المتجر')).fill('بيت البن');
+  await pressButton(page, selectText('Continue', 'متابعة'));
+  await fillAddress(page, selectText);
+  await pressButton(page, selectText('Send application', 'إرسال الطلب'));
+  await expect(getText(page, selectText('We are reviewing', 'طلبك قيد المراجعة'))).toBeVisible();
 }
 
-async function addProduct(page, pick) {
-  await pressButton(page, pick('Add a product', 'إضافة منتج'));
-  await getField(page, pick('Product name', 'اسم المنتج')).fill('بن حرازي');
-  await getField(page, pick('Price', 'السعر')).fill(pick('6500', '٦٥٠٠'));
-  await getField(page, pick('Stock', 'الكمية')).fill(pick('2', '٢'));
+async function addProduct(page, selectText) {
+  await pressButton(page, selectText('Add a product', 'إضافة منتج'));
+  await getField(page, selectText('Product name', 'اسم المنتج')).fill('بن حرازي');
+  await getField(page, selectText('Price', 'السعر')).fill(selectText('6500', '٦٥٠٠'));
+  await getField(page, selectText('Stock', 'الكمية')).fill(selectText('2', '٢'));
   await Promise.all([
     page.waitForResponse('**/products'),
-    pressButton(page, pick('Publish product', 'نشر المنتج')),
+    pressButton(page, selectText('Publish product', 'نشر المنتج')),
   ]);
 }
 
@@ -48,7 +48,7 @@ async function createDeliveredOrder(server) {
 }
 
 for (const [language, languageName] of Object.entries({ en: 'English', ar: 'Arabic' })) {
-  const pick = (english, arabic) => (language === 'ar' ? arabic : english);
+  const selectText = (english, arabic) => (language === 'ar' ? arabic : english);
 
   test(`Acceptance check 9: a new shop sells its stock of 2 for cash and readies the order, in ${languageName}`, async ({
     server,
@@ -60,33 +60,35 @@ for (const [language, languageName] of Object.entries({ en: 'English', ar: 'Arab
       getOperator(server),
     ]);
     const traderPage = await openApp({ account: trader, path: '/shop', language });
-    await applyForShop(traderPage, pick);
+    await applyForShop(traderPage, selectText);
     const { shop } = await trader.call(shopEndpoints.getMine);
     await operator.call(shopQueue.approve, { params: shop });
     await traderPage.reload();
-    await addProduct(traderPage, pick);
+    await addProduct(traderPage, selectText);
 
     const buyerPage = await openApp({ account: buyer, path: '/store', language });
     await pressButton(buyerPage, /بن حرازي/);
     await startCheckout(buyerPage, { qty: 2, pick });
-    await addAddress(buyerPage, pick);
+    await addAddress(buyerPage, selectText);
     await expect(
-      getText(buyerPage, pick('In cash on delivery', 'نقداً عند الاستلام'))
+      getText(buyerPage, selectText('In cash on delivery', 'نقداً عند الاستلام'))
     ).toBeVisible();
-    await pressButton(buyerPage, pick('Place order', 'تأكيد الطلب'));
-    await pressButton(buyerPage, pick('Continue shopping', 'متابعة التسوّق'));
-    await expect(getText(buyerPage, pick('Out of stock', 'نفدت الكمية'))).toBeVisible();
+    await pressButton(buyerPage, selectText('Place order', 'تأكيد الطلب'));
+    await pressButton(buyerPage, selectText('Continue shopping', 'متابعة التسوّق'));
+    await expect(getText(buyerPage, selectText('Out of stock', 'نفدت الكمية'))).toBeVisible();
 
     await traderPage.goto('./shop');
-    await pressButton(traderPage, pick('Accept', 'قبول'));
-    await traderPage.getByRole('radio', { name: pick('Preparing · 1', 'قيد التجهيز · 1') }).click();
-    await pressButton(traderPage, pick('Mark ready', 'جاهز للتوصيل'));
-    await expect(getText(traderPage, pick('Ready · 1', 'جاهزة · 1'))).toBeVisible();
+    await pressButton(traderPage, selectText('Accept', 'قبول'));
+    await traderPage
+      .getByRole('radio', { name: selectText('Preparing · 1', 'قيد التجهيز · 1') })
+      .click();
+    await pressButton(traderPage, selectText('Mark ready', 'جاهز للتوصيل'));
+    await expect(getText(traderPage, selectText('Ready · 1', 'جاهزة · 1'))).toBeVisible();
 
-    await pressButton(buyerPage, pick('My orders', 'طلباتي'));
+    await pressButton(buyerPage, selectText('My orders', 'طلباتي'));
     await pressButton(buyerPage, /13,000/);
     await expect(
-      getText(buyerPage, pick('Your order is ready to go', 'طلبك جاهز للتوصيل'))
+      getText(buyerPage, selectText('Your order is ready to go', 'طلبك جاهز للتوصيل'))
     ).toBeVisible();
   });
 }

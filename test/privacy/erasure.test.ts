@@ -10,7 +10,7 @@ import { advanceClock, callWithId, createAccount, getOperator, setUpTestServer }
 
 import { dumpDatabase, findRows, listUserTables } from './database-dump';
 import { NOTE, PERSON } from './person';
-import { changePhone, leaveUnfinishedRecords, registerPerson } from './use-account';
+import { changePhone, createUnfinishedRecords, registerPerson } from './use-account';
 import { deliverAsCourier, runAndViewAds, sellAsTrader, shopAsBuyer } from './use-market';
 import {
   depositAndExchange,
@@ -59,7 +59,7 @@ async function exerciseEveryFeature(operator) {
   for (const exerciseFeature of [...phoneFeatures, shopAsBuyer, sellAsTrader, deliverAsCourier])
     await exerciseFeature(actors);
   await advanceClock(server, REFUND_WINDOW_SECONDS);
-  for (const exerciseFeature of [runAndViewAds, leaveUnfinishedRecords, withdrawAllBalances])
+  for (const exerciseFeature of [runAndViewAds, createUnfinishedRecords, withdrawAllBalances])
     await exerciseFeature(actors);
   return actors.person;
 }

@@ -53,7 +53,7 @@ export async function changePhone({ server, person, operator }) {
 }
 
 /** Leaves a preference, a draft, a recovery challenge and a rejected deletion request behind. */
-export async function leaveUnfinishedRecords({ server, person, operator }) {
+export async function createUnfinishedRecords({ server, person, operator }) {
   await person.call(noticeEndpoints.updatePreference, { body: { kind: 'ad', muted: true } });
   await person.call(verificationEndpoints.startDraft);
   await startRecovery(server, { phone: person.phone, newPin: person.pin });

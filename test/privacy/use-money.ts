@@ -2,7 +2,6 @@ import { savedNumberEndpoints } from '@qamariya/contracts/billing';
 import { cashApprovalsQueue, cashDeskEndpoints } from '@qamariya/contracts/cash-desk';
 import { ledgerEndpoints } from '@qamariya/contracts/ledger';
 import { partnerRemittanceQueue } from '@qamariya/contracts/partner-network';
-import { transferEndpoints } from '@qamariya/contracts/transfers';
 
 import {
   acceptQuote,
@@ -17,17 +16,12 @@ import {
   receiveRemittance,
   requestQuote,
   sendRemittance,
+  sendTransfer,
 } from '#test';
 
 import { NOTE, PERSON } from './person';
 
 const shownId = { idNumber: PERSON.documentNumber };
-
-function sendTransfer({ call, pinDigest }, { phone }) {
-  return call(transferEndpoints.create, {
-    body: { phone, amount: 500, currency: 'YER', note: NOTE, pinDigest },
-  });
-}
 
 export async function depositAndExchange({ server, person }) {
   const counter = await openCounter(server);
@@ -42,8 +36,8 @@ export async function depositAndExchange({ server, person }) {
 }
 
 export async function exchangeTransfers({ person, relative }) {
-  await sendTransfer(person, relative);
-  await sendTransfer(relative, person);
+  await sendTransfer(person, relative, { amount: 500, note: NOTE });
+  await sendTransfer(relative, person, { amount: 500, note: NOTE });
 }
 
 export async function exchangeRemittances({ server, person, relative, operator }) {

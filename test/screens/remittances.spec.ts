@@ -18,9 +18,9 @@ async function findRemittanceId(account, expectedFields) {
 }
 
 function defineRemittanceScreen(name, expectedFields, prepare) {
-  const path = async ({ account }) =>
+  const getPath = async ({ account }) =>
     `/remittances/${await findRemittanceId(account, expectedFields)}`;
-  defineScreen(name, { as: 'regular', path, prepare });
+  defineScreen(name, { as: 'regular', path: getPath, prepare });
 }
 
 async function getRepeatPath({ account }) {

@@ -16,7 +16,7 @@ function createDevice(model: string, system: string): DeviceInfo {
   return { installationId: randomUUID(), model, system, appVersion: '1.0.0' };
 }
 
-async function verifyInFull(account: DevAccount, operator: DevAccount): Promise<void> {
+async function completeVerification(account: DevAccount, operator: DevAccount): Promise<void> {
   const params = { id: account.id };
   await submitApplication(account);
   const { details } = await operator.call(kycQueue.get, { params });
@@ -55,7 +55,7 @@ async function loadFlaggedApplicant(
 
 async function loadRecovery(server: DevServer, operator: DevAccount): Promise<void> {
   const account = await createAccount(server, { fullName: 'عادل حمود ناجي' });
-  await verifyInFull(account, operator);
+  await completeVerification(account, operator);
   await submitRecovery(server, {
     phone: '+967713450021',
     newPin: TEST_PIN,
@@ -74,7 +74,7 @@ async function loadDeletionRequest(server: DevServer): Promise<void> {
 export async function loadPrivacy(server: DevServer, { regular, operator }: People): Promise<void> {
   const familyPhone = createDevice('Samsung Galaxy A15', 'Android 14');
   await server.clock.runInPast(30 * DAY_MS, async () => {
-    await verifyInFull(await signIn(server, regular, familyPhone), operator);
+    await completeVerification(await signIn(server, regular, familyPhone), operator);
   });
   await server.clock.runInPast(4 * DAY_MS, () =>
     signIn(server, regular, createDevice('Redmi Note 13', 'Android 15'))

@@ -123,13 +123,13 @@ async function loadOutbound(
   );
   await sendRemittance(server, 1.3, regular, { ...toStudent, amount: 40_000 });
 
-  const regretted = await sendRemittance(server, 6.5, advertiser, {
+  const cancelledRemittance = await sendRemittance(server, 6.5, advertiser, {
     ...SUPPLIER,
     partnerId,
     amount: 30_000,
   });
-  await advanceCase(regretted, [6.1]);
-  await advertiser.call(remittanceEndpoints.cancel, { params: { id: regretted.id } });
+  await advanceCase(cancelledRemittance, [6.1]);
+  await advertiser.call(remittanceEndpoints.cancel, { params: { id: cancelledRemittance.id } });
 
   await sendRemittance(server, 0, regular, {
     ...PATIENT,

@@ -44,7 +44,7 @@ async function submitPhoto({ courier }: People, { id }: Order): Promise<unknown>
   return courier.call(jobEndpoints.submitProof, { params: { id }, body: { photoRef: photo.id } });
 }
 
-function deliverShort({ courier }: People, { id, total }: Order): Promise<unknown> {
+function deliverWithShortfall({ courier }: People, { id, total }: Order): Promise<unknown> {
   return courier.call(jobEndpoints.reportCashDelivery, {
     params: { id },
     body: { codCollected: total - 2000 },
@@ -93,7 +93,7 @@ const OPEN_JOBS: OpenJob[] = [
     status: 'picked_up',
     payMethod: 'cod',
     quantities: { 6: 1 },
-    followUp: deliverShort,
+    followUp: deliverWithShortfall,
   },
   {
     ageHours: 3.4,

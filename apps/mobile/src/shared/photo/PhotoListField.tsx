@@ -44,7 +44,7 @@ interface PhotoListFieldProps {
   error?: string;
 }
 
-function moveEarlier(fileIds: readonly string[], index: number): string[] {
+function swapWithPrevious(fileIds: readonly string[], index: number): string[] {
   const reordered = [...fileIds];
   reordered.splice(index - 1, 0, ...reordered.splice(index, 1));
   return reordered;
@@ -90,7 +90,7 @@ export function PhotoListField({
                   label={t('moveEarlier')}
                   background="none"
                   mirrored
-                  onPress={() => onChange(moveEarlier(value, index))}
+                  onPress={() => onChange(swapWithPrevious(value, index))}
                 />
               )}
               <IconButton

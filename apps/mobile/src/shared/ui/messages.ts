@@ -7,7 +7,6 @@ export const useCommonMessages = defineMessages({
   appName: BRAND_NAME,
   back: { en: 'Back', ar: 'رجوع' },
   close: { en: 'Close', ar: 'إغلاق' },
-  cancel: { en: 'Cancel', ar: 'إلغاء' },
   notNow: { en: 'Not now', ar: 'ليس الآن' },
   continue: { en: 'Continue', ar: 'متابعة' },
   confirm: { en: 'Confirm', ar: 'تأكيد' },

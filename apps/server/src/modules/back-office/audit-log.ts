@@ -2,7 +2,7 @@ import type { auditEndpoints } from '@qamariya/contracts/audit';
 import { foldText } from '@qamariya/contracts/text';
 import { and, desc, eq, ilike, inArray, like, or, type SQL } from 'drizzle-orm';
 
-import { buildUserSearch, holdsRole, selectUserName } from '#modules/identity';
+import { buildUserSearch, hasRole, selectUserName } from '#modules/identity';
 import {
   buildContainsPattern,
   buildDateFilter,
@@ -28,7 +28,7 @@ async function buildSearchFilter(db: Database, searchText: string): Promise<SQL 
       .where(and(buildUserSearch(searchText), filter))
       .limit(MAX_MATCHED_USER_COUNT);
   // Operators are selected apart, so that the limit never drops one.
-  const matchedUsers = await Promise.all([selectUsers(holdsRole('operator')), selectUsers()]);
+  const matchedUsers = await Promise.all([selectUsers(hasRole('operator')), selectUsers()]);
   const userIds = matchedUsers.flat().map(({ id }) => id);
   return or(
     like(auditEvents.foldedSummary, buildContainsPattern(foldText(searchText))),

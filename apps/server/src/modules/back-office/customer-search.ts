@@ -3,7 +3,7 @@ import type { Page } from '@qamariya/contracts/http';
 import { normalizeTrackingCode } from '@qamariya/contracts/text';
 import { and, desc, eq, isNull, lt, or } from 'drizzle-orm';
 
-import { buildUserSearch, holdsRole, matchesPhone } from '#modules/identity';
+import { buildUserSearch, hasRole, matchesPhone } from '#modules/identity';
 import { buildPage, buildSinglePage, type Database, type RouteRequest } from '#platform';
 import { users } from '#schema/identity';
 import { remittances } from '#schema/remittances';
@@ -52,7 +52,7 @@ export async function searchCustomers({
       and(
         isNull(users.closedAt),
         buildUserSearch(q),
-        role ? holdsRole(role) : undefined,
+        role ? hasRole(role) : undefined,
         cursor ? lt(users.id, cursor) : undefined
       )
     )

@@ -2,10 +2,9 @@ import { customerEndpoints } from '@qamariya/contracts/customers';
 import { noticeEndpoints } from '@qamariya/contracts/notices';
 import { remittanceEndpoints } from '@qamariya/contracts/remittances';
 import { formatTrackingCode } from '@qamariya/contracts/text';
-import { transferEndpoints } from '@qamariya/contracts/transfers';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
-import { createAccount, getBalance, getOperator, setUpTestServer } from '#test';
+import { createAccount, getBalance, getOperator, sendTransfer, setUpTestServer } from '#test';
 
 const server = setUpTestServer();
 let operator;
@@ -23,16 +22,6 @@ beforeEach(async () => {
 
 async function searchCustomers(query) {
   return (await operator.call(customerEndpoints.list, { query })).items;
-}
-
-function sendTransfer() {
-  const body = {
-    phone: operator.phone,
-    amount: 100,
-    currency: 'YER',
-    pinDigest: customer.pinDigest,
-  };
-  return customer.call(transferEndpoints.create, { body });
 }
 
 function setFrozen(frozen, { id } = customer) {
@@ -92,7 +81,7 @@ describe('the record of a customer', () => {
   });
 
   it('shows the activity from the customer’s side', async () => {
-    await sendTransfer();
+    await sendTransfer(customer, operator);
     const { items } = await operator.call(customerEndpoints.listActivity, { params });
     expect(items[0]).toMatchObject({ kind: 'transfer_sent', amount: -100 });
   });
@@ -106,13 +95,13 @@ describe('the record of a customer', () => {
 describe('a freeze', () => {
   it('blocks debits', async () => {
     await setFrozen(true);
-    await expect(sendTransfer()).rejects.toMatchObject({ code: 'wallet_frozen' });
+    await expect(sendTransfer(customer, operator)).rejects.toMatchObject({ code: 'wallet_frozen' });
   });
 
   it('can be lifted', async () => {
     await setFrozen(true);
     await setFrozen(false);
-    await sendTransfer();
+    await sendTransfer(customer, operator);
     expect(await getBalance(customer)).toBe(9900);
   });
 

@@ -120,9 +120,9 @@ describe('POST /bills/pay', () => {
 
   it('hides a payment from another user', async () => {
     const { id } = await payBill(payer);
-    const stranger = await createAccount(server);
+    const otherAccount = await createAccount(server);
     await expect(
-      stranger.call(billEndpoints.getBillPayment, { params: { id } })
+      otherAccount.call(billEndpoints.getBillPayment, { params: { id } })
     ).rejects.toMatchObject({ status: 404 });
   });
 });

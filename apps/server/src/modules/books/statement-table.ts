@@ -31,7 +31,7 @@ export async function* streamStatementTable(
   openingBalance: number
 ): AsyncGenerator<TableRow> {
   const { from, to, currency, language } = scope;
-  const toMoney = (amount: number): Money => ({ amount, currency });
+  const createMoney = (amount: number): Money => ({ amount, currency });
   const symbol = CURRENCY_SYMBOLS[currency][language];
 
   yield [
@@ -39,7 +39,7 @@ export async function* streamStatementTable(
     ...AMOUNT_HEADINGS.map((heading) => `${heading[language]} (${symbol})`),
   ];
   const openingLabel = STATEMENT_LABELS.openingBalance[language];
-  yield [from, openingLabel, null, null, null, null, toMoney(openingBalance)];
+  yield [from, openingLabel, null, null, null, null, createMoney(openingBalance)];
 
   // The totals are summed from the lines, so they agree even if a payment lands meanwhile.
   let moneyIn = 0;
@@ -54,12 +54,12 @@ export async function* streamStatementTable(
       line.counterparty,
       // Without the prefix, a spreadsheet reads a reference such as 12345E67 as a number.
       `#${formatReference(line.refId)}`,
-      isCredit ? toMoney(line.amount) : null,
-      isCredit ? null : toMoney(-line.amount),
-      toMoney(line.balance),
+      isCredit ? createMoney(line.amount) : null,
+      isCredit ? null : createMoney(-line.amount),
+      createMoney(line.balance),
     ];
   }
 
   const totals = [moneyIn, moneyOut, openingBalance + moneyIn - moneyOut];
-  yield [to, STATEMENT_LABELS.closingBalance[language], null, null, ...totals.map(toMoney)];
+  yield [to, STATEMENT_LABELS.closingBalance[language], null, null, ...totals.map(createMoney)];
 }

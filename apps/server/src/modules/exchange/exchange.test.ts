@@ -98,8 +98,8 @@ describe('POST /exchanges', () => {
   });
 
   it("refuses another user's quote", async () => {
-    const stranger = await createAccount(server, { balances: { USD: 30_000 } });
-    await expect(acceptQuote(stranger, quote)).rejects.toMatchObject({ code: 'quote_expired' });
+    const otherAccount = await createAccount(server, { balances: { USD: 30_000 } });
+    await expect(acceptQuote(otherAccount, quote)).rejects.toMatchObject({ code: 'quote_expired' });
   });
 
   it('refuses an unverified user', async () => {

@@ -85,9 +85,9 @@ describe('devices', () => {
 
   it('hides a device from another user', async () => {
     const { items } = await account.call(deviceEndpoints.list);
-    const stranger = await createAccount(server);
+    const otherAccount = await createAccount(server);
     await expect(
-      stranger.call(deviceEndpoints.signOut, { params: items[0] })
+      otherAccount.call(deviceEndpoints.signOut, { params: items[0] })
     ).rejects.toMatchObject({ status: 404 });
   });
 

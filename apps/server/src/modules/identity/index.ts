@@ -9,7 +9,7 @@ export { isTrustedDevice, listDevices, sendNewDeviceAlert, UNKNOWN_DEVICE } from
 export { hashPin, runWithPin, verifySessionPin, verifyStoredPin } from './pin';
 export { updatePreferences } from './preferences';
 export { assertDebitsAllowed, resetCredentials, resetOperatorPin } from './reset-credentials';
-export { holdsRole, isLastOperator, revokeRole } from './roles';
+export { hasRole, isLastOperator, revokeRole } from './roles';
 export { createSession, findSession } from './sessions';
 export { consumeSignInCode, verifySignInCode } from './sign-in-codes';
 export {

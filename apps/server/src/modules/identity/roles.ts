@@ -7,7 +7,7 @@ import { users } from '#schema/identity';
 import { getUser } from './users';
 
 /** The first condition is that of the partial index `users_extra_roles_index`. */
-export function holdsRole(role: Exclude<Role, 'subscriber'>): SQL {
+export function hasRole(role: Exclude<Role, 'subscriber'>): SQL {
   return sql`(cardinality(${users.roles}) > 1 and ${arrayContains(users.roles, [role])})`;
 }
 
@@ -26,9 +26,6 @@ export async function isLastOperator(tx: Transaction, userId: string): Promise<b
   if (!roles.includes('operator')) return false;
 
   await tx.execute(sql`select pg_advisory_xact_lock(hashtext('qamariya.operators'))`);
-  const otherOperatorCount = await tx.$count(
-    users,
-    and(holdsRole('operator'), ne(users.id, userId))
-  );
+  const otherOperatorCount = await tx.$count(users, and(hasRole('operator'), ne(users.id, userId)));
   return otherOperatorCount === 0;
 }

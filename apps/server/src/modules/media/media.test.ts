@@ -95,9 +95,9 @@ describe('private files', () => {
   });
 
   it('hides a file from another customer', async () => {
-    const stranger = await createAccount(server);
+    const otherAccount = await createAccount(server);
     await expect(
-      stranger.call(mediaEndpoints.getDocument, { params: await uploadPhoto(idCard) })
+      otherAccount.call(mediaEndpoints.getDocument, { params: await uploadPhoto(idCard) })
     ).rejects.toMatchObject({ status: 404 });
   });
 

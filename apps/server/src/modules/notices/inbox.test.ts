@@ -41,7 +41,7 @@ async function getUnreadCount() {
   return (await reader.call(noticeEndpoints.getUnreadCount)).unreadCount;
 }
 
-async function markRead(text, account = reader) {
+async function markNoticeRead(text, account = reader) {
   const { items } = await reader.call(noticeEndpoints.list);
   const newestId = items.find((notice) => notice.text === text).id;
   await account.call(noticeEndpoints.markRead, { body: { newestId } });
@@ -74,15 +74,15 @@ describe('the unread count', () => {
   it('keeps a notice that is newer than the one marked read', async () => {
     await sendNotices(['seen']);
     await sendNotices(['unseen']);
-    await markRead('seen');
+    await markNoticeRead('seen');
     expect(await getUnreadCount()).toBe(1);
   });
 
   it('does not rise when a stale device marks an older notice', async () => {
     await sendNotices(['older']);
     await sendNotices(['newer']);
-    await markRead('newer');
-    await markRead('older');
+    await markNoticeRead('newer');
+    await markNoticeRead('older');
     expect(await getUnreadCount()).toBe(0);
   });
 
@@ -93,7 +93,7 @@ describe('the unread count', () => {
 
   it('cannot be changed with the notice of another user', async () => {
     await sendNotices(['private']);
-    await expect(markRead('private', await createAccount(server))).rejects.toMatchObject({
+    await expect(markNoticeRead('private', await createAccount(server))).rejects.toMatchObject({
       status: 404,
     });
   });

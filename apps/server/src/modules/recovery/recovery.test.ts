@@ -1,6 +1,5 @@
 import { identityEndpoints } from '@qamariya/contracts/identity';
 import { recoveryEndpoints, recoveryQueue } from '@qamariya/contracts/recovery';
-import { transferEndpoints } from '@qamariya/contracts/transfers';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { resetOperatorPin } from '#modules/identity';
@@ -12,6 +11,7 @@ import {
   drawVideo,
   getOperator,
   readSms,
+  sendTransfer,
   setUpTestServer,
   signIn,
   startRecovery,
@@ -43,17 +43,11 @@ async function decideCase(endpoint, body) {
   await advanceClock(server, 60);
 }
 
-function sendTransfer({ call, pinDigest }) {
-  return call(transferEndpoints.create, {
-    body: { phone: operator.phone, amount: 100, currency: 'YER', pinDigest },
-  });
-}
-
 describe('a pending recovery', () => {
   beforeEach(() => submitRecovery(server, { phone: newPhone, newPin, lostAccount }));
 
   it('leaves the current PIN and session working', async () => {
-    await expect(sendTransfer(account)).resolves.toMatchObject({ amount: 100 });
+    await expect(sendTransfer(account, operator)).resolves.toMatchObject({ amount: 100 });
   });
 
   it("alerts the account's current number", async () => {
@@ -102,7 +96,7 @@ describe('an approved PIN recovery', () => {
   });
 
   it('holds debits', async () => {
-    await expect(sendTransfer(await signInWithNewPin())).rejects.toMatchObject({
+    await expect(sendTransfer(await signInWithNewPin(), operator)).rejects.toMatchObject({
       code: 'debits_held',
       details: { hoursLeft: 24 },
     });
@@ -110,7 +104,9 @@ describe('an approved PIN recovery', () => {
 
   it('allows debits after 24 hours', async () => {
     await advanceClock(server, 86_400);
-    await expect(sendTransfer(await signInWithNewPin())).resolves.toMatchObject({ amount: 100 });
+    await expect(sendTransfer(await signInWithNewPin(), operator)).resolves.toMatchObject({
+      amount: 100,
+    });
   });
 });
 

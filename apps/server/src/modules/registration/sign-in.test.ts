@@ -24,7 +24,7 @@ function verifyCode({ phone, pinDigest }, code) {
   return server.call(identityEndpoints.verify, { body: { phone, code, pinDigest } });
 }
 
-function alterCode(code) {
+function getIncorrectCode(code) {
   return code === '000000' ? '000001' : '000000';
 }
 
@@ -62,7 +62,7 @@ describe('sign-in', () => {
     const account = await createAccount(server);
     const code = await requestCode(account.phone);
     expect(
-      await countOutcomes(runConcurrently(20, () => verifyCode(account, alterCode(code))))
+      await countOutcomes(runConcurrently(20, () => verifyCode(account, getIncorrectCode(code))))
     ).toEqual({ wrong_code: 5, code_expired: 15 });
   });
 

@@ -72,16 +72,16 @@ async function requestReport(
   { partner, remittance }: SyncTarget
 ): Promise<PartnerReply> {
   const { id, status, cancelRequestedAt } = remittance;
-  const send = (message: OutgoingMessage): Promise<PartnerReply> =>
+  const sendMessage = (message: OutgoingMessage): Promise<PartnerReply> =>
     sendPartnerMessage(keyring, partner, message);
 
-  if (status === 'created') return send(buildCreateMessage(remittance));
+  if (status === 'created') return sendMessage(buildCreateMessage(remittance));
   if (cancelRequestedAt !== null || isRefundedStatus(status))
-    return send({ type: 'remittance.cancel', id });
+    return sendMessage({ type: 'remittance.cancel', id });
 
-  const reply = await send({ type: 'remittance.status', id });
+  const reply = await sendMessage({ type: 'remittance.status', id });
   const wasCreateLost = reply.status === 'unknown' && status === 'sent';
-  return wasCreateLost ? send(buildCreateMessage(remittance)) : reply;
+  return wasCreateLost ? sendMessage(buildCreateMessage(remittance)) : reply;
 }
 
 /** Sends the message that the remittance's state calls for, and applies the partner's reply. */

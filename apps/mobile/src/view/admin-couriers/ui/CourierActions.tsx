@@ -64,13 +64,17 @@ export function CourierActions({ courier }: { courier: Courier }): ReactNode {
   const closeSheet = (): void => setOpenSheet(undefined);
   const params = { id: courier.id };
 
-  function onSuccess(): void {
+  function handleSuccess(): void {
     closeSheet();
     showToast(common('saved'));
   }
-  const limitChange = useEndpointMutation(courierEndpoints.setCashLimit, { onSuccess });
-  const suspension = useEndpointMutation(courierEndpoints.suspend, { onSuccess });
-  const reinstatement = useEndpointMutation(courierEndpoints.reinstate, { onSuccess });
+  const limitChange = useEndpointMutation(courierEndpoints.setCashLimit, {
+    onSuccess: handleSuccess,
+  });
+  const suspension = useEndpointMutation(courierEndpoints.suspend, { onSuccess: handleSuccess });
+  const reinstatement = useEndpointMutation(courierEndpoints.reinstate, {
+    onSuccess: handleSuccess,
+  });
 
   return (
     <>

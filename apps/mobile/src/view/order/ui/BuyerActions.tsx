@@ -44,7 +44,7 @@ export function ClosedOrderActions({ order }: { order: Order }): ReactNode {
   const t = useMessages();
 
   /** The cart then shows any price or stock that has changed since. */
-  function orderAgain(): void {
+  function repeatOrder(): void {
     for (const line of order.items)
       addToCart({ ...line, shopId: order.shopId, shopName: order.shopName });
     router.push('/cart');
@@ -63,7 +63,7 @@ export function ClosedOrderActions({ order }: { order: Order }): ReactNode {
         label={t('orderAgain')}
         variant="secondary"
         className="shrink grow"
-        onPress={orderAgain}
+        onPress={repeatOrder}
       />
     </View>
   );
