@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { getLaunchOptions } from './test/browser/chromium.ts';
+import { getLaunchOptions } from './dev/browser/chromium.ts';
 
 export default defineConfig({
   fullyParallel: true,
