@@ -1,4 +1,5 @@
 export { useCategoryOptions } from './api/useCategoryOptions';
+export { useFavouriteIds } from './api/useFavourite';
 export { useProductMessages } from './model/messages';
 export { FavouriteButton } from './ui/FavouriteButton';
 export { PreviousPrice } from './ui/PreviousPrice';

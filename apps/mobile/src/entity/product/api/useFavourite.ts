@@ -13,18 +13,23 @@ interface FavouriteChange {
   isFavourite: boolean;
 }
 
+export function useFavouriteIds(): string[] {
+  const isSignedIn = useSessionUser() !== null;
+  const { data } = useEndpointQuery(
+    favouriteEndpoints.listIds,
+    {},
+    { enabled: isSignedIn, staleTime: 5 * MINUTE_MS }
+  );
+  return data?.items ?? [];
+}
+
 /** Shows a change at once, and the saved state again if the change fails. */
 export function useFavourite(productId: string): {
   isFavourite: boolean;
   toggleFavourite: () => void;
 } {
   const t = useProductMessages();
-  const isSignedIn = useSessionUser() !== null;
-  const savedIds = useEndpointQuery(
-    favouriteEndpoints.listIds,
-    {},
-    { enabled: isSignedIn, staleTime: 5 * MINUTE_MS }
-  );
+  const savedIds = useFavouriteIds();
 
   const change = useMutation({
     // Changes of one scope run in order.
@@ -43,9 +48,7 @@ export function useFavourite(productId: string): {
   });
 
   const isChanging = change.isPending && change.variables.id === productId;
-  const isFavourite = isChanging
-    ? change.variables.isFavourite
-    : (savedIds.data?.items.includes(productId) ?? false);
+  const isFavourite = isChanging ? change.variables.isFavourite : savedIds.includes(productId);
   return {
     isFavourite,
     toggleFavourite: () => change.mutate({ id: productId, isFavourite: !isFavourite }),

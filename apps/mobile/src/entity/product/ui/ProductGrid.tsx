@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { PagedList } from '~/shared/query';
 
+import { useFavouriteIds } from '../api/useFavourite';
 import { ProductCard } from './ProductCard';
 
 const COLUMN_WIDTH = 200;
@@ -20,6 +21,8 @@ interface ProductGridProps {
 /** An endless grid for a screen of `width="wide"`. A wider window gets more columns. */
 export function ProductGrid(props: ProductGridProps): ReactNode {
   const fittingCount = Math.floor(useWindowDimensions().width / COLUMN_WIDTH);
+  // Prefetches for the cards.
+  useFavouriteIds();
   return (
     <PagedList
       {...props}

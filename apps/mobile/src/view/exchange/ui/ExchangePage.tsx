@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { useRates } from '~/entity/rate';
+import { useWallets } from '~/entity/wallet';
 import { useEndpointMutation } from '~/shared/api';
 import { QueryView } from '~/shared/query';
 import { Screen } from '~/shared/ui';
@@ -16,6 +17,8 @@ export function ExchangePage(): ReactNode {
   const t = useMessages();
   const params = useLocalSearchParams<ExchangeParams>();
   const rates = useRates();
+  // Prefetches for `AmountStep`.
+  useWallets();
   const [draft, setDraft] = useState(() => createDraft(params));
   const [quote, setQuote] = useState<TimedQuote>();
   const quoteRequest = useEndpointMutation(exchangeEndpoints.createQuote, {

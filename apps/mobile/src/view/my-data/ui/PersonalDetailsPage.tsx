@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { ApplicationDetails } from '~/entity/verification';
 import { useEndpointQuery } from '~/shared/api';
+import { useCountries } from '~/shared/form';
 import { useFormatters } from '~/shared/i18n';
 import { QueryView } from '~/shared/query';
 import { useSessionUser } from '~/shared/session';
@@ -18,6 +19,8 @@ export function PersonalDetailsPage(): ReactNode {
   const { formatDate } = useFormatters();
   const user = useSessionUser();
   const status = useEndpointQuery(verificationEndpoints.getStatus, {});
+  // Prefetches for `ApplicationDetails`.
+  useCountries();
   if (!user) return null;
 
   return (

@@ -4,11 +4,14 @@ import { reviewEndpoints } from '@qamariya/contracts/reviews';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useDeliveryRoutes } from '~/entity/coverage';
+import { useFavouriteIds } from '~/entity/product';
 import { hasRefusalCode, queryClient, useEndpointQuery } from '~/shared/api';
 import { QueryView } from '~/shared/query';
 import { EmptyState, Screen, SkeletonTiles } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
+import { useDestination } from '../model/useDestination';
 import { ProductScreen } from './ProductScreen';
 
 const LATEST_REVIEW_COUNT = 2;
@@ -21,6 +24,9 @@ export function ProductPage(): ReactNode {
     params: { id },
     query: { limit: LATEST_REVIEW_COUNT },
   });
+  // Prefetches for `ProductScreen`.
+  useFavouriteIds();
+  useDeliveryRoutes(useDestination());
 
   if (hasRefusalCode(product.error, commonRefusals.notFound)) {
     return (

@@ -1,10 +1,9 @@
-import { type RecentReceiver, remittanceEndpoints } from '@qamariya/contracts/remittances';
+import type { RecentReceiver } from '@qamariya/contracts/remittances';
 import { formatPhone } from '@qamariya/contracts/text';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 
 import { useRemittanceLabels } from '~/entity/remittance';
-import { useEndpointQuery } from '~/shared/api';
 import { SelectField } from '~/shared/form';
 import { OfflineBanner } from '~/shared/query';
 import { Button, ListRow, Section, StepScreen, useCommonMessages } from '~/shared/ui';
@@ -12,6 +11,7 @@ import { Button, ListRow, Section, StepScreen, useCommonMessages } from '~/share
 import { useMessages } from '../model/messages';
 import type { Destination } from '../model/networks';
 import type { SendStepProps } from '../model/stepProps';
+import { useRecentReceivers } from '../model/useRecentReceivers';
 import { NetworkList } from './NetworkList';
 
 interface DestinationStepProps extends SendStepProps {
@@ -30,8 +30,7 @@ export function DestinationStep({
   const t = useMessages();
   const common = useCommonMessages();
   const getLabel = useRemittanceLabels();
-  const recentReceivers =
-    useEndpointQuery(remittanceEndpoints.listRecentReceivers, {}).data?.items ?? [];
+  const recentReceivers = useRecentReceivers();
 
   return (
     <StepScreen

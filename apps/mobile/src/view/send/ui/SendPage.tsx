@@ -9,6 +9,7 @@ import { Screen } from '~/shared/ui';
 import { createRepeatDraft, EMPTY_DRAFT } from '../model/draft';
 import { useMessages } from '../model/messages';
 import { useDestinations } from '../model/networks';
+import { useRecentReceivers } from '../model/useRecentReceivers';
 import { SendFlow } from './SendFlow';
 
 /** The route's `repeat` parameter is the id of a remittance to send again. */
@@ -22,6 +23,8 @@ export function SendPage(): ReactNode {
     { params: { id: repeatedId } },
     { enabled: isRepeating }
   );
+  // Prefetches for `DestinationStep`.
+  useRecentReceivers();
 
   if (!destinations.data || (isRepeating && !repeated.data)) {
     return (

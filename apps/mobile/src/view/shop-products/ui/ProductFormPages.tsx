@@ -5,6 +5,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
+import { useCategoryOptions } from '~/entity/product';
 import { useShopMessages } from '~/entity/shop';
 import { useEndpointMutation, useEndpointQuery } from '~/shared/api';
 import { useLanguage } from '~/shared/i18n';
@@ -118,6 +119,8 @@ export function EditProductPage(): ReactNode {
   const t = useMessages();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useEndpointQuery(productEndpoints.getMine, { params: { id } });
+  // Prefetches for `ProductForm`.
+  useCategoryOptions();
   return (
     <FormLoader title={t('editTitle')} query={query}>
       {(product) => <ProductEditor product={product} />}

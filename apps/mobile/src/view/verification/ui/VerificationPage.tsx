@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useProfileRefresh } from '~/entity/user';
 import { type EndpointQuery, useEndpointMutation, useEndpointQuery } from '~/shared/api';
+import { useCountries } from '~/shared/form';
 import { goHome } from '~/shared/lib';
 import { QueryView, SubmitFooter } from '~/shared/query';
 import { Button, Screen, useCommonMessages } from '~/shared/ui';
@@ -23,6 +24,8 @@ function StageScreen({
   const start = useEndpointMutation(verificationEndpoints.startDraft);
   const status = query.data;
   useProfileRefresh();
+  // Prefetches for `StageDetails` and the flow.
+  useCountries();
 
   function renderFooter(): ReactNode {
     if (!status) return null;
