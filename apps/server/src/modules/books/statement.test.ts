@@ -1,24 +1,17 @@
 import { statementEndpoints } from '@qamariya/contracts/books';
 import { addDays, DAY_MS, getAdenDate, getAdenDayStart } from '@qamariya/contracts/time';
-import { transferEndpoints } from '@qamariya/contracts/transfers';
 import Papa from 'papaparse';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { postEntries } from '#modules/ledger';
 import { createId, runTransaction } from '#platform';
-import { createAccount, setUpTestServer } from '#test';
+import { createAccount, sendTransfer, setUpTestServer } from '#test';
 
 import { dayTotalsSweep } from './day-totals-sweep';
 
 const server = setUpTestServer();
 let customer;
 let query;
-
-function sendTransfer(sender, recipient, amount) {
-  return sender.call(transferEndpoints.create, {
-    body: { phone: recipient.phone, amount, currency: 'YER', pinDigest: sender.pinDigest },
-  });
-}
 
 function moveClockTo(date, offsetMs) {
   server.clock.advance(getAdenDayStart(date).getTime() + offsetMs - server.clock.now().getTime());
@@ -36,17 +29,17 @@ beforeAll(async () => {
   query = { from: date, to: date };
 
   moveClockTo(date, -60_000);
-  await sendTransfer(customer, other, 1000);
+  await sendTransfer(customer, other, { amount: 1000 });
   moveClockTo(date, 0);
-  await sendTransfer(customer, other, 2000);
+  await sendTransfer(customer, other, { amount: 2000 });
   // The period has both swept and newer entries.
   await dayTotalsSweep.run(server.context);
-  await sendTransfer(other, customer, 500);
+  await sendTransfer(other, customer, { amount: 500 });
   await dayTotalsSweep.run(server.context);
   moveClockTo(date, DAY_MS - 60_000);
-  await sendTransfer(customer, other, 300);
+  await sendTransfer(customer, other, { amount: 300 });
   moveClockTo(date, DAY_MS);
-  await sendTransfer(customer, other, 40);
+  await sendTransfer(customer, other, { amount: 40 });
 });
 
 describe('a statement', () => {

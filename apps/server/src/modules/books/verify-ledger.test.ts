@@ -33,7 +33,7 @@ async function listDifferences(batchSize = undefined) {
 }
 
 /** Adds 7 to `column` in the rows that match `condition`, until the end of the test. */
-async function plantDifference(table, column, condition) {
+async function injectDifference(table, column, condition) {
   const addAmount = (amount) =>
     server.context.db.$client.query(
       `update ${table} set ${column} = ${column} + $1 where ${condition}`,
@@ -43,8 +43,8 @@ async function plantDifference(table, column, condition) {
   onTestFinished(() => addAmount(-7));
 }
 
-function plantWalletDifference() {
-  return plantDifference('wallets', 'balance', `user_id = '${customer.id}' and currency = 'USD'`);
+function injectWalletDifference() {
+  return injectDifference('wallets', 'balance', `user_id = '${customer.id}' and currency = 'USD'`);
 }
 
 function insertUncheckedEntry(postingId, amount) {
@@ -66,28 +66,28 @@ describe('verifyLedger', () => {
   });
 
   it('finds a balance that differs from its entries', async () => {
-    await plantWalletDifference();
+    await injectWalletDifference();
     expect(await listDifferences(2)).toMatchObject([
       { invariant: 'wallet', subjectId: customer.id, currency: 'USD', expected: 500, actual: 507 },
     ]);
   });
 
   it('finds a holding account that differs from its open items', async () => {
-    await plantDifference('cash_operations', 'amount', `type = 'withdrawal'`);
+    await injectDifference('cash_operations', 'amount', `type = 'withdrawal'`);
     expect(await listDifferences()).toMatchObject([
       { invariant: 'holding', account: 'withdrawals_payable', expected: 4007, actual: 4000 },
     ]);
   });
 
   it('finds day totals that differ from the entries', async () => {
-    await plantDifference('ledger_day_totals', 'debits', `account = 'till' and currency = 'USD'`);
+    await injectDifference('ledger_day_totals', 'debits', `account = 'till' and currency = 'USD'`);
     expect(await listDifferences()).toMatchObject([
       { invariant: 'day_totals', account: 'till', expected: -500, actual: -507 },
     ]);
   });
 
   it('finds wallet day totals that differ from the entries', async () => {
-    await plantDifference('wallet_day_totals', 'credits', `currency = 'USD'`);
+    await injectDifference('wallet_day_totals', 'credits', `currency = 'USD'`);
     expect(await listDifferences()).toMatchObject([
       { invariant: 'day_totals', account: 'wallet', expected: 500, actual: 507 },
     ]);
@@ -127,7 +127,7 @@ describe('stored checks', () => {
   });
 
   it('hold the difference that a requested check finds', async () => {
-    await plantWalletDifference();
+    await injectWalletDifference();
     await (await getOperator(server)).call(booksEndpoints.requestCheck);
     await waitForJobs(server);
     const [latestCheck] = await listChecks();
@@ -139,7 +139,7 @@ describe('stored checks', () => {
 
   it('alert the operators to a difference', async () => {
     const operator = await getOperator(server, 'secondOperator');
-    await plantWalletDifference();
+    await injectWalletDifference();
     await advanceClock(server, 86_400);
     const { rows } = await server.context.db.execute(
       sql`select path from notices where user_id = ${operator.id}`
@@ -160,7 +160,7 @@ describe('the ledger:verify script', () => {
   });
 
   it('exits with 1 and prints a difference', { timeout: 90_000 }, async () => {
-    await plantWalletDifference();
+    await injectWalletDifference();
     await expect(runScript()).rejects.toMatchObject({
       code: 1,
       stdout: expect.stringContaining(`wallet ${customer.id}, expected 5.00 USD, actual 5.07 USD`),

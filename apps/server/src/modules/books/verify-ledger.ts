@@ -1,6 +1,6 @@
 import type { LedgerDifference } from '@qamariya/contracts/books';
 import type { Account } from '@qamariya/contracts/ledger';
-import type { Currency } from '@qamariya/contracts/money';
+import { type Currency, sumBy } from '@qamariya/contracts/money';
 import { and, gt, lte, ne, sql, sum } from 'drizzle-orm';
 
 import { type Database, type Executor, type Feature, readSnapshot } from '#platform';
@@ -83,7 +83,7 @@ async function scanEntries(
     accountBatches.push(await sumAccounts(snapshot, afterId, afterId + batchSize));
   }
   const accounts = accountBatches.flat();
-  const entryCount = accounts.reduce((total, subtotal) => total + subtotal.entryCount, 0);
+  const entryCount = sumBy(accounts, (subtotal) => subtotal.entryCount);
   return { postings: postingBatches.flat(), accounts, entryCount };
 }
 

@@ -1,3 +1,4 @@
+import { sumBy } from '@qamariya/contracts/money';
 import { DASHBOARD_DAY_COUNT, isOrderOpen, type ShopDashboard } from '@qamariya/contracts/orders';
 import { addDays, getAdenDate, getAdenDayStart } from '@qamariya/contracts/time';
 import { and, count, desc, eq, gte, type SQL, sql } from 'drizzle-orm';
@@ -80,7 +81,7 @@ async function summarizeUnsettledOrders(
     .where(and(eq(orders.traderId, traderId), IS_UNSETTLED))
     .groupBy(orders.status);
   return {
-    heldAmount: rows.reduce((sum, row) => sum + row.amount, 0),
+    heldAmount: sumBy(rows, (row) => row.amount),
     orderCounts: Object.fromEntries(
       rows.filter(isOrderOpen).map((row) => [row.status, row.orderCount])
     ),
