@@ -13,6 +13,7 @@ import {
   pressButton,
   test,
 } from '../browser';
+import { enterNumber } from '../browser/wallet';
 import { payBill } from '../harness/billing';
 
 let payer;
@@ -20,12 +21,6 @@ let payer;
 test.beforeEach(async ({ server }) => {
   payer = await createAccount(server, { balances: { YER: 20_000 } });
 });
-
-async function enterNumber(page, tileName, number) {
-  await pressButton(page, tileName);
-  await getField(page, 'Phone or account number').fill(number);
-  await pressButton(page, 'Continue');
-}
 
 test('Acceptance check 8: a failed bill payment restores the balance', async ({
   openApp,

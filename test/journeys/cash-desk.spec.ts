@@ -14,14 +14,13 @@ import {
   pressButton,
   test,
 } from '../browser';
+import { chooseBranch, submitDeposit } from '../browser/wallet';
 import { createWithdrawal } from '../harness/cash-desk';
 import { sendRemittance } from '../harness/remittances';
 
 async function openCashDesk(server, openApp, options = {}) {
   const page = await openApp({ account: await getOperator(server), path: '/admin', ...options });
-  await pressButton(page, 'Cash desk');
-  await pressButton(page, /^Branch/);
-  await pressButton(page, /Hadda branch/);
+  await chooseBranch(page);
   return page;
 }
 
@@ -38,12 +37,7 @@ test('a large deposit and its reversal each wait for a second operator', async (
 }) => {
   const customer = await createAccount(server, { fullName: 'Huda Omar' });
   const page = await openCashDesk(server, openApp);
-  await pressButton(page, 'Deposit');
-  await getField(page, 'Phone number').fill(customer.phone);
-  await pressButton(page, 'Continue');
-  await getField(page, 'Amount').fill('١٬٥٠٠٬٠٠٠');
-  await pressButton(page, 'Continue');
-  await pressButton(page, 'I counted it, deposit');
+  await submitDeposit(page, customer, '١٬٥٠٠٬٠٠٠');
   await expect(getText(page, 'Awaiting approval')).toBeVisible();
   expect(await getBalance(customer)).toBe(0);
 

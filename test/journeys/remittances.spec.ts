@@ -12,6 +12,7 @@ import {
   pressButton,
   test,
 } from '../browser';
+import { startRemittance, submitClaim } from '../browser/wallet';
 import { receiveRemittance, sendRemittance } from '../harness/remittances';
 
 const TRACKING_CODE = /^[2-9A-HJ-NP-Z]{5} [2-9A-HJ-NP-Z]{5}$/;
@@ -26,13 +27,6 @@ test.beforeEach(async ({ server }) => {
   });
   receiver = await createAccount(server, { fullName: 'Fatima Ali Hassan', verified: false });
 });
-
-async function submitClaim(page, { trackingCode, senderName }) {
-  await pressButton(page, 'Receive');
-  await getField(page, 'Tracking code').fill(trackingCode.toLowerCase());
-  await getField(page, 'Sender’s name').fill(senderName);
-  await pressButton(page, 'Collect');
-}
 
 /** Chromium on Linux has no share sheet, so the app copies the text instead. */
 async function readSharedText(page) {
@@ -59,13 +53,7 @@ test('Acceptance check 3: sending 50,000 YER leaves 49,750 and shows a code with
   openApp,
 }) => {
   const page = await openApp({ account: sender });
-  await pressButton(page, 'Send');
-  await pressButton(page, 'Continue');
-  await getField(page, 'Receiver’s name').fill(receiver.fullName);
-  await getField(page, 'Receiver’s phone').fill(receiver.phone);
-  await pressButton(page, 'Continue');
-  await getField(page, 'Amount').fill('50000');
-  await pressButton(page, 'Continue');
+  await startRemittance(page, receiver, '50000');
   await expect(getText(page, '50,250 YER')).toBeVisible();
   await pressButton(page, 'Send remittance');
   await enterPin(page);

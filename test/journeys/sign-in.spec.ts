@@ -1,35 +1,24 @@
 import {
-  chooseFile,
   chooseNewPin,
   createAccount,
-  drawIdCard,
-  enterPhoneAndCode,
   enterPin,
   expect,
   getBalances,
   getButton,
-  getField,
   getSheet,
   getText,
   pressButton,
   requestSignInCode,
   test,
 } from '../browser';
+import { registerAccount } from '../browser/wallet';
 
 test('Acceptance check 1: a new user registers and sees an empty Home', async ({
   server,
   openApp,
 }) => {
   const page = await openApp();
-  await pressButton(page, 'Sign in or register');
-  await enterPhoneAndCode(page, server, '+967771234567');
-  await chooseNewPin(page, '13579');
-
-  await getField(page, 'Full name').fill('Huda Salem Omar');
-  for (const name of [/Date of birth/, '1994', 'May', '14', 'Continue'])
-    await pressButton(page, name);
-  await chooseFile(page, 'Choose from gallery', await drawIdCard('1'));
-  await pressButton(page, 'Open my account');
+  await registerAccount(page, server, { phone: '+967771234567', fullName: 'Huda Salem Omar', pin: '13579' });
 
   await expect(getBalances(page)).toContainText(/0 YER.*0.00 USD.*0.00 SAR/);
   await expect(getText(page, 'No activity yet')).toBeVisible();

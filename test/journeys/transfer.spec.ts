@@ -6,12 +6,12 @@ import {
   getBalance,
   getBalances,
   getButton,
-  getField,
   getSheet,
   getText,
   pressButton,
   test,
 } from '../browser';
+import { startTransfer } from '../browser/wallet';
 
 let sender;
 let recipient;
@@ -21,17 +21,9 @@ test.beforeEach(async ({ server }) => {
   recipient = await createAccount(server, { fullName: 'Salem Nasser Ahmed' });
 });
 
-async function startTransfer(page, amount) {
-  await pressButton(page, 'Transfer');
-  await getField(page, 'Phone number').fill(recipient.phone);
-  await pressButton(page, 'Continue');
-  await getField(page, 'Amount').fill(amount);
-  await pressButton(page, 'Continue');
-}
-
 test('a transfer ends in a receipt and a new balance', async ({ openApp }) => {
   const page = await openApp({ account: sender });
-  await startTransfer(page, '٩٬٧٥٠');
+  await startTransfer(page, recipient, '٩٬٧٥٠');
   await enterPin(page);
 
   await expect(getText(page, 'Transferred to Sal*** A***')).toBeVisible();
@@ -41,7 +33,7 @@ test('a transfer ends in a receipt and a new balance', async ({ openApp }) => {
 
 test('a receipt is shared as an image', async ({ openApp }) => {
   const page = await openApp({ account: sender });
-  await startTransfer(page, '100');
+  await startTransfer(page, recipient, '100');
   await enterPin(page);
   await pressButton(page, 'Share receipt');
 
@@ -63,7 +55,7 @@ test('a scanned QR code selects the recipient', async ({ openApp }) => {
 
 test('Acceptance check 6: a transfer above the balance is refused', async ({ openApp }) => {
   const page = await openApp({ account: sender });
-  await startTransfer(page, '200000');
+  await startTransfer(page, recipient, '200000');
   await enterPin(page);
 
   await expect(page.getByRole('alert')).toHaveText('Insufficient balance');
@@ -72,7 +64,7 @@ test('Acceptance check 6: a transfer above the balance is refused', async ({ ope
 
 test('Acceptance check 7: five wrong PINs lock debits for 30 minutes', async ({ openApp }) => {
   const page = await openApp({ account: sender });
-  await startTransfer(page, '100');
+  await startTransfer(page, recipient, '100');
   for (const attemptsLeft of [4, 3, 2, 1]) {
     await enterPin(page, '1111');
     await expect(getText(page, `Attempts left: ${attemptsLeft}`)).toBeVisible();
@@ -123,7 +115,7 @@ test.describe('a payment whose outcome is unknown', () => {
     const page = await openApp({ account: sender });
     await page.route('**/transfers', (route) => route.fetch().then(() => route.abort()));
     await page.route('**/payments/*', (route) => route.abort());
-    await startTransfer(page, '750');
+    await startTransfer(page, recipient, '750');
     await enterPin(page);
 
     await expect(getText(page, 'Checking your payment')).toBeVisible();
@@ -135,7 +127,7 @@ test.describe('a payment whose outcome is unknown', () => {
   test('can be retried after a restart when it never arrived', async ({ openApp }) => {
     const page = await openApp({ account: sender });
     await page.route('**/transfers', (route) => route.abort(), { times: 1 });
-    await startTransfer(page, '750');
+    await startTransfer(page, recipient, '750');
     await enterPin(page);
     await expect(getText(page, 'Your payment has not reached us')).toBeVisible();
     expect(await page.evaluate(() => JSON.stringify({ ...localStorage }))).not.toContain(
@@ -152,7 +144,7 @@ test.describe('a payment whose outcome is unknown', () => {
   test('cannot pay late once the user has given up', async ({ openApp }) => {
     const page = await openApp({ account: sender });
     await page.route('**/transfers', (route) => route.abort());
-    await startTransfer(page, '750');
+    await startTransfer(page, recipient, '750');
     const [lostRequest] = await Promise.all([page.waitForRequest('**/transfers'), enterPin(page)]);
     await pressButton(page, 'Cancel this payment');
     await expect(getText(page, 'Cancelled. Nothing was paid')).toBeVisible();
