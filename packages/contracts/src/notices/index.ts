@@ -56,7 +56,7 @@ export const noticeEndpoints = {
     path: '/notices/unread-count',
     summary: `Count unread notices, up to ${MAX_UNREAD_COUNT}`,
     access: 'subscriber',
-    response: z.object({ unreadCount: z.int() }),
+    response: z.object({ unreadCount: z.int(), newestUnreadId: idSchema.nullable() }),
   }),
   markRead: defineEndpoint({
     method: 'POST',

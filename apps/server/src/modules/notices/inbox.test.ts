@@ -91,6 +91,14 @@ describe('the unread count', () => {
     expect(await getUnreadCount()).toBe(MAX_UNREAD_COUNT);
   });
 
+  it('identifies the newest unread notice above the maximum count', async () => {
+    await sendNotices(Array(MAX_UNREAD_COUNT).fill('older'));
+    await sendNotices(['newest']);
+    const { items } = await reader.call(noticeEndpoints.list);
+    const { newestUnreadId } = await reader.call(noticeEndpoints.getUnreadCount);
+    expect(newestUnreadId).toBe(items[0].id);
+  });
+
   it('cannot be changed with the notice of another user', async () => {
     await sendNotices(['private']);
     await expect(markNoticeRead('private', await createAccount(server))).rejects.toMatchObject({

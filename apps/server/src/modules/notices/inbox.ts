@@ -55,6 +55,7 @@ export async function countUnreadNotices({
     .select({ id: notices.id })
     .from(notices)
     .where(and(isInInbox(userId, mutedKinds), gt(notices.createdAt, readUntil)))
+    .orderBy(desc(notices.createdAt), desc(notices.id))
     .limit(MAX_UNREAD_COUNT);
-  return { unreadCount: rows.length };
+  return { unreadCount: rows.length, newestUnreadId: rows[0]?.id ?? null };
 }

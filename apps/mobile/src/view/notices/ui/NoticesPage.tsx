@@ -13,7 +13,7 @@ import { NoticeRow } from './NoticeRow';
 /** The list is not refetched, so new notices stay highlighted while the user reads them. */
 async function markNoticesRead(newestId: string): Promise<void> {
   await callEndpoint(noticeEndpoints.markRead, { body: { newestId } });
-  setEndpointData(noticeEndpoints.getUnreadCount, {}, { unreadCount: 0 });
+  setEndpointData(noticeEndpoints.getUnreadCount, {}, { unreadCount: 0, newestUnreadId: null });
 }
 
 export function NoticesPage(): ReactNode {

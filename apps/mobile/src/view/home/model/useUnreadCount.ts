@@ -1,0 +1,26 @@
+import { noticeEndpoints } from '@qamariya/contracts/notices';
+import { useEffect, useRef } from 'react';
+
+import { queryClient, useEndpointQuery } from '~/shared/api';
+
+const POLL_INTERVAL_MS = 15_000;
+
+/** Polls the unread count. A new notice means that server data changed, so it invalidates the cache. */
+export function useUnreadCount(): number | undefined {
+  const { data } = useEndpointQuery(
+    noticeEndpoints.getUnreadCount,
+    {},
+    { getPollInterval: () => POLL_INTERVAL_MS }
+  );
+  const newestId = data?.newestUnreadId;
+  const previousIdRef = useRef(newestId);
+
+  useEffect(() => {
+    const previousId = previousIdRef.current;
+    previousIdRef.current = newestId;
+    const isFirstReply = previousId === undefined;
+    if (!isFirstReply && newestId && newestId !== previousId) void queryClient.invalidateQueries();
+  }, [newestId]);
+
+  return data?.unreadCount;
+}
