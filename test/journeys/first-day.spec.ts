@@ -23,6 +23,8 @@ import { sendRemittance } from '../harness/remittances';
 
 const CUSTOMER = { fullName: 'Huda Salem Omar', phone: '+967771234567' };
 const PIN = '13579';
+/** Longer than the interval at which Home polls for notices. */
+const POLL_TIMEOUT_MS = 40_000;
 
 async function closeReceipt(page, { text, expectedBalance }) {
   await expect(getText(page, text)).toBeVisible();
@@ -45,7 +47,6 @@ test('a new customer’s first day, by tapping alone', async ({ server, openApp 
   });
 
   await test.step('an operator approves the identity', async () => {
-    await operatorPage.getByRole('tab', { name: 'Profile' }).click();
     for (const name of ['Back office', /^Identity/, /Huda Salem Omar/, 'Approve'])
       await pressButton(operatorPage, name);
     await expect(getText(operatorPage, 'Approved')).toBeVisible();
@@ -55,7 +56,7 @@ test('a new customer’s first day, by tapping alone', async ({ server, openApp 
     await pressButton(operatorPage, 'Back');
     await chooseBranch(operatorPage);
     await submitDeposit(operatorPage, CUSTOMER, '100000');
-    await expect(getBalances(page)).toContainText('100,000 YER');
+    await expect(getBalances(page)).toContainText('100,000 YER', { timeout: POLL_TIMEOUT_MS });
   });
 
   await test.step('the customer sends a remittance', async () => {

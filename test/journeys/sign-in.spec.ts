@@ -18,7 +18,11 @@ test('Acceptance check 1: a new user registers and sees an empty Home', async ({
   openApp,
 }) => {
   const page = await openApp();
-  await registerAccount(page, server, { phone: '+967771234567', fullName: 'Huda Salem Omar', pin: '13579' });
+  await registerAccount(page, server, {
+    phone: '+967771234567',
+    fullName: 'Huda Salem Omar',
+    pin: '13579',
+  });
 
   await expect(getBalances(page)).toContainText(/0 YER.*0.00 USD.*0.00 SAR/);
   await expect(getText(page, 'No activity yet')).toBeVisible();

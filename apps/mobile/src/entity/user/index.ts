@@ -6,3 +6,4 @@ export { LanguageChoice } from './ui/LanguageChoice';
 export { NewPinSteps } from './ui/NewPinSteps';
 export { PhoneCodeSteps } from './ui/PhoneCodeSteps';
 export { PinStep } from './ui/PinStep';
+export { RoleAreaRow } from './ui/RoleAreaRow';

@@ -24,3 +24,10 @@ export const useMessages = defineMessages({
   },
   pinMismatch: { en: 'The two PINs are different', ar: 'الرمزان غير متطابقين' },
 });
+
+export const useRoleAreaLabels = defineMessages({
+  operator: { en: 'Back office', ar: 'لوحة الإدارة' },
+  trader: { en: 'My shop', ar: 'متجري' },
+  courier: { en: 'Courier jobs', ar: 'مهام التوصيل' },
+  advertiser: { en: 'Ads manager', ar: 'إدارة الإعلانات' },
+});

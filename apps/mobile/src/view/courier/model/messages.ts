@@ -22,7 +22,7 @@ export const useApplicationMessages = defineMessages({
 });
 
 export const useMessages = defineMessages({
-  title: { en: 'Delivery jobs', ar: 'مهام التوصيل' },
+  title: { en: 'Courier jobs', ar: 'مهام التوصيل' },
   nextJobs: { en: 'Next jobs', ar: 'المهام التالية' },
   finishedJobs: { en: 'Delivered', ar: 'تم تسليمها' },
   moreJobs: { en: 'More jobs appear as you finish these.', ar: 'تظهر بقية المهام كلما أنهيت هذه.' },

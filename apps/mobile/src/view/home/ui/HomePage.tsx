@@ -3,10 +3,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { RateStrip } from '~/entity/rate';
-import { useProfileRefresh } from '~/entity/user';
+import { RoleAreaRow, useProfileRefresh } from '~/entity/user';
 import { BalanceCard, useWallets } from '~/entity/wallet';
 import { queryClient, useEndpointQuery } from '~/shared/api';
 import { OfflineBanner, QueryView } from '~/shared/query';
+import { useSessionUser } from '~/shared/session';
 import { Screen, Skeleton } from '~/shared/ui';
 
 import { AdCarousel } from './AdCarousel';
@@ -17,6 +18,7 @@ import { ServiceTiles } from './ServiceTiles';
 export function HomePage(): ReactNode {
   const wallets = useWallets();
   const ads = useEndpointQuery(adEndpoints.listFeed, {}).data?.items ?? [];
+  const workRoles = useSessionUser()?.roles.filter((role) => role !== 'subscriber');
   useProfileRefresh();
 
   return (
@@ -29,6 +31,9 @@ export function HomePage(): ReactNode {
       <RateStrip />
       <ServiceTiles />
       {ads.length > 0 && <AdCarousel ads={ads} />}
+      {workRoles?.map((role) => (
+        <RoleAreaRow key={role} area={role} />
+      ))}
       <RecentActivity />
     </Screen>
   );

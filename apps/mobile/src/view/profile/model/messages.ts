@@ -16,22 +16,18 @@ export const useMessages = defineMessages({
   language: { en: 'Language', ar: 'اللغة' },
   help: { en: 'Help, fees and limits', ar: 'المساعدة والرسوم والسقوف' },
   work: { en: 'Work with Qamariya', ar: 'اعمل مع قمرية' },
-  trader: { en: 'My shop', ar: 'متجري' },
   traderInvitation: {
     en: 'Open a shop and sell across Yemen',
     ar: 'افتح متجرك وبِع في أنحاء اليمن',
   },
-  courier: { en: 'Courier jobs', ar: 'مهام التوصيل' },
   courierInvitation: {
     en: 'Become a courier and earn per delivery',
     ar: 'انضم مندوباً واكسب عن كل توصيلة',
   },
-  advertiser: { en: 'Ads manager', ar: 'إدارة الإعلانات' },
   advertiserInvitation: {
     en: 'Register your company to advertise',
     ar: 'سجّل شركتك لتعلن في قمرية',
   },
-  operator: { en: 'Back office', ar: 'لوحة الإدارة' },
   signOut: { en: 'Sign out', ar: 'تسجيل الخروج' },
   signOutQuestion: { en: 'Sign out of this device?', ar: 'تسجيل الخروج من هذا الجهاز؟' },
   signOutMessage: {
