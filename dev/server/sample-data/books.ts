@@ -4,15 +4,15 @@ import { waitForJobs } from '../background-work';
 import type { DevServer } from '../dev-server';
 import type { People } from './people';
 
-/** Settles half of each partner's first open balance, then checks the ledger. */
+/** Settles half of the first open balance of each position, then checks the ledger. */
 export async function loadBooks(server: DevServer, { operator }: People): Promise<void> {
   const { items: partners } = await operator.call(booksEndpoints.listPartnerPositions);
-  for (const [index, { id, balances }] of partners.entries()) {
+  for (const [index, { account, id, balances }] of partners.entries()) {
     const [balance] = balances;
     if (!balance) continue;
     await operator.call(booksEndpoints.recordSettlement, {
       body: {
-        account: 'partner',
+        account,
         ownerId: id,
         direction: balance.amount > 0 ? 'paid' : 'received',
         amount: Math.ceil(Math.abs(balance.amount) / 2),

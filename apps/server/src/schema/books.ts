@@ -72,7 +72,7 @@ export const settlements = pgTable(
   {
     id: uuid().primaryKey(),
     account: text({ enum: SETTLED_ACCOUNTS }).notNull(),
-    ownerId: uuid().notNull(),
+    ownerId: uuid(),
     direction: text({ enum: SETTLEMENT_DIRECTIONS }).notNull(),
     amount: amountColumn().notNull(),
     currency: currencyColumn().notNull(),

@@ -5,6 +5,7 @@ export {
   type DayFigures,
   type LedgerCheck,
   type LedgerDifference,
+  type PartnerPosition,
   SETTLED_ACCOUNTS,
   type Settlement,
   SETTLEMENT_DIRECTIONS,

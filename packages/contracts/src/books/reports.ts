@@ -41,14 +41,14 @@ const ledgerCheckSchema = z.object({
 });
 export type LedgerCheck = Wire<typeof ledgerCheckSchema>;
 
-export const SETTLED_ACCOUNTS = ['partner', 'till'] as const;
+export const SETTLED_ACCOUNTS = ['partner', 'till', 'billers'] as const;
 /** As the treasury sees it. */
 export const SETTLEMENT_DIRECTIONS = ['paid', 'received'] as const;
 
 const settlementInputSchema = z.object({
   account: z.enum(SETTLED_ACCOUNTS),
-  /** The partner or the branch. */
-  ownerId: idSchema,
+  /** The partner or the branch. Null for `billers`, which has no owner. */
+  ownerId: idSchema.nullable(),
   direction: z.enum(SETTLEMENT_DIRECTIONS),
   amount: amountSchema,
   currency: currencySchema,
@@ -59,11 +59,14 @@ const settlementSchema = settlementInputSchema.extend({ id: idSchema, createdAt:
 export type Settlement = Wire<typeof settlementSchema>;
 
 const partnerPositionSchema = z.object({
-  id: idSchema,
+  account: z.enum(SETTLED_ACCOUNTS).exclude(['till']),
+  /** Null for `billers`. */
+  id: idSchema.nullable(),
   name: z.string(),
   /** Positive when the company owes the partner. A settled currency is left out. */
   balances: z.array(moneySchema),
 });
+export type PartnerPosition = z.infer<typeof partnerPositionSchema>;
 
 const dayFiguresSchema = z.object({ date: z.string(), volume: z.int(), income: z.int() });
 export type DayFigures = z.infer<typeof dayFiguresSchema>;
@@ -113,22 +116,22 @@ export const booksEndpoints = {
   listPartnerPositions: defineEndpoint({
     method: 'GET',
     path: '/admin/books/partners',
-    summary: 'List what the company owes each partner or is owed by it',
+    summary: 'List what the company owes each partner and the biller, or is owed by them',
     access: 'operator',
     response: createPageSchema(partnerPositionSchema),
   }),
   listSettlements: defineEndpoint({
     method: 'GET',
     path: '/admin/books/settlements',
-    summary: 'List the settlements with a partner or a branch, newest first',
+    summary: 'List the settlements with a partner or a branch, or without ownerId the biller',
     access: 'operator',
-    query: pageQuerySchema.extend({ ownerId: idSchema }),
+    query: pageQuerySchema.extend({ ownerId: idSchema.optional() }),
     response: createPageSchema(settlementSchema),
   }),
   recordSettlement: defineEndpoint({
     method: 'POST',
     path: '/admin/books/settlements',
-    summary: 'Record money moved between the treasury and a partner or a till',
+    summary: 'Record money moved between the treasury and a partner, a till or the biller',
     access: 'operator',
     idempotency: 'required',
     body: settlementInputSchema,

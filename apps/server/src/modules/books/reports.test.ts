@@ -11,6 +11,7 @@ import {
   getManualPartner,
   listLedgerErrors,
   openCounter,
+  payBill,
   runConcurrently,
   sendRemittance,
   setUpTestServer,
@@ -187,6 +188,33 @@ describe('partner settlements', () => {
   it('refuse an unknown partner', async () => {
     await expect(
       recordSettlement({ account: 'partner', ownerId: teller.branchId, amount: 1 })
+    ).rejects.toMatchObject({ status: 404 });
+  });
+});
+
+describe('biller settlements', () => {
+  const billerAccount = { account: 'billers', ownerId: null };
+
+  it('reduce what the company owes for confirmed bills', async () => {
+    await payBill(customer, { amount: 5000 });
+    await recordSettlement({ ...billerAccount, amount: 2000 });
+    const { items } = await teller.call(booksEndpoints.listPartnerPositions);
+    expect(items.at(-1)).toMatchObject({
+      account: 'billers',
+      balances: [{ currency: 'YER', amount: 3000 }],
+    });
+  });
+
+  it('are listed apart from the settlements of an owner', async () => {
+    const expected = await recordSettlement({ ...billerAccount, amount: 100 });
+    await recordSettlement({ account: 'till', ownerId: teller.branchId, amount: 100 });
+    const { items } = await teller.call(booksEndpoints.listSettlements);
+    expect(items[0]).toEqual(expected);
+  });
+
+  it('are the only ones accepted without an owner', async () => {
+    await expect(
+      recordSettlement({ account: 'partner', ownerId: null, amount: 1 })
     ).rejects.toMatchObject({ status: 404 });
   });
 });

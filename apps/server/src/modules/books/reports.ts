@@ -1,6 +1,11 @@
-import type { booksEndpoints, DayFigures } from '@qamariya/contracts/books';
+import {
+  ACCOUNT_NAMES,
+  type booksEndpoints,
+  type DayFigures,
+  type PartnerPosition,
+} from '@qamariya/contracts/books';
 import type { EntryKind } from '@qamariya/contracts/ledger';
-import { type Currency, sumBy } from '@qamariya/contracts/money';
+import { type Currency, type Money, sumBy } from '@qamariya/contracts/money';
 import { addDays, getAdenDate } from '@qamariya/contracts/time';
 import { and, eq } from 'drizzle-orm';
 
@@ -142,21 +147,32 @@ export async function getTillReport({
   };
 }
 
+function listOpenBalances(totals: readonly Money[]): Money[] {
+  return totals
+    .filter(({ amount }) => amount !== 0)
+    .map(({ currency, amount }) => ({ currency, amount }));
+}
+
 export async function listPartnerPositions({
   context: { db },
   language,
 }: Request<'listPartnerPositions'>): Promise<Reply<'listPartnerPositions'>> {
-  const [partnerRows, totals] = await Promise.all([
+  const [partnerRows, partnerTotals, billerTotals] = await Promise.all([
     db.select({ id: partners.id, name: partners.name }).from(partners).orderBy(partners.id),
     sumLedger(db, ['ownerId', 'currency'], { account: 'partner' }),
+    sumLedger(db, ['currency'], { account: 'billers' }),
   ]);
-  return buildSinglePage(
-    partnerRows.map(({ id, name }) => ({
-      id,
-      name: name[language],
-      balances: totals
-        .filter(({ ownerId, amount }) => ownerId === id && amount !== 0)
-        .map(({ currency, amount }) => ({ currency, amount })),
-    }))
-  );
+  const partnerPositions = partnerRows.map(({ id, name }): PartnerPosition => ({
+    account: 'partner',
+    id,
+    name: name[language],
+    balances: listOpenBalances(partnerTotals.filter(({ ownerId }) => ownerId === id)),
+  }));
+  const billerPosition: PartnerPosition = {
+    account: 'billers',
+    id: null,
+    name: ACCOUNT_NAMES.billers[language],
+    balances: listOpenBalances(billerTotals),
+  };
+  return buildSinglePage([...partnerPositions, billerPosition]);
 }

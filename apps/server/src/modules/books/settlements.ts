@@ -1,11 +1,18 @@
-import type { booksEndpoints, Settlement } from '@qamariya/contracts/books';
+import { ACCOUNT_NAMES, type booksEndpoints, type Settlement } from '@qamariya/contracts/books';
 import { type LocalizedText, localizeText } from '@qamariya/contracts/language';
 import { formatMoney } from '@qamariya/contracts/money';
-import { and, desc, eq, lt } from 'drizzle-orm';
+import { and, desc, eq, isNull, lt } from 'drizzle-orm';
 
 import { recordAudit } from '#modules/audit';
 import { postEntries, runIdempotent } from '#modules/ledger';
-import { buildPage, createId, requireRow, type RouteReply, type RouteRequest } from '#platform';
+import {
+  buildPage,
+  createId,
+  type Executor,
+  requireRow,
+  type RouteReply,
+  type RouteRequest,
+} from '#platform';
 import { settlements } from '#schema/books';
 import { branches } from '#schema/branches';
 import { partners } from '#schema/partners';
@@ -18,14 +25,24 @@ const DIRECTION_LABELS: Record<Settlement['direction'], LocalizedText> = {
   received: { en: 'Received in the treasury from', ar: 'قبض في الخزينة من' },
 };
 
+/** Returns no row when `ownerId` is not an owner of `account`. */
+async function selectCounterparty(
+  executor: Executor,
+  { account, ownerId }: Pick<Settlement, 'account' | 'ownerId'>
+): Promise<{ name: LocalizedText }[]> {
+  if (account === 'billers') return ownerId === null ? [{ name: ACCOUNT_NAMES.billers }] : [];
+  if (ownerId === null) return [];
+  const owners = account === 'partner' ? partners : branches;
+  return executor.select({ name: owners.name }).from(owners).where(eq(owners.id, ownerId));
+}
+
 export function recordSettlement(
   request: RouteRequest<RecordSettlement>
 ): Promise<RouteReply<RecordSettlement>> {
   const { account, ownerId, direction, amount, currency, reference } = request.body;
-  const owners = account === 'partner' ? partners : branches;
 
   return runIdempotent(request, {
-    load: (tx) => tx.select({ name: owners.name }).from(owners).where(eq(owners.id, ownerId)),
+    load: (tx) => selectCounterparty(tx, request.body),
     execute(tx, operator, ownerRows) {
       const { name } = requireRow(ownerRows);
       const settlement = { ...request.body, id: createId(), createdAt: tx.now };
@@ -37,7 +54,7 @@ export function recordSettlement(
         refId: settlement.id,
         currency,
         entries: [
-          { account, ownerId, amount: -paidAmount },
+          { account, ownerId: ownerId ?? undefined, amount: -paidAmount },
           { account: 'treasury', amount: paidAmount },
         ],
       });
@@ -60,10 +77,11 @@ export async function listSettlements({
   context,
   query: { ownerId, cursor, limit },
 }: RouteRequest<ListSettlements>): Promise<RouteReply<ListSettlements>> {
+  const matchesOwner = ownerId ? eq(settlements.ownerId, ownerId) : isNull(settlements.ownerId);
   const rows = await context.db
     .select()
     .from(settlements)
-    .where(and(eq(settlements.ownerId, ownerId), cursor ? lt(settlements.id, cursor) : undefined))
+    .where(and(matchesOwner, cursor ? lt(settlements.id, cursor) : undefined))
     .orderBy(desc(settlements.id))
     .limit(limit + 1);
   return buildPage(rows, limit, (row) => row.id);

@@ -14,16 +14,20 @@ import { SettlementSheet } from '~/widget/settlement';
 import { useMessages } from '../model/messages';
 import { PartnerBalances } from './PartnerBalances';
 
+/** The route's `id` is the id of a partner, or `billers`. */
 export function PartnerAccountPage(): ReactNode {
   const t = useMessages();
   const language = useLanguage();
   const pathname = usePathname();
   const { formatRecent } = useFormatters();
   const { id } = useLocalSearchParams<{ id: string }>();
+  const ownerId = id === 'billers' ? undefined : id;
   const [isRecording, setIsRecording] = useState(false);
   const positions = useEndpointQuery(booksEndpoints.listPartnerPositions, {});
-  const settlements = useEndpointList(booksEndpoints.listSettlements, { query: { ownerId: id } });
-  const partner = positions.data?.items.find((position) => position.id === id);
+  const settlements = useEndpointList(booksEndpoints.listSettlements, { query: { ownerId } });
+  const partner = positions.data?.items.find(
+    (position) => (position.id ?? position.account) === id
+  );
   const firstBalance = partner?.balances[0] ?? { amount: 0, currency: 'YER' };
 
   const header = partner ? (
@@ -64,7 +68,7 @@ export function PartnerAccountPage(): ReactNode {
       {partner && isRecording && (
         <SettlementSheet
           title={t('recordSettlement')}
-          account="partner"
+          account={partner.account}
           owner={partner}
           defaults={{
             currency: firstBalance.currency,

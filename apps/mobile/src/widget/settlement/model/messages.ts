@@ -2,8 +2,8 @@ import { defineMessages } from '~/shared/i18n';
 
 export const useMessages = defineMessages({
   direction: { en: 'Direction', ar: 'الاتجاه' },
-  partner_paid: { en: 'We paid them', ar: 'دفعنا لهم' },
-  partner_received: { en: 'They paid us', ar: 'استلمنا منهم' },
+  paid: { en: 'We paid them', ar: 'دفعنا لهم' },
+  received: { en: 'They paid us', ar: 'استلمنا منهم' },
   till_paid: { en: 'Into the till', ar: 'تغذية الصندوق' },
   till_received: { en: 'To the treasury', ar: 'توريد إلى الخزينة' },
   referenceHint: {

@@ -22,15 +22,15 @@ const referenceSchema = booksEndpoints.recordSettlement.body.shape.reference;
 interface SettlementSheetProps {
   title: string;
   account: Settlement['account'];
-  /** The partner or the branch. */
-  owner: { id: string; name: string };
+  /** The partner, the branch or the biller. */
+  owner: { id: Settlement['ownerId']; name: string };
   defaults: Pick<Settlement, 'currency' | 'direction'>;
   /** The route that opens when the outcome is learned only after a restart. */
   resultPath: string;
   onClose: () => void;
 }
 
-/** Records money that moved between the treasury and a partner or a till. */
+/** Records money that moved between the treasury and a partner, a till or the biller. */
 export function SettlementSheet({
   title,
   account,
@@ -82,7 +82,10 @@ export function SettlementSheet({
       <ChipGroup
         label={t('direction')}
         layout="center"
-        options={SETTLEMENT_DIRECTIONS.map((value) => ({ value, label: t(`${account}_${value}`) }))}
+        options={SETTLEMENT_DIRECTIONS.map((value) => ({
+          value,
+          label: t(account === 'till' ? `till_${value}` : value),
+        }))}
         value={direction}
         onChange={setDirection}
       />
