@@ -37,6 +37,20 @@ export const contactsSchema = z.object({
 });
 export type Contacts = z.infer<typeof contactsSchema>;
 
+/** What a company needs before every service works, most urgent first. */
+export const SETUP_STEPS = [
+  'branches',
+  'rates',
+  'operators',
+  'contacts',
+  'biller',
+  'bundles',
+  'partners',
+  'routes',
+  'categories',
+] as const;
+export type SetupStep = (typeof SETUP_STEPS)[number];
+
 export const settingsEndpoints = {
   getCompany: defineEndpoint({
     method: 'GET',
@@ -44,6 +58,13 @@ export const settingsEndpoints = {
     summary: 'Get the contacts of the company and its public settings',
     access: 'public',
     response: z.object({ contacts: contactsSchema.nullable(), settings: publicSettingsSchema }),
+  }),
+  getSetup: defineEndpoint({
+    method: 'GET',
+    path: '/admin/setup',
+    summary: 'Get the setup steps that the company has not completed',
+    access: 'operator',
+    response: z.object({ openSteps: z.array(z.enum(SETUP_STEPS)) }),
   }),
   updateContacts: defineEndpoint({
     method: 'PUT',

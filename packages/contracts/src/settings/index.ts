@@ -13,5 +13,7 @@ export {
   type PublicSettings,
   settingsEndpoints,
   settingsRefusals,
+  SETUP_STEPS,
+  type SetupStep,
 } from './endpoints';
 export { formatSettingValue, getSettingDecimals } from './format';

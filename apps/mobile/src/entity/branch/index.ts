@@ -1,3 +1,4 @@
+export { useBranches } from './api/useBranches';
 export { useBranchMessages } from './model/messages';
 export { useTellerBranch } from './model/tellerBranch';
 export { BranchList } from './ui/BranchList';

@@ -1,5 +1,6 @@
 import { auditEndpoints } from '@qamariya/contracts/audit';
 import { customerEndpoints } from '@qamariya/contracts/customers';
+import { settingsEndpoints } from '@qamariya/contracts/settings';
 
 import { createActivityLister } from '#modules/activity';
 import { listDevices } from '#modules/identity';
@@ -10,6 +11,7 @@ import { searchCustomers } from './customer-search';
 import { setCustomerFrozen } from './freeze-customer';
 import { getCustomer } from './get-customer';
 import { setCustomerRole } from './set-role';
+import { listOpenSetupSteps } from './setup-steps';
 
 export function createBackOfficeFeature(features: readonly Feature[]): Feature {
   const listActivity = createActivityLister(
@@ -18,6 +20,9 @@ export function createBackOfficeFeature(features: readonly Feature[]): Feature {
   return {
     routes: [
       defineRoute(auditEndpoints.list, searchAuditLog),
+      defineRoute(settingsEndpoints.getSetup, async ({ context }) => ({
+        openSteps: await listOpenSetupSteps(context),
+      })),
       defineRoute(customerEndpoints.list, searchCustomers),
       defineRoute(customerEndpoints.get, getCustomer),
       defineRoute(customerEndpoints.listActivity, (request) =>

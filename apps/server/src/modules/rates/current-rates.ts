@@ -28,6 +28,11 @@ export async function isSnapshotStale(
   return addMilliseconds(createdAt, rateMaxAgeHours * HOUR_MS) < now;
 }
 
+export async function hasTradableRates(executor: Executor, now: Date): Promise<boolean> {
+  const [snapshot] = await latestSnapshot.get(executor);
+  return snapshot !== undefined && !(await isSnapshotStale(executor, snapshot, now));
+}
+
 /** Returns the rates at which money may be exchanged. Refuses when they are stale at `now`. */
 export async function getTradableQuotes(executor: Executor, now: Date): Promise<Quotes> {
   const snapshot = await getCurrentRates(executor);

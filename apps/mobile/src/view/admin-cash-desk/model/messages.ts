@@ -4,6 +4,7 @@ import { defineMessages } from '~/shared/i18n';
 
 export const useMessages = defineMessages({
   title: { en: 'Cash desk', ar: 'الصندوق' },
+  addBranch: { en: 'Add a branch', ar: 'إضافة فرع' },
   branchHint: {
     en: 'Cash is recorded in the till of the branch that you choose. This device remembers it.',
     ar: 'يُقيَّد النقد في صندوق الفرع الذي تختاره، ويحفظ هذا الجهاز اختيارك.',

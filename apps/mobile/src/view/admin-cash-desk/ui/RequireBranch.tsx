@@ -1,7 +1,13 @@
 import type { Branch } from '@qamariya/contracts/branches';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { TellerBranchField, useBranchMessages, useTellerBranch } from '~/entity/branch';
+import {
+  TellerBranchField,
+  useBranches,
+  useBranchMessages,
+  useTellerBranch,
+} from '~/entity/branch';
 import { AdminScreen, EmptyState } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
@@ -15,12 +21,22 @@ export function RequireBranch({
   const t = useMessages();
   const branchMessages = useBranchMessages();
   const branch = useTellerBranch();
+  const hasNoBranches = useBranches().data?.items.length === 0;
   if (branch) return children(branch);
 
   return (
     <AdminScreen title={t('title')}>
-      <TellerBranchField />
-      <EmptyState title={branchMessages('chooseBranch')} message={t('branchHint')} />
+      {hasNoBranches ? (
+        <EmptyState
+          title={branchMessages('noBranches')}
+          action={{ label: t('addBranch'), onPress: () => router.push('/admin/settings/branches') }}
+        />
+      ) : (
+        <>
+          <TellerBranchField />
+          <EmptyState title={branchMessages('chooseBranch')} message={t('branchHint')} />
+        </>
+      )}
     </AdminScreen>
   );
 }

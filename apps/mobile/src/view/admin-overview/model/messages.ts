@@ -2,6 +2,7 @@ import { defineMessages } from '~/shared/i18n';
 
 export const useMessages = defineMessages({
   title: { en: 'Back office', ar: 'لوحة الإدارة' },
+  setup: { en: 'To get every service running', ar: 'لتعمل كل الخدمات' },
   volume: { en: 'Today’s volume', ar: 'حجم عمليات اليوم' },
   income: { en: 'Today’s income', ar: 'إيرادات اليوم' },
   yesterday: { en: 'Yesterday {{amount}}', ar: 'أمس {{amount}}' },

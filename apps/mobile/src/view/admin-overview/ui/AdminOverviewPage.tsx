@@ -11,6 +11,7 @@ import { AdminScreen } from '~/shared/ui';
 import { useMessages } from '../model/messages';
 import { DailyCharts } from './DailyCharts';
 import { SectionGroups } from './SectionGroups';
+import { SetupChecklist } from './SetupChecklist';
 
 export function AdminOverviewPage(): ReactNode {
   const t = useMessages();
@@ -23,6 +24,7 @@ export function AdminOverviewPage(): ReactNode {
   return (
     <AdminScreen title={t('title')} onRefresh={() => queryClient.invalidateQueries()}>
       <View className="gap-3">
+        <SetupChecklist />
         <DailyCharts />
         {checks && (
           <View className="rounded-2xl border border-ink-100 px-4 py-1">
