@@ -7,6 +7,11 @@ export const useMessages = defineMessages({
     en: 'Give the teller your number and the cash. It is free, and we notify you when it is in your wallet.',
     ar: 'أعطِ الموظف رقمك والمبلغ. الإيداع مجاني، ويصلك إشعار فور إضافته إلى محفظتك.',
   },
+  fromAbroad: { en: 'From outside Yemen', ar: 'من خارج اليمن' },
+  fromAbroadHint: {
+    en: 'Send a remittance to your number through a partner, then collect it here',
+    ar: 'أرسل حوالة إلى رقمك عبر أحد شركائنا، ثم استلمها هنا',
+  },
   yourNumber: { en: 'Your number', ar: 'رقمك' },
   showQr: { en: 'Show my QR', ar: 'اعرض رمزي' },
   branches: { en: 'Our branches', ar: 'فروعنا' },

@@ -1,6 +1,7 @@
 import { formatPhone } from '@qamariya/contracts/text';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
+import Globe from 'lucide-react-native/icons/globe';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -15,11 +16,20 @@ import { OpenVouchers } from './OpenVouchers';
 
 export function AddMoneyPage(): ReactNode {
   const t = useMessages();
-  const phone = useSessionUser()?.phone ?? '';
+  const user = useSessionUser();
 
   return (
     <Screen title={t('addMoney')}>
       <OfflineBanner />
+      {user?.country !== 'YE' && (
+        <ListRow
+          icon={Globe}
+          tone="sky"
+          title={t('fromAbroad')}
+          subtitle={t('fromAbroadHint')}
+          onPress={() => router.push('/receive')}
+        />
+      )}
       <Card tone="brand">
         <View className="gap-0.5">
           <Text role="heading" variant="heading">
@@ -34,7 +44,7 @@ export function AddMoneyPage(): ReactNode {
             <Text variant="caption" tone="muted">
               {t('yourNumber')}
             </Text>
-            <Text variant="label">{formatPhone(phone)}</Text>
+            <Text variant="label">{formatPhone(user?.phone ?? '')}</Text>
           </View>
           <IconButton
             icon={QrCode}
