@@ -136,7 +136,7 @@ CREATE TABLE "ledger_day_totals" (
 CREATE TABLE "settlements" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"account" text NOT NULL,
-	"owner_id" uuid NOT NULL,
+	"owner_id" uuid,
 	"direction" text NOT NULL,
 	"amount" bigint NOT NULL,
 	"currency" text NOT NULL,

@@ -6,6 +6,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 
 import { buildUserSearch, selectUserName } from '#modules/identity';
+import { appendReason } from '#modules/notices';
 import {
   assertCanDecide,
   buildCaseFilter,
@@ -19,7 +20,7 @@ import { cashOperations } from '#schema/cash-desk';
 import { users } from '#schema/identity';
 
 import { creditDeposit } from './deposits';
-import { appendReason, describeRejectedDeposit } from './notice-texts';
+import { describeRejectedDeposit } from './notice-texts';
 import { applyAction, lockOperation, notifyCustomer, type TillOperation } from './operation-rows';
 import { getTellerReceipt, type OperationReply } from './receipts';
 import { reverseDeposit } from './reversals';

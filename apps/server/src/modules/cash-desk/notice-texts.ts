@@ -9,10 +9,6 @@ function defineText(render: (amount: LocalizedText) => LocalizedText): Describe 
     render(localizeText((language) => formatMoney(amount, currency, language)));
 }
 
-export function appendReason(text: LocalizedText, reason: string | null): LocalizedText {
-  return localizeText((language) => `${text[language]}: ${reason}`);
-}
-
 export const describeCreditedDeposit = defineText(({ en, ar }) => ({
   en: `${en} was deposited into your wallet`,
   ar: `أُودع ${ar} في محفظتك`,

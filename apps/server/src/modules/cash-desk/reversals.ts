@@ -7,10 +7,11 @@ import { queueRefusals } from '@qamariya/contracts/queues';
 import { getNextState } from '@qamariya/contracts/state-machine';
 
 import { postEntries } from '#modules/ledger';
+import { appendReason } from '#modules/notices';
 import { type RouteReply, type RouteRequest, runTransaction, type Transaction } from '#platform';
 
 import { auditOperation } from './audit-operation';
-import { appendReason, describeReversal } from './notice-texts';
+import { describeReversal } from './notice-texts';
 import {
   applyAction,
   insertOperation,

@@ -6,7 +6,7 @@ import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { recordAudit } from '#modules/audit';
 import { buildUserSearch, grantRole, selectUserName } from '#modules/identity';
-import { sendNotice } from '#modules/notices';
+import { appendReason, sendNotice } from '#modules/notices';
 import {
   assertCanDecide,
   buildCaseFilter,
@@ -43,14 +43,19 @@ const DECISION_NOTICES: Record<ShopDecision['action'], (reason: string | null) =
     en: 'Your shop is approved. Add your first product',
     ar: 'تمت الموافقة على متجرك. أضف أول منتجاتك',
   }),
-  reject: (reason) => ({
-    en: `Your shop application was not approved: ${reason}`,
-    ar: `لم تتم الموافقة على طلب متجرك: ${reason}`,
-  }),
-  suspend: (reason) => ({
-    en: `Your shop is suspended. You can still finish its open orders. Reason: ${reason}`,
-    ar: `أُوقف متجرك، ويمكنك إكمال طلباته المفتوحة. السبب: ${reason}`,
-  }),
+  reject: (reason) =>
+    appendReason(
+      { en: 'Your shop application was not approved', ar: 'لم تتم الموافقة على طلب متجرك' },
+      reason
+    ),
+  suspend: (reason) =>
+    appendReason(
+      {
+        en: 'Your shop is suspended. You can still finish its open orders. Reason',
+        ar: 'أُوقف متجرك، ويمكنك إكمال طلباته المفتوحة. السبب',
+      },
+      reason
+    ),
   reinstate: () => ({ en: 'Your shop is no longer suspended', ar: 'رُفع الإيقاف عن متجرك' }),
 };
 

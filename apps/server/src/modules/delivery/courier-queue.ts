@@ -7,6 +7,7 @@ import { and, eq } from 'drizzle-orm';
 import type { z } from 'zod';
 
 import { buildUserSearch, grantRole, lockUser } from '#modules/identity';
+import { appendReason } from '#modules/notices';
 import {
   assertCanDecide,
   buildCaseFilter,
@@ -66,10 +67,10 @@ function describeDecision({ status, reason }: Decision): LocalizedText {
         en: 'You are now a courier. Go on duty to receive jobs',
         ar: 'تم اعتمادك مندوباً. فعّل حالة «متاح» لتصلك المهام',
       }
-    : {
-        en: `Your courier application was not accepted: ${reason}`,
-        ar: `لم يُقبل طلب انضمامك للمندوبين: ${reason}`,
-      };
+    : appendReason(
+        { en: 'Your courier application was not accepted', ar: 'لم يُقبل طلب انضمامك للمندوبين' },
+        reason
+      );
 }
 
 export const applicationQueue: Queue = createQueue(courierQueue, {

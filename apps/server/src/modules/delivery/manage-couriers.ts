@@ -7,6 +7,7 @@ import { and, eq } from 'drizzle-orm';
 
 import { type AuditEvent, recordAudit } from '#modules/audit';
 import { grantRole } from '#modules/identity';
+import { appendReason } from '#modules/notices';
 import {
   type Context,
   type RouteRequest,
@@ -67,10 +68,10 @@ export async function suspendCourier(
   await changeCourier(request, {
     fromStatuses: ['approved'],
     changes: { status: 'suspended', onDuty: false, reason },
-    notice: {
-      en: `Your courier account was suspended: ${reason}`,
-      ar: `تم إيقاف حساب المندوب الخاص بك: ${reason}`,
-    },
+    notice: appendReason(
+      { en: 'Your courier account was suspended', ar: 'تم إيقاف حساب المندوب الخاص بك' },
+      reason
+    ),
     audit: {
       action: 'couriers.suspend',
       summary: { en: 'Suspended a courier', ar: 'إيقاف مندوب' },

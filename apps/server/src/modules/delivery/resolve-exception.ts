@@ -1,5 +1,6 @@
 import { listJobActions, type Resolution, RESOLUTIONS } from '@qamariya/contracts/delivery';
 import { commonRefusals } from '@qamariya/contracts/http';
+import { isolateText, localizeText } from '@qamariya/contracts/language';
 import { eq } from 'drizzle-orm';
 
 import { fundEscrow } from '#modules/orders';
@@ -90,10 +91,12 @@ export async function resolveException(
   closeExceptions(tx, matchesId, resolution, reason);
   await applyResolution(tx, resolution, exception, job);
   const { label } = RESOLUTIONS[resolution];
-  const reasonSuffix = reason ? `. ${reason}` : '';
+  const reasonSuffix = localizeText((language) =>
+    reason ? `. ${isolateText(reason, language)}` : ''
+  );
   notifyCourier(tx, exception.courierId, {
-    en: `Decision on order ${number}: ${label.en}${reasonSuffix}`,
-    ar: `القرار بشأن الطلب ${number}: ${label.ar}${reasonSuffix}`,
+    en: `Decision on order ${number}: ${label.en}${reasonSuffix.en}`,
+    ar: `القرار بشأن الطلب ${number}: ${label.ar}${reasonSuffix.ar}`,
   });
   return { subjectUserId: exception.courierId };
 }

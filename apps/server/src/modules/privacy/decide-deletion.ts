@@ -3,7 +3,7 @@ import { addMilliseconds, MINUTE_MS } from '@qamariya/contracts/time';
 import { and, eq, lte } from 'drizzle-orm';
 
 import { lockUser } from '#modules/identity';
-import { sendNotice } from '#modules/notices';
+import { appendReason, sendNotice } from '#modules/notices';
 import { assertCanDecide, type Decision } from '#modules/queues';
 import { processDueRows, type Sweep, type Transaction } from '#platform';
 import { deletionRequests as requests } from '#schema/privacy';
@@ -19,7 +19,7 @@ function describeDecision({ status, reason }: Decision): LocalizedText {
         en: 'Your deletion request is approved. The account closes once everything in it is settled',
         ar: 'وافقنا على طلب الحذف، وسيُغلق حسابك فور تسوية ما تبقّى فيه',
       }
-    : { en: `Your deletion request was declined: ${reason}`, ar: `رُفض طلب حذف حسابك: ${reason}` };
+    : appendReason({ en: 'Your deletion request was declined', ar: 'رُفض طلب حذف حسابك' }, reason);
 }
 
 /** Completes a locked, approved request and returns true, or else schedules its next check. */

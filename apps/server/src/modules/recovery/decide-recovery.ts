@@ -3,7 +3,7 @@ import { recoveryRefusals } from '@qamariya/contracts/recovery';
 import { eq } from 'drizzle-orm';
 
 import { findUserByPhone, type LockedUser, lockUser, resetCredentials } from '#modules/identity';
-import { enqueueSms, sendNotice } from '#modules/notices';
+import { appendReason, enqueueSms, sendNotice } from '#modules/notices';
 import { assertCanDecide, type Decision } from '#modules/queues';
 import { type Executor, requireRow, type Transaction } from '#platform';
 import { recoveries } from '#schema/recovery';
@@ -22,10 +22,13 @@ function describeDecision({ status, reason }: Decision): LocalizedText {
         en: 'Your Qamariya account is recovered and your new PIN works. Payments open again in 24 hours.',
         ar: 'تمت استعادة حسابك في قمرية وتفعيل رمزك السري الجديد. يعود الدفع بعد 24 ساعة.',
       }
-    : {
-        en: `The request to recover the Qamariya account was declined: ${reason}`,
-        ar: `رُفض طلب استعادة الحساب في قمرية: ${reason}`,
-      };
+    : appendReason(
+        {
+          en: 'The request to recover the Qamariya account was declined',
+          ar: 'رُفض طلب استعادة الحساب في قمرية',
+        },
+        reason
+      );
 }
 
 async function applyRecovery(

@@ -80,6 +80,12 @@ describe('POST /remittances', () => {
     expect(text).not.toContain('Salem');
   });
 
+  it('isolates a Latin sender name inside an Arabic SMS', async () => {
+    const { receiverPhone } = await sendRemittance(sender);
+    const [text] = await readSms(server, receiverPhone);
+    expect(text).toContain('\u2068Sal*** A***\u2069');
+  });
+
   it('replays the first reply for a repeated key', async () => {
     const fields = { receiverPhone: generateUnregisteredPhone(), amount: 1000 };
     const [first, second] = await Promise.all(

@@ -1,5 +1,6 @@
 import {
   BRAND_NAME,
+  isolateText,
   type Language,
   type LocalizedText,
   localizeText,
@@ -71,7 +72,7 @@ export function announceRemittance(
   const amount = describeAmount(remittance);
   const sender = maskName(remittance.senderName);
   notifyReceiver(tx, remittance, account, {
-    en: `${sender} sent you ${amount.en}. Code ${remittance.trackingCode}. Collect it in the app, or at a branch with your ID`,
-    ar: `لك حوالة بمبلغ ${amount.ar} من ${sender} رقمها ${remittance.trackingCode}. استلمها من التطبيق أو من أي فرع بهويتك`,
+    en: `${isolateText(sender, 'en')} sent you ${amount.en}. Code ${remittance.trackingCode}. Collect it in the app, or at a branch with your ID`,
+    ar: `لك حوالة بمبلغ ${amount.ar} من ${isolateText(sender, 'ar')} رقمها ${remittance.trackingCode}. استلمها من التطبيق أو من أي فرع بهويتك`,
   });
 }

@@ -1,3 +1,4 @@
+import { isolateText } from '@qamariya/contracts/language';
 import type { PartnerReport } from '@qamariya/contracts/partners';
 import {
   isOpenStatus,
@@ -75,8 +76,8 @@ async function announceProgress(
 
   const sender = maskName(remittance.senderName);
   notifyReceiver(tx, remittance, await findUserByPhone(tx, remittance.receiverPhone), {
-    en: `${sender} sent you ${amount.en}. Code ${remittance.trackingCode}. Collect it at ${partner.en} with your ID`,
-    ar: `لك حوالة بمبلغ ${amount.ar} من ${sender} رقمها ${remittance.trackingCode}. استلمها بهويتك من ${partner.ar}`,
+    en: `${isolateText(sender, 'en')} sent you ${amount.en}. Code ${remittance.trackingCode}. Collect it at ${partner.en} with your ID`,
+    ar: `لك حوالة بمبلغ ${amount.ar} من ${isolateText(sender, 'ar')} رقمها ${remittance.trackingCode}. استلمها بهويتك من ${partner.ar}`,
   });
 }
 

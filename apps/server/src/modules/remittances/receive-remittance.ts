@@ -1,3 +1,4 @@
+import { isolateText } from '@qamariya/contracts/language';
 import { ledgerRefusals } from '@qamariya/contracts/ledger';
 import {
   type remittanceEndpoints,
@@ -98,8 +99,8 @@ function creditWallet(
 
   const money = describeAmount(remittance);
   const text = {
-    en: `${collector.fullName} collected your remittance of ${money.en}`,
-    ar: `أُودعت حوالتك بمبلغ ${money.ar} في محفظة ${collector.fullName}`,
+    en: `${isolateText(collector.fullName, 'en')} collected your remittance of ${money.en}`,
+    ar: `أُودعت حوالتك بمبلغ ${money.ar} في محفظة ${isolateText(collector.fullName, 'ar')}`,
   };
   notifySender(tx, remittance, text, collector.id);
   return { id, status: 'paid', amount, currency };

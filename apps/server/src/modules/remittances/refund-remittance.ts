@@ -1,4 +1,4 @@
-import type { LocalizedText } from '@qamariya/contracts/language';
+import { isolateText, type LocalizedText, localizeText } from '@qamariya/contracts/language';
 import type { RemittanceActor } from '@qamariya/contracts/remittances';
 import { getNextState } from '@qamariya/contracts/state-machine';
 
@@ -52,10 +52,12 @@ function describeRefund(remittance: RemittanceRow): LocalizedText {
   const { amount, fee, currency, refundReason } = remittance;
   const cause = describeCause(remittance);
   const total = describeAmount({ amount: amount + fee, currency });
-  const reason = refundReason === null ? '' : ` (${refundReason})`;
+  const reason = localizeText((language) =>
+    refundReason === null ? '' : ` (${isolateText(refundReason, language)})`
+  );
   return {
-    en: `${cause.en}${reason}. ${total.en} is back in your wallet`,
-    ar: `${cause.ar}${reason}، وأعدنا ${total.ar} إلى محفظتك`,
+    en: `${cause.en}${reason.en}. ${total.en} is back in your wallet`,
+    ar: `${cause.ar}${reason.ar}، وأعدنا ${total.ar} إلى محفظتك`,
   };
 }
 

@@ -3,7 +3,7 @@ import { REPORT_CAUSE_NAMES } from '@qamariya/contracts/reviews';
 import { and, eq } from 'drizzle-orm';
 
 import { applyRatingChanges, removeProduct } from '#modules/catalog';
-import { sendNotice } from '#modules/notices';
+import { appendReason, sendNotice } from '#modules/notices';
 import { assertCanDecide, type Decision } from '#modules/queues';
 import { requireRow, type Transaction } from '#platform';
 import { products, shops } from '#schema/catalog';
@@ -56,10 +56,10 @@ function describeOutcome({ status, reason }: Decision): LocalizedText {
         en: 'Thank you for your report. We removed what you reported',
         ar: 'شكراً على بلاغك. أزلنا المحتوى الذي أبلغت عنه',
       }
-    : {
-        en: `We checked your report and removed nothing: ${reason}`,
-        ar: `راجعنا بلاغك ولم نُزل المحتوى: ${reason}`,
-      };
+    : appendReason(
+        { en: 'We checked your report and removed nothing', ar: 'راجعنا بلاغك ولم نُزل المحتوى' },
+        reason
+      );
 }
 
 /** An approval removes the target and closes all its open reports. A rejection closes one report. */

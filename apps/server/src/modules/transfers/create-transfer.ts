@@ -1,3 +1,4 @@
+import { isolateText } from '@qamariya/contracts/language';
 import { formatMoney } from '@qamariya/contracts/money';
 import { type transferEndpoints, transferRefusals } from '@qamariya/contracts/transfers';
 import { and, eq, sql } from 'drizzle-orm';
@@ -75,8 +76,8 @@ export function createTransfer(
         userId: recipient.id,
         kind: 'money',
         text: {
-          en: `${sender.fullName} sent you ${formatMoney(amount, currency, 'en')}`,
-          ar: `وصلك تحويل بمبلغ ${formatMoney(amount, currency, 'ar')} من ${sender.fullName}`,
+          en: `${isolateText(sender.fullName, 'en')} sent you ${formatMoney(amount, currency, 'en')}`,
+          ar: `وصلك تحويل بمبلغ ${formatMoney(amount, currency, 'ar')} من ${isolateText(sender.fullName, 'ar')}`,
         },
         path: `/transfers/${transfer.id}`,
         mentionedUserId: sender.id,

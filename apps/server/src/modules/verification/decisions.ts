@@ -9,7 +9,7 @@ import { eq } from 'drizzle-orm';
 
 import { recordAudit } from '#modules/audit';
 import { type LockedUser, lockUser, updateIdentity } from '#modules/identity';
-import { sendNotice } from '#modules/notices';
+import { appendReason, sendNotice } from '#modules/notices';
 import { assertCanDecide, type Decision } from '#modules/queues';
 import { requireRow, type RouteRequest, runTransaction, type Transaction } from '#platform';
 import { verificationCases as cases, verificationDrafts as drafts } from '#schema/verification';
@@ -75,10 +75,14 @@ export async function rejectCase(tx: Transaction, decision: Decision): Promise<v
   const { user } = await closeCase(tx, decision);
   if (user.kycStatus !== 'verified') await updateIdentity(tx, user.id, { kycStatus: 'rejected' });
   await reopenDraftItems(tx, user.id, ['identity', 'front']);
-  notifyApplicant(tx, user.id, {
-    en: `We could not accept your identity documents: ${decision.reason}`,
-    ar: `تعذّر قبول وثائق هويتك: ${decision.reason}`,
-  });
+  notifyApplicant(
+    tx,
+    user.id,
+    appendReason(
+      { en: 'We could not accept your identity documents', ar: 'تعذّر قبول وثائق هويتك' },
+      decision.reason
+    )
+  );
 }
 
 export function requestItem({
@@ -101,10 +105,17 @@ export function requestItem({
       requestedItem: item,
     });
     await reopenDraftItems(tx, user.id, [item]);
-    notifyApplicant(tx, user.id, {
-      en: `To verify your identity, we need one item again. ${itemName.en}: ${reason}`,
-      ar: `لتوثيق هويتك نحتاج إلى إعادة بند واحد. ${itemName.ar}: ${reason}`,
-    });
+    notifyApplicant(
+      tx,
+      user.id,
+      appendReason(
+        {
+          en: `To verify your identity, we need one item again. ${itemName.en}`,
+          ar: `لتوثيق هويتك نحتاج إلى إعادة بند واحد. ${itemName.ar}`,
+        },
+        reason
+      )
+    );
     recordAudit(tx, {
       operatorId,
       action: 'kyc.item_requested',
