@@ -5,7 +5,7 @@ import Share from 'lucide-react-native/icons/share-2';
 import { type ReactNode, useState } from 'react';
 
 import { CartButton } from '~/entity/cart';
-import { ProductGrid, useProductMessages } from '~/entity/product';
+import { ProductGrid, useFavouriteIds, useProductMessages } from '~/entity/product';
 import { ReviewList, useReviewMessages } from '~/entity/review';
 import { useShopMessages } from '~/entity/shop';
 import { useEndpointList, useEndpointQuery } from '~/shared/api';
@@ -30,6 +30,8 @@ export function ShopPage(): ReactNode {
     { params: { id } },
     { enabled: section === 'reviews' }
   );
+  // Prefetches for `ProductGrid`.
+  useFavouriteIds();
 
   const shop = shopQuery.data;
   if (!shop) {
