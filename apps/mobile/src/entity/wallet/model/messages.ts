@@ -5,6 +5,6 @@ export const useMessages = defineMessages({
   balance: { en: 'Balance {{amount}}', ar: 'الرصيد {{amount}}' },
   hide: { en: 'Hide balances', ar: 'إخفاء الأرصدة' },
   show: { en: 'Show balances', ar: 'إظهار الأرصدة' },
-  addMoney: { en: 'Add money', ar: 'إضافة رصيد' },
+  addMoney: { en: 'Add money', ar: 'تغذية المحفظة' },
   frozen: { en: 'Frozen', ar: 'مجمّدة' },
 });
