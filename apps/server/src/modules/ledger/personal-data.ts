@@ -1,6 +1,8 @@
+import { ACCOUNTS } from '@qamariya/contracts/ledger';
 import { formatMoney } from '@qamariya/contracts/money';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
+import { getCreationKey, streamRows } from '#modules/streaming';
 import type { PersonalDataPolicy } from '#platform';
 import { idempotencyRecords, ledgerEntries, wallets } from '#schema/ledger';
 
@@ -11,7 +13,13 @@ export const personalData: PersonalDataPolicy = {
   tables: [wallets, ledgerEntries, idempotencyRecords],
   exportData: async (executor, user) => ({
     wallets: await listWallets(executor, user.id),
-    entries: await executor.select().from(ledgerEntries).where(eq(ledgerEntries.ownerId, user.id)),
+    entries: streamRows(
+      executor.select().from(ledgerEntries),
+      getCreationKey(ledgerEntries),
+      ...ACCOUNTS.map((account) =>
+        and(eq(ledgerEntries.ownerId, user.id), eq(ledgerEntries.account, account))
+      )
+    ),
   }),
   async listClosureBlockers(tx, user) {
     const fundedWallets = (await listWallets(tx, user.id)).filter(({ balance }) => balance > 0);
