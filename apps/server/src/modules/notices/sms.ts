@@ -1,3 +1,4 @@
+import { stripDirectionMarks } from '@qamariya/contracts/text';
 import { eq, inArray, lte, sql } from 'drizzle-orm';
 
 import {
@@ -53,7 +54,9 @@ const claimMessages = prepareStatement((db) => {
  * issues NOTIFY, and PostgreSQL commits transactions that notify one at a time.
  */
 export function enqueueSms(tx: Transaction, message: SmsMessage): void {
-  const ciphertext = tx.context.keyring.encrypt(JSON.stringify(message));
+  // Basic handsets draw direction marks as boxes.
+  const text = stripDirectionMarks(message.text);
+  const ciphertext = tx.context.keyring.encrypt(JSON.stringify({ ...message, text }));
   tx.defer(insertMessage(tx, { id: createId(), ciphertext }));
 }
 
