@@ -65,6 +65,8 @@ async function runWorker(
     concurrency: WORKER_CONCURRENCY,
     noHandleSignals: true,
     parsedCronItems: [],
+    // Without batching, a failure to record a result is an unhandled rejection and ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: createWorkerLogger(context.logger),
     taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(context, job)])),
   });

@@ -1,0 +1,34 @@
+import { expect, it, onTestFinished } from 'vitest';
+
+import { createLogger, enqueueJob, runTransaction, startJobWorker } from '#platform';
+import { setUpTestServer } from '#test';
+
+const server = setUpTestServer({ logger: createLogger('silent') });
+
+/** Terminates the connection that records the first finished job. A sequence survives the rollback. */
+const TERMINATE_FIRST_COMPLETION = `
+  create sequence completion_count;
+  create function terminate_first_completion() returns trigger language plpgsql as $$ begin
+    if nextval('completion_count') = 1 then perform pg_terminate_backend(pg_backend_pid()); end if;
+    return null;
+  end $$;
+  create trigger terminate_first_completion after delete on graphile_worker._private_jobs
+  for each row execute function terminate_first_completion()`;
+
+it('keeps running jobs after the connection is lost while recording a result', async () => {
+  const { context } = server;
+  const payloads = [];
+  const job = {
+    name: 'record-payload',
+    maxAttempts: 1,
+    run: async (_context, payload) => void payloads.push(payload),
+  };
+  await context.db.$client.query(TERMINATE_FIRST_COMPLETION);
+  const worker = startJobWorker(context, [job]);
+  onTestFinished(() => worker.stop());
+
+  for (const index of [1, 2]) {
+    await runTransaction(context, (tx) => enqueueJob(tx, job, { index }));
+    await expect.poll(() => payloads, { timeout: 30_000 }).toContainEqual({ index });
+  }
+});
