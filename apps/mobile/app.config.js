@@ -45,6 +45,7 @@ module.exports = ({ projectRoot }) => {
     version,
     platforms: ['android', 'ios', 'web'],
     orientation: 'portrait',
+    userInterfaceStyle: 'light',
     icon: resolveAsset('icon.png'),
     locales: NATIVE_TEXTS,
     ios: {

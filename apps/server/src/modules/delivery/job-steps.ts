@@ -33,15 +33,13 @@ function recordTrip(
   trip: Pick<typeof trips.$inferInsert, 'outcome' | 'earning'>
 ): void {
   tx.defer(
-    tx
-      .insert(trips)
-      .values({
-        ...trip,
-        id: createId(),
-        orderId: order.id,
-        courierId: getCourierId(order),
-        createdAt: tx.now,
-      })
+    tx.insert(trips).values({
+      ...trip,
+      id: createId(),
+      orderId: order.id,
+      courierId: getCourierId(order),
+      createdAt: tx.now,
+    })
   );
 }
 

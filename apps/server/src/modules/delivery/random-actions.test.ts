@@ -77,7 +77,9 @@ const ACTIONS = {
     return handoverCode ? settleOrder(model, order) : collectCash(step, codCollected);
   },
   async recordRest(step) {
-    await setOrderStatus(step.operator, step.order, 'delivered', { codCollected: step.order.total });
+    await setOrderStatus(step.operator, step.order, 'delivered', {
+      codCollected: step.order.total,
+    });
     collectCash(step, step.order.total - step.order.codCollected);
   },
   async chargeShortfall(step) {

@@ -30,16 +30,14 @@ export function createRowSchema(categories: readonly Category[]): z.ZodType<Prod
   const names = localizeText((language) =>
     categories.map(({ name }) => name[language]).join(' · ')
   );
-  const categorySchema = z
-    .string()
-    .transform(
-      (name, payload) =>
-        categories.find((category) => hasCategoryName(category, cleanText(name))) ??
-        rejectValue(payload, {
-          en: `Use one of: ${names.en}`,
-          ar: `اكتب أحد هذه التصنيفات: ${names.ar}`,
-        })
-    );
+  const categorySchema = z.string().transform(
+    (name, payload) =>
+      categories.find((category) => hasCategoryName(category, cleanText(name))) ??
+      rejectValue(payload, {
+        en: `Use one of: ${names.en}`,
+        ar: `اكتب أحد هذه التصنيفات: ${names.ar}`,
+      })
+  );
 
   return productInputSchema.pick({ title: true, description: true }).extend({
     option: optionInputSchema.shape.name.optional(),
