@@ -121,4 +121,10 @@ export default defineConfig([
       'import/no-unresolved': ['error', { ignore: ['^#test$'] }],
     },
   },
+  {
+    // Tests are not type-checked.
+    files: TEST_FILES,
+    languageOptions: { globals: { ...globals.browser, ...globals.jest } },
+    rules: { 'no-undef': 'error' },
+  },
 ]);

@@ -68,7 +68,7 @@ for (const [language, languageName] of Object.entries({ en: 'English', ar: 'Arab
 
     const buyerPage = await openApp({ account: buyer, path: '/store', language });
     await pressButton(buyerPage, /بن حرازي/);
-    await startCheckout(buyerPage, { qty: 2, pick });
+    await startCheckout(buyerPage, { qty: 2, selectText });
     await addAddress(buyerPage, selectText);
     await expect(
       getText(buyerPage, selectText('In cash on delivery', 'نقداً عند الاستلام'))

@@ -8,23 +8,23 @@ async function findAdPath(advertiser, status) {
   return `/ads/${items.findLast((ad) => ad.status === status).id}`;
 }
 
-async function fillContent({ page, pick }) {
-  await getField(page, pick('Title', 'العنوان')).fill(
-    pick('Adeni incense for Eid', 'بخور عدني أصلي للعيد')
+async function fillContent({ page, selectText }) {
+  await getField(page, selectText('Title', 'العنوان')).fill(
+    selectText('Adeni incense for Eid', 'بخور عدني أصلي للعيد')
   );
-  await pressButton(page, pick(/^Opens/, /^وجهة الإعلان/));
-  await pressButton(getSheet(page), pick('Store', 'المتجر'));
+  await pressButton(page, selectText(/^Opens/, /^وجهة الإعلان/));
+  await pressButton(getSheet(page), selectText('Store', 'المتجر'));
   await chooseFile(
     page,
-    pick('Add photo', 'إضافة صورة'),
+    selectText('Add photo', 'إضافة صورة'),
     await drawPicture('amphora', { background: '#F3DFC1' })
   );
-  await getButton(page, pick('Remove photo', 'حذف الصورة')).waitFor();
+  await getButton(page, selectText('Remove photo', 'حذف الصورة')).waitFor();
 }
 
-async function openScheduleStep({ page, pick }) {
-  await fillContent({ page, pick });
-  await pressButton(page, pick('Continue', 'متابعة'));
+async function openScheduleStep({ page, selectText }) {
+  await fillContent({ page, selectText });
+  await pressButton(page, selectText('Continue', 'متابعة'));
   await page.getByRole('radiogroup').waitFor();
 }
 
@@ -40,10 +40,10 @@ defineScreen('new-ad-schedule', { as: 'advertiser', path: '/ads/new', prepare: o
 defineScreen('new-ad-budget', {
   as: 'advertiser',
   path: '/ads/new',
-  async prepare({ page, pick }) {
-    await openScheduleStep({ page, pick });
-    await pressButton(page, pick('Continue', 'متابعة'));
-    await getField(page, pick('Amount', 'المبلغ')).fill('25,000');
+  async prepare({ page, selectText }) {
+    await openScheduleStep({ page, selectText });
+    await pressButton(page, selectText('Continue', 'متابعة'));
+    await getField(page, selectText('Amount', 'المبلغ')).fill('25,000');
   },
 });
 defineScreen('admin-ad-case', {

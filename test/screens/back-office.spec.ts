@@ -10,8 +10,8 @@ defineScreen('admin-settings', { as: 'operator', path: '/admin/settings', wide: 
 defineScreen('admin-setting-sheet', {
   as: 'operator',
   path: '/admin/settings',
-  prepare: ({ page, pick }) =>
-    pressButton(page, pick(/^Minimum fee in dollars/, /^أقل رسوم بالدولار/)),
+  prepare: ({ page, selectText }) =>
+    pressButton(page, selectText(/^Minimum fee in dollars/, /^أقل رسوم بالدولار/)),
 });
 defineScreen('admin-contacts', { as: 'operator', path: '/admin/settings/contacts' });
 defineScreen('admin-audit', { as: 'operator', path: '/admin/audit', wide: true });
@@ -20,12 +20,12 @@ defineScreen('admin-customer', { as: 'operator', path: getCustomerPath, wide: tr
 defineScreen('admin-customer-activity', {
   as: 'operator',
   path: getCustomerPath,
-  prepare: ({ page, pick }) =>
-    page.getByRole('radio', { name: pick('Activity', 'العمليات') }).click(),
+  prepare: ({ page, selectText }) =>
+    page.getByRole('radio', { name: selectText('Activity', 'العمليات') }).click(),
 });
 defineScreen('admin-customer-devices', {
   as: 'operator',
   path: getCustomerPath,
-  prepare: ({ page, pick }) =>
-    page.getByRole('radio', { name: pick('Devices', 'الأجهزة') }).click(),
+  prepare: ({ page, selectText }) =>
+    page.getByRole('radio', { name: selectText('Devices', 'الأجهزة') }).click(),
 });

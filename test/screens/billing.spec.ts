@@ -14,8 +14,8 @@ function findReceiptPath(route, type, status) {
 defineScreen('bills-number', {
   as: 'regular',
   path: '/bills',
-  prepare: ({ page, pick }) =>
-    getField(page, pick('Phone or account number', 'رقم الهاتف أو الاشتراك')).fill('7712'),
+  prepare: ({ page, selectText }) =>
+    getField(page, selectText('Phone or account number', 'رقم الهاتف أو الاشتراك')).fill('7712'),
 });
 defineScreen('bills-amount-due', {
   as: 'regular',
@@ -28,17 +28,17 @@ defineScreen('bills-top-up', {
 defineScreen('bills-no-answer', {
   as: 'regular',
   path: '/bills',
-  async prepare({ page, pick, server }) {
+  async prepare({ page, selectText, server }) {
     server.biller.outcome = 'timeout';
     await pressButton(page, /^الوالدة/);
-    await getText(page, pick('Try again', 'أعد المحاولة')).waitFor();
+    await getText(page, selectText('Try again', 'أعد المحاولة')).waitFor();
     server.biller.outcome = 'success';
   },
 });
 defineScreen('bills-saved-number', {
   as: 'regular',
   path: '/bills',
-  prepare: ({ page, pick }) => pressButton(page, pick('Edit الوالدة', 'تعديل الوالدة')),
+  prepare: ({ page, selectText }) => pressButton(page, selectText('Edit الوالدة', 'تعديل الوالدة')),
 });
 for (const status of ['completed', 'pending', 'failed']) {
   defineScreen(`bill-receipt-${status}`, {
@@ -59,7 +59,7 @@ defineScreen('exchange-amount', { as: 'regular', path: '/exchange?from=SAR&amoun
 defineScreen('exchange-quote', {
   as: 'regular',
   path: '/exchange?from=USD&to=SAR&amount=25000',
-  prepare: ({ page, pick }) => pressButton(page, pick('Continue', 'متابعة')),
+  prepare: ({ page, selectText }) => pressButton(page, selectText('Continue', 'متابعة')),
 });
 defineScreen('exchange-receipt', { as: 'regular', path: findReceiptPath('exchange', 'exchange') });
 

@@ -93,7 +93,7 @@ async function saveContactSheet(name, images, across) {
  *
  * - `as`: a test account's name, or a function of `{ server, people }` that returns an account.
  * - `path`: the route, or a function of `{ server, people, account }` that returns it.
- * - `prepare`: takes the page to the state to capture. `pick(english, arabic)` selects a label.
+ * - `prepare`: takes the page to the state to capture. `selectText(english, arabic)` selects a label.
  * - `state`: `offline` or `error` makes every API call fail in that way.
  * - `wide`: also captures a desktop window.
  */
@@ -117,7 +117,7 @@ export function defineScreen(name, { as, path, prepare, state, wide }) {
         ...sample,
         account,
         page,
-        pick: (english, arabic) => (language === 'ar' ? arabic : english),
+        selectText: (english, arabic) => (language === 'ar' ? arabic : english),
       });
 
       for (const width of PHONE_WIDTHS)

@@ -21,14 +21,14 @@ async function listCaseIds(operator) {
   return (await operator.call(cashApprovalsQueue.list)).items.map((item) => item.id);
 }
 
-async function chooseBranch({ page, pick }) {
-  await pressButton(page, pick(/^Branch/, /^الفرع/));
-  await pressButton(page, pick(/Al Zubairi/, /الزبيري/));
+async function chooseBranch({ page, selectText }) {
+  await pressButton(page, selectText(/^Branch/, /^الفرع/));
+  await pressButton(page, selectText(/Al Zubairi/, /الزبيري/));
 }
 
-async function continueAtBranch({ page, pick }) {
-  await pressButton(page, pick('Continue', 'متابعة'));
-  await chooseBranch({ page, pick });
+async function continueAtBranch({ page, selectText }) {
+  await pressButton(page, selectText('Continue', 'متابعة'));
+  await chooseBranch({ page, selectText });
 }
 
 async function getPartnerPath({ account }) {
@@ -46,7 +46,7 @@ defineScreen('cash-add-money', { as: 'regular', path: '/cash' });
 defineScreen('cash-withdraw', {
   as: 'regular',
   path: '/cash/withdraw',
-  prepare: ({ page, pick }) => getField(page, pick('Amount', 'المبلغ')).fill('25,000'),
+  prepare: ({ page, selectText }) => getField(page, selectText('Amount', 'المبلغ')).fill('25,000'),
 });
 defineScreen('cash-voucher', {
   as: 'regular',
@@ -72,9 +72,9 @@ defineScreen('cash-desk-deposit', {
   as: 'operator',
   path: ({ people }) =>
     `/admin/cash-desk/deposit?phone=${encodeURIComponent(people.regular.phone)}`,
-  async prepare({ page, pick }) {
-    await continueAtBranch({ page, pick });
-    await getField(page, pick('Amount', 'المبلغ')).fill('1,500,000');
+  async prepare({ page, selectText }) {
+    await continueAtBranch({ page, selectText });
+    await getField(page, selectText('Amount', 'المبلغ')).fill('1,500,000');
   },
 });
 defineScreen('cash-desk-code', {
@@ -120,20 +120,21 @@ defineScreen('books-partner-account', { as: 'operator', path: getPartnerPath });
 defineScreen('books-settlement', {
   as: 'operator',
   path: getPartnerPath,
-  prepare: ({ page, pick }) => pressButton(page, pick('Record a settlement', 'تسجيل تسوية')),
+  prepare: ({ page, selectText }) =>
+    pressButton(page, selectText('Record a settlement', 'تسجيل تسوية')),
 });
 defineScreen('books-difference', {
   as: 'operator',
   path: '/admin/books?report=checks',
-  async prepare({ server, account, page, pick }) {
+  async prepare({ server, account, page, selectText }) {
     const addToBalance = (amount) =>
       server.context.db.$client.query(
         `update wallets set balance = balance + $1 where user_id = $2 and currency = 'YER'`,
         [amount, account.id]
       );
     await addToBalance(700);
-    await pressButton(page, pick('Check now', 'افحص الآن'));
-    await getText(page, pick('The check has started', 'بدأ الفحص')).waitFor();
+    await pressButton(page, selectText('Check now', 'افحص الآن'));
+    await getText(page, selectText('The check has started', 'بدأ الفحص')).waitFor();
     await waitForJobs(server);
     await addToBalance(-700);
     await page.reload();
@@ -142,8 +143,8 @@ defineScreen('books-difference', {
 defineScreen('statement-long-values', {
   as: createWealthyAccount,
   path: '/statement',
-  async prepare({ page, pick }) {
-    await pressButton(page, pick(/^Period/, /^الفترة/));
-    await pressButton(page, pick('Other dates', 'فترة أخرى'));
+  async prepare({ page, selectText }) {
+    await pressButton(page, selectText(/^Period/, /^الفترة/));
+    await pressButton(page, selectText('Other dates', 'فترة أخرى'));
   },
 });

@@ -58,24 +58,25 @@ defineScreen('store-no-matches', {
 });
 defineScreen('store-filters', {
   path: '/store',
-  prepare: ({ page, pick }) => pressButton(page, pick('Sort and filter', 'الترتيب والتصفية')),
+  prepare: ({ page, selectText }) =>
+    pressButton(page, selectText('Sort and filter', 'الترتيب والتصفية')),
 });
 defineScreen('product', { as: 'regular', path: getProductPath, wide: true });
 defineScreen('product-end', {
   path: getProductPath,
-  async prepare({ page, pick }) {
-    await getText(page, pick('More from this shop', 'المزيد من هذا المتجر')).waitFor();
+  async prepare({ page, selectText }) {
+    await getText(page, selectText('More from this shop', 'المزيد من هذا المتجر')).waitFor();
     await getButton(
       page,
-      pick('Report this product', 'الإبلاغ عن هذا المنتج')
+      selectText('Report this product', 'الإبلاغ عن هذا المنتج')
     ).scrollIntoViewIfNeeded();
   },
 });
 defineScreen('product-report', {
   as: 'regular',
   path: getProductPath,
-  prepare: ({ page, pick }) =>
-    pressButton(page, pick('Report this product', 'الإبلاغ عن هذا المنتج')),
+  prepare: ({ page, selectText }) =>
+    pressButton(page, selectText('Report this product', 'الإبلاغ عن هذا المنتج')),
 });
 defineScreen('product-missing', { path: '/products/missing' });
 defineScreen('product-reviews', {
@@ -102,9 +103,9 @@ defineScreen('shop-apply', { as: 'subscriber', path: '/shop/apply' });
 defineScreen('shop-apply-pickup', {
   as: 'subscriber',
   path: '/shop/apply',
-  async prepare({ page, pick }) {
-    await getField(page, pick('Shop name', 'اسم المتجر')).fill('بيت البن');
-    await pressButton(page, pick('Continue', 'متابعة'));
+  async prepare({ page, selectText }) {
+    await getField(page, selectText('Shop name', 'اسم المتجر')).fill('بيت البن');
+    await pressButton(page, selectText('Continue', 'متابعة'));
   },
 });
 defineScreen('shop-apply-pending', {
@@ -120,7 +121,7 @@ defineScreen('shop-products', { as: 'trader', path: '/shop/products' });
 defineScreen('shop-product-new', {
   as: 'trader',
   path: '/shop/products/new',
-  prepare: ({ page, pick }) => pressButton(page, pick('Publish product', 'نشر المنتج')),
+  prepare: ({ page, selectText }) => pressButton(page, selectText('Publish product', 'نشر المنتج')),
 });
 defineScreen('shop-product-edit', {
   as: 'trader',

@@ -9,9 +9,9 @@ import { listJobs } from '../harness/delivery';
 import { defineScreen } from './capture';
 
 function pressInOrder(...labels) {
-  return async ({ page, pick }) => {
+  return async ({ page, selectText }) => {
     for (const [english, arabic] of labels)
-      await getButton(page, pick(english, arabic)).first().click();
+      await getButton(page, selectText(english, arabic)).first().click();
   };
 }
 
@@ -50,20 +50,23 @@ defineScreen('courier-jobs', { as: 'courier', path: '/courier' });
 defineScreen('courier-jobs-next', {
   as: 'courier',
   path: '/courier',
-  prepare: ({ page, pick }) =>
-    getButton(page, pick('Area and vehicle', 'منطقة العمل والمركبة')).scrollIntoViewIfNeeded(),
+  prepare: ({ page, selectText }) =>
+    getButton(
+      page,
+      selectText('Area and vehicle', 'منطقة العمل والمركبة')
+    ).scrollIntoViewIfNeeded(),
 });
 defineScreen('courier-jobs-offline', {
   as: 'courier',
   path: '/courier',
-  async prepare({ page, pick }) {
-    await pressButton(page, pick(...DELIVER));
+  async prepare({ page, selectText }) {
+    await pressButton(page, selectText(...DELIVER));
     await page.route(
       (url) => !url.pathname.startsWith('/app'),
       (route) => route.abort()
     );
-    await pressButton(page.getByRole('dialog'), pick(...DELIVER));
-    await pressButton(page, pick('Picked up', 'استلمت الطرد'));
+    await pressButton(page.getByRole('dialog'), selectText(...DELIVER));
+    await pressButton(page, selectText('Picked up', 'استلمت الطرد'));
   },
 });
 defineScreen('courier-cash-delivery', {

@@ -50,8 +50,8 @@ function createDeliveredOrder({ server, people: { regular: buyer, trader, courie
 }
 
 function scrollToText(english, arabic) {
-  return ({ page, pick }) =>
-    getText(page, pick(english, arabic)).evaluate((element) => element.scrollIntoView());
+  return ({ page, selectText }) =>
+    getText(page, selectText(english, arabic)).evaluate((element) => element.scrollIntoView());
 }
 
 defineScreen('cart-empty', { path: '/cart' });
@@ -66,9 +66,9 @@ defineScreen('addresses', { as: 'regular', path: '/addresses' });
 defineScreen('address-form', {
   as: 'regular',
   path: '/addresses',
-  async prepare({ page, pick }) {
-    await pressButton(page, pick('Add an address', 'إضافة عنوان'));
-    await pressButton(page, pick('Save address', 'حفظ العنوان'));
+  async prepare({ page, selectText }) {
+    await pressButton(page, selectText('Add an address', 'إضافة عنوان'));
+    await pressButton(page, selectText('Save address', 'حفظ العنوان'));
   },
 });
 defineScreen('orders', { as: 'regular', path: '/orders' });
@@ -122,10 +122,12 @@ defineScreen('shop-dashboard-debt', {
 defineScreen('checkout-placed', {
   as: 'regular',
   path: '/checkout',
-  async prepare({ server, page, pick }) {
+  async prepare({ server, page, selectText }) {
     await fillCart({ server, page });
-    await page.getByRole('radio', { name: pick('Cash on delivery', 'الدفع عند الاستلام') }).click();
-    await pressButton(page, pick(/Place order/, /تأكيد الطلب/));
+    await page
+      .getByRole('radio', { name: selectText('Cash on delivery', 'الدفع عند الاستلام') })
+      .click();
+    await pressButton(page, selectText(/Place order/, /تأكيد الطلب/));
     await page.waitForURL(/submissionId/);
   },
 });

@@ -39,7 +39,7 @@ async function createLargeSender({ server }) {
   return account;
 }
 
-const pressContinue = ({ page, pick }) => pressButton(page, pick('Continue', 'متابعة'));
+const pressContinue = ({ page, selectText }) => pressButton(page, selectText('Continue', 'متابعة'));
 
 defineScreen('send-destination', { as: 'regular', path: '/send' });
 defineScreen('send-receiver', { as: 'regular', path: '/send', prepare: pressContinue });
@@ -50,8 +50,8 @@ defineScreen('send-review', { as: 'regular', path: getRepeatPath, prepare: press
 defineRemittanceScreen('remittance-available', { status: 'available' });
 defineRemittanceScreen('remittance-paid', { status: 'paid', direction: 'sent', channel: 'own' });
 defineRemittanceScreen('remittance-cancelled', { status: 'cancelled' });
-defineRemittanceScreen('remittance-tracking', { status: 'sent' }, ({ page, pick }) =>
-  getButton(page, pick('Do it again', 'كرّر العملية')).scrollIntoViewIfNeeded()
+defineRemittanceScreen('remittance-tracking', { status: 'sent' }, ({ page, selectText }) =>
+  getButton(page, selectText('Do it again', 'كرّر العملية')).scrollIntoViewIfNeeded()
 );
 defineScreen('remittance-incoming', {
   as: 'regular',
@@ -68,10 +68,10 @@ defineScreen('receive-voucher', {
     const { items } = await people.regular.call(remittanceEndpoints.listIncoming);
     return `/receive?code=${items[0].trackingCode}`;
   },
-  async prepare({ page, pick, people }) {
-    await getField(page, pick('Sender’s name', 'اسم المرسل')).fill(people.abroad.fullName);
-    await pressButton(page, pick('Collect', 'استلم الحوالة'));
-    await getButton(page, pick('Done', 'تم')).waitFor();
+  async prepare({ page, selectText, people }) {
+    await getField(page, selectText('Sender’s name', 'اسم المرسل')).fill(people.abroad.fullName);
+    await pressButton(page, selectText('Collect', 'استلم الحوالة'));
+    await getButton(page, selectText('Done', 'تم')).waitFor();
   },
 });
 
@@ -97,14 +97,14 @@ defineScreen('admin-inbound-form', { as: 'operator', path: `${QUEUE_PATH}/new` }
 defineScreen('admin-inbound-import', {
   as: 'operator',
   path: `${QUEUE_PATH}/import`,
-  async prepare({ page, pick }) {
+  async prepare({ page, selectText }) {
     const sheet = [
       'Reference,Sender,Receiver,Phone,Amount,Currency',
       'BN-1,علي أحمد العمري,آمنة محمد العمري,712345601,500,SAR',
       'BN-2,علي أحمد العمري,سعيد محمد العمري,7123,300,ريال',
     ].join('\n');
-    await pressButton(page, pick('Al Bun Exchange', 'البُن للصرافة'));
-    await chooseFile(page, pick('Choose a file', 'اختر ملفاً'), Buffer.from(sheet), {
+    await pressButton(page, selectText('Al Bun Exchange', 'البُن للصرافة'));
+    await chooseFile(page, selectText('Choose a file', 'اختر ملفاً'), Buffer.from(sheet), {
       name: 'today.csv',
       mimeType: 'text/csv',
     });

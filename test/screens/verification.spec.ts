@@ -33,15 +33,19 @@ function createApplicantToRedo(item) {
   };
 }
 
-async function startRedo({ page, pick }) {
-  await pressButton(page, pick('Redo this item', 'أعد هذا البند'));
+async function startRedo({ page, selectText }) {
+  await pressButton(page, selectText('Redo this item', 'أعد هذا البند'));
   await page.getByRole('img', { name: /^(Step|الخطوة) 1/ }).waitFor();
 }
 
-async function previewPhoto({ page, pick }) {
-  await startRedo({ page, pick });
-  await chooseFile(page, pick('Choose from gallery', 'اختر من المعرض'), await drawIdCard('5172'));
-  await getButton(page, pick('Use this photo', 'اعتمد هذه الصورة')).waitFor();
+async function previewPhoto({ page, selectText }) {
+  await startRedo({ page, selectText });
+  await chooseFile(
+    page,
+    selectText('Choose from gallery', 'اختر من المعرض'),
+    await drawIdCard('5172')
+  );
+  await getButton(page, selectText('Use this photo', 'اعتمد هذه الصورة')).waitFor();
 }
 
 function buildCasePath(queue, q) {
@@ -70,10 +74,10 @@ defineScreen('verification-photo', {
 defineScreen('verification-review', {
   as: createApplicantToRedo('document'),
   path,
-  async prepare({ page, pick }) {
-    await startRedo({ page, pick });
-    await pressButton(page, pick('Continue', 'متابعة'));
-    await getButton(page, pick('Send for review', 'أرسل للمراجعة')).waitFor();
+  async prepare({ page, selectText }) {
+    await startRedo({ page, selectText });
+    await pressButton(page, selectText('Continue', 'متابعة'));
+    await getButton(page, selectText('Send for review', 'أرسل للمراجعة')).waitFor();
   },
 });
 
@@ -112,8 +116,8 @@ defineScreen('admin-kyc-case', {
 defineScreen('admin-kyc-zoom', {
   as: 'operator',
   path: buildCasePath(kycQueue, 'سمية'),
-  prepare: ({ page, pick }) =>
-    pressButton(page, pick('Enlarge: Front of the ID', 'تكبير: الوجه الأمامي للهوية')),
+  prepare: ({ page, selectText }) =>
+    pressButton(page, selectText('Enlarge: Front of the ID', 'تكبير: الوجه الأمامي للهوية')),
 });
 defineScreen('admin-recovery-case', {
   as: 'operator',

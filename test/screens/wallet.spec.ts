@@ -14,10 +14,12 @@ defineScreen('welcome', { path: '/welcome' });
 defineScreen('sign-in', { path: '/sign-in' });
 defineScreen('sign-in-code', {
   path: '/sign-in',
-  async prepare({ page, pick }) {
-    await getField(page, pick('Phone number', 'رقم الهاتف')).fill(pick('711000001', '711000002'));
-    await pressButton(page, pick('Send code', 'أرسل الرمز'));
-    await getField(page, pick('Verification code', 'رمز التحقق')).first().fill('48');
+  async prepare({ page, selectText }) {
+    await getField(page, selectText('Phone number', 'رقم الهاتف')).fill(
+      selectText('711000001', '711000002')
+    );
+    await pressButton(page, selectText('Send code', 'أرسل الرمز'));
+    await getField(page, selectText('Verification code', 'رمز التحقق')).first().fill('48');
   },
 });
 defineScreen('home', { as: 'regular', path: '/' });
@@ -43,9 +45,9 @@ defineScreen('transfer-amount', { as: 'regular', path: transferPath });
 defineScreen('transfer-pin', {
   as: 'regular',
   path: transferPath,
-  async prepare({ page, pick }) {
-    await getField(page, pick('Amount', 'المبلغ')).waitFor();
-    await pressButton(page, pick('Continue', 'متابعة'));
+  async prepare({ page, selectText }) {
+    await getField(page, selectText('Amount', 'المبلغ')).waitFor();
+    await pressButton(page, selectText('Continue', 'متابعة'));
     await page.keyboard.type('2580');
   },
 });

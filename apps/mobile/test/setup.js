@@ -1,5 +1,3 @@
-/* global jest */
-
 // The presets have no native code. Each library's own mock replaces it where one is published.
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock')
