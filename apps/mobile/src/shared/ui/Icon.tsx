@@ -79,9 +79,10 @@ export function IconButton({
   disabled,
   ...props
 }: IconButtonProps): ReactNode {
+  const countLabel = count > 99 ? '99+' : count;
   return (
     <Touchable
-      aria-label={count > 0 ? `${label} (${count})` : label}
+      aria-label={count > 0 ? `${label} (${countLabel})` : label}
       disabled={disabled}
       onPress={onPress}
       className={clsx(
@@ -98,7 +99,7 @@ export function IconButton({
             tone="white"
             align="center"
             maxFontSizeMultiplier={1}>
-            {count > 99 ? '99+' : count}
+            {countLabel}
           </Text>
         </View>
       )}
