@@ -5,8 +5,6 @@ import { getLaunchOptions } from './dev/browser/chromium.ts';
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
-  // A test that passes only on its retry is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 15_000 },

@@ -85,8 +85,11 @@ for (const [language, languageName] of Object.entries({ en: 'English', ar: 'Arab
     await pressButton(traderPage, selectText('Mark ready', 'جاهز للتوصيل'));
     await expect(getText(traderPage, selectText('Ready · 1', 'جاهزة · 1'))).toBeVisible();
 
-    // The header's button can be covered by the toast that announces the ready order.
-    await buyerPage.goto('./orders');
+    // The toast covers the header, so it must have passed before a header button is pressed.
+    const readyToast = getText(buyerPage, selectText('ready for the courier', 'ينتظر المندوب'));
+    await readyToast.waitFor();
+    await expect(readyToast).toBeHidden();
+    await pressButton(buyerPage, selectText('My orders', 'طلباتي'));
     await pressButton(buyerPage, /13,000/);
     await expect(
       getText(buyerPage, selectText('Your order is ready to go', 'طلبك جاهز للتوصيل'))
