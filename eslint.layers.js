@@ -44,12 +44,6 @@ const appPolicies = APP_LAYERS.map((layer, index) => ({
   },
 }));
 
-/** A view with several pages has no index, which would put all of them in the first web script. */
-const pagePolicy = {
-  from: { element: { type: 'app' } },
-  allow: { to: { element: { type: 'view', fileInternalPath: 'ui/*{Page,Pages}.tsx' } } },
-};
-
 const modulePolicies = SERVER_LAYERS.slice(0, -1).map((names, index) => ({
   from: { element: { type: 'module', captured: { name: names } } },
   allow: {
@@ -97,7 +91,6 @@ export default {
         policies: [
           { allow: { to: { element: { type: 'contracts' } } } },
           ...appPolicies,
-          pagePolicy,
           ...modulePolicies,
           ...serverPolicies,
         ],

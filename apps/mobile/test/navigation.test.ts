@@ -29,4 +29,13 @@ if (Platform.OS === 'android') {
 
     expect(screen.getByLabelText('Step 1 of 2')).toBeOnTheScreen();
   });
+
+  it('goes to Home on the back button of a screen that a link opened', async () => {
+    await renderApp('/rates', { as: 'regular' });
+
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    await waitForRequests();
+
+    expect(screen.getByText('Recent activity')).toBeOnTheScreen();
+  });
 }

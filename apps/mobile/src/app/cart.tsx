@@ -1,2 +1,2 @@
-export { CartPage as default } from '~/view/checkout/ui/CartPage';
+export { CartPage as default } from '~/view/cart';
 export { ErrorBoundary } from '~/widget/access';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { FavouritesPage } from '~/view/store/ui/FavouritesPage';
+import { FavouritesPage } from '~/view/favourites';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,2 +1,2 @@
-export { StorePage as default } from '~/view/store/ui/StorePage';
+export { StorePage as default } from '~/view/store';
 export { ErrorBoundary } from '~/widget/access';

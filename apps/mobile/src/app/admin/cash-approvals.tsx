@@ -1,2 +1,2 @@
-export { CashApprovalsPage as default } from '~/view/admin-cash-desk/ui/CashApprovalsPage';
+export { CashApprovalsPage as default } from '~/view/admin-cash-approvals';
 export { ErrorBoundary } from '~/widget/access';

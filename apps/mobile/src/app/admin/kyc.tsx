@@ -1,2 +1,2 @@
-export { AdminKycPage as default } from '~/view/admin-kyc/ui/AdminKycPage';
+export { AdminKycPage as default } from '~/view/admin-kyc';
 export { ErrorBoundary } from '~/widget/access';

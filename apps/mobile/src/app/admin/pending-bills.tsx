@@ -1,2 +1,2 @@
-export { AdminPendingBillsPage as default } from '~/view/admin-billing/ui/AdminPendingBillsPage';
+export { AdminPendingBillsPage as default } from '~/view/admin-pending-bills';
 export { ErrorBoundary } from '~/widget/access';

@@ -1,2 +1,2 @@
-export { AdminRecoveriesPage as default } from '~/view/admin-kyc/ui/AdminRecoveriesPage';
+export { AdminRecoveriesPage as default } from '~/view/admin-recoveries';
 export { ErrorBoundary } from '~/widget/access';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { AdPage } from '~/view/ads/ui/AdPage';
+import { AdPage } from '~/view/ad';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { AdsPage } from '~/view/ads/ui/AdsPage';
+import { AdsPage } from '~/view/ads';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { BillReceiptPage } from '~/view/bill-receipt/ui/BillReceiptPage';
+import { BillReceiptPage } from '~/view/bill-receipt';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { preloadRoute } from '~/shared/lib';
-import { BillsPage } from '~/view/bills/ui/BillsPage';
+import { BillsPage } from '~/view/bills';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { BundleReceiptPage } from '~/view/bill-receipt/ui/BundleReceiptPage';
+import { BundleReceiptPage } from '~/view/bill-receipt';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { preloadRoute } from '~/shared/lib';
-import { BundlesPage } from '~/view/bills/ui/BundlesPage';
+import { BundlesPage } from '~/view/bundles';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { CashReceiptPage } from '~/view/cash/ui/CashReceiptPage';
+import { CashReceiptPage } from '~/view/cash-receipt';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

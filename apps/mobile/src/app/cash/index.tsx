@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { AddMoneyPage } from '~/view/cash/ui/AddMoneyPage';
+import { AddMoneyPage } from '~/view/add-money';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

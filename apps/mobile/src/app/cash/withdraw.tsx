@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { preloadRoute } from '~/shared/lib';
-import { WithdrawPage } from '~/view/cash/ui/WithdrawPage';
+import { WithdrawPage } from '~/view/withdraw';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { OrderPlacedPage } from '~/view/checkout/ui/OrderPlacedPage';
+import { OrderPlacedPage } from '~/view/order-placed';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { preloadRoute } from '~/shared/lib';
-import { CheckoutPage } from '~/view/checkout/ui/CheckoutPage';
+import { CheckoutPage } from '~/view/checkout';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

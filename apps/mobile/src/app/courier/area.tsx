@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { WorkAreaPage } from '~/view/courier/ui/WorkAreaPage';
+import { WorkAreaPage } from '~/view/courier-work-area';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

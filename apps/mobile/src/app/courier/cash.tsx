@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { preloadRoute } from '~/shared/lib';
-import { CourierCashPage } from '~/view/courier-cash/ui/CourierCashPage';
+import { CourierCashPage } from '~/view/courier-cash';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

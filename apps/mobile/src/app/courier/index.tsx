@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { CourierPage } from '~/view/courier/ui/CourierPage';
+import { CourierPage } from '~/view/courier';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { JobPage } from '~/view/courier/ui/JobPage';
+import { JobPage } from '~/view/courier-job';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

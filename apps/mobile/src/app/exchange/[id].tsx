@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ExchangeReceiptPage } from '~/view/exchange/ui/ExchangeReceiptPage';
+import { ExchangeReceiptPage } from '~/view/exchange-receipt';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { preloadRoute } from '~/shared/lib';
-import { ExchangePage } from '~/view/exchange/ui/ExchangePage';
+import { ExchangePage } from '~/view/exchange';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

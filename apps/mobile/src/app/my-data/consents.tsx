@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ConsentsPage } from '~/view/my-data/ui/ConsentsPage';
+import { ConsentsPage } from '~/view/consents';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { PersonalDetailsPage } from '~/view/my-data/ui/PersonalDetailsPage';
+import { PersonalDetailsPage } from '~/view/personal-details';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { DevicesPage } from '~/view/my-data/ui/DevicesPage';
+import { DevicesPage } from '~/view/devices';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { PrivateFilesPage } from '~/view/my-data/ui/PrivateFilesPage';
+import { PrivateFilesPage } from '~/view/private-files';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

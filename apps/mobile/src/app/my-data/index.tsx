@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { MyDataPage } from '~/view/my-data/ui/MyDataPage';
+import { MyDataPage } from '~/view/my-data';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

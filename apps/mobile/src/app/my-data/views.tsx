@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { DocumentViewsPage } from '~/view/my-data/ui/DocumentViewsPage';
+import { DocumentViewsPage } from '~/view/document-views';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

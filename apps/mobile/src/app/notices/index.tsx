@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { NoticesPage } from '~/view/notices/ui/NoticesPage';
+import { NoticesPage } from '~/view/notices';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

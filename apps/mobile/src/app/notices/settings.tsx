@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { NoticeSettingsPage } from '~/view/notices/ui/NoticeSettingsPage';
+import { NoticeSettingsPage } from '~/view/notice-settings';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ShopApplicationPage } from '~/view/shop-profile/ui/ShopApplicationPage';
+import { ShopApplicationPage } from '~/view/shop-application';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ShopDashboardPage } from '~/view/shop-dashboard/ui/ShopDashboardPage';
+import { ShopDashboardPage } from '~/view/shop-dashboard';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

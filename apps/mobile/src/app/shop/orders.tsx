@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ShopOrdersPage } from '~/view/shop-dashboard/ui/ShopOrdersPage';
+import { ShopOrdersPage } from '~/view/shop-orders';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ShopSalesPage } from '~/view/shop-dashboard/ui/ShopSalesPage';
+import { ShopSalesPage } from '~/view/shop-sales';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ShopSettingsPage } from '~/view/shop-profile/ui/ShopSettingsPage';
+import { ShopSettingsPage } from '~/view/shop-settings';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

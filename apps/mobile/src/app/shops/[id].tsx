@@ -1,2 +1,2 @@
-export { ShopPage as default } from '~/view/store/ui/ShopPage';
+export { ShopPage as default } from '~/view/shop';
 export { ErrorBoundary } from '~/widget/access';

@@ -2,5 +2,6 @@ export { useBooksMessages } from './model/messages';
 export { getPresetPeriod, useToday } from './model/periods';
 export { type Figure, FiguresCard } from './ui/FiguresCard';
 export { LedgerCheckRow } from './ui/LedgerCheckRow';
+export { PartnerBalances } from './ui/PartnerBalances';
 export { PeriodField } from './ui/PeriodField';
 export { ReportDateField } from './ui/ReportDateField';

@@ -1,4 +1,5 @@
 export { cacheOrder, useOrder, useOrderRefunds, useOrderUpdate } from './api/orders';
+export { getCheckoutInput } from './model/getCheckoutInput';
 export { useOrderMessages } from './model/messages';
 export { OrderCard } from './ui/OrderCard';
 export { OrderLineRow } from './ui/OrderLineRow';

@@ -14,9 +14,8 @@ interface FormLoaderProps<Data> {
 
 /** Waits for a fresh reply before it mounts a form, because saving cached values would undo newer ones. */
 export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Data>): ReactNode {
-  const [cachedUpdatedAt] = useState(query.dataUpdatedAt);
-  if (query.data !== undefined && query.dataUpdatedAt > cachedUpdatedAt)
-    return children(query.data);
+  const [mountedAt] = useState(Date.now);
+  if (query.data !== undefined && query.dataUpdatedAt >= mountedAt) return children(query.data);
   return (
     <Screen title={title}>
       <QueryView query={{ data: undefined, error: query.error, refetch: query.refetch }} />

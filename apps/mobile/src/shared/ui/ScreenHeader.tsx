@@ -8,7 +8,7 @@ import { goBack, useAndroidBack } from '~/shared/lib';
 import { IconButton } from './Icon';
 import { useCommonMessages } from './messages';
 import { Text } from './Text';
-import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { useLeaveGuard, useUnsavedInput } from './unsavedInput';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -30,16 +30,14 @@ export function ScreenHeader({
   hasUnsavedInput = false,
 }: ScreenHeaderProps): ReactNode {
   const common = useCommonMessages();
-  const confirmDiscard = useDiscardConfirmation();
+  const guardLeave = useLeaveGuard();
   const navigation = useNavigation();
   const isBackIntercepted = onBack !== undefined || hasUnsavedInput;
+  const handleBack = onBack ?? ((): void => void guardLeave(goBack));
 
-  async function handleBack(): Promise<void> {
-    if (onBack) return onBack();
-    if (!hasUnsavedInput || (await confirmDiscard())) goBack();
-  }
-
-  useAndroidBack(useIsFocused() && isBackIntercepted, () => void handleBack());
+  useUnsavedInput(hasUnsavedInput);
+  // Android would otherwise exit from a screen that a link opened.
+  useAndroidBack(useIsFocused() && (isBackIntercepted || !topLevel), handleBack);
   useEffect(() => {
     navigation.setOptions({ gestureEnabled: !isBackIntercepted });
   }, [navigation, isBackIntercepted]);

@@ -36,4 +36,5 @@ export { TextField, type TextFieldProps } from './TextField';
 export { Timeline, type TimelineStep } from './Timeline';
 export { showToast, ToastHost } from './toast';
 export { Touchable } from './Touchable';
+export { useLeaveGuard, useUnsavedInput } from './unsavedInput';
 export { useDiscardConfirmation } from './useDiscardConfirmation';

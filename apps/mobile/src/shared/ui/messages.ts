@@ -36,6 +36,7 @@ export const useCommonMessages = defineMessages({
 
 export const useControlMessages = defineMessages({
   loading: { en: 'Loading', ar: 'جارٍ التحميل' },
+  open: { en: 'Open', ar: 'فتح' },
   step: { en: 'Step {{step}} of {{total}}', ar: 'الخطوة {{step}} من {{total}}' },
   deleteDigit: { en: 'Delete last digit', ar: 'حذف آخر رقم' },
   digitsEntered: { en: 'Digits entered: {{length}}', ar: 'عدد الأرقام المدخلة: {{length}}' },

@@ -1,40 +1,72 @@
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastProps } from 'react-native-toast-message';
 
+import { Entrance } from './Entrance';
+import { useControlMessages } from './messages';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const DURATION_MS = 3000;
+const HEADER_HEIGHT = 68;
+/** The library's own animation would slide the toast across the header's buttons. */
+const NO_ANIMATION: ToastProps['animationConfig'] = { type: 'timing', duration: 0 };
 
-let latestToast: { params: ToastShowParams; expiresAt: number } | undefined;
+interface ToastContent {
+  message: string;
+  onOpen?: () => void;
+}
+
+let latestToast: { content: ToastContent; expiresAt: number } | undefined;
+
+/** Only the button takes a tap. Any other tap reaches the screen below. */
+function ToastBar({ message, onOpen }: ToastContent): ReactNode {
+  const t = useControlMessages();
+
+  function handleOpen(): void {
+    latestToast = undefined;
+    Toast.hide();
+    onOpen?.();
+  }
+
+  return (
+    <Entrance offsetY={-8} pointerEvents="box-none">
+      <View
+        role="status"
+        aria-live="polite"
+        pointerEvents="box-none"
+        className="mx-5 max-w-md flex-row items-center rounded-2xl bg-ink-900">
+        <View pointerEvents="none" className="shrink px-5 py-3">
+          <Text variant="small" weight="semibold" tone="white">
+            {message}
+          </Text>
+        </View>
+        {onOpen && (
+          <Touchable onPress={handleOpen} className="min-h-11 justify-center pe-5 ps-1">
+            <Text variant="label" tone="mint">
+              {t('open')}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </Entrance>
+  );
+}
 
 const config: ToastConfig = {
-  success: ({ text1, isVisible, onPress }) =>
-    isVisible && (
-      <View role="status" aria-live="polite" className="mx-5 max-w-md rounded-2xl bg-ink-900">
-        <Text
-          variant="small"
-          weight="semibold"
-          tone="white"
-          align="center"
-          onPress={onPress}
-          className="px-5 py-3">
-          {text1}
-        </Text>
-      </View>
-    ),
+  success: ({ isVisible, props }) => isVisible && <ToastBar {...(props as ToastContent)} />,
 };
 
 function showLatestToast(): void {
   if (!latestToast) return;
   const remainingMs = latestToast.expiresAt - Date.now();
-  if (remainingMs > 0) Toast.show({ ...latestToast.params, visibilityTime: remainingMs });
+  if (remainingMs > 0) Toast.show({ props: latestToast.content, visibilityTime: remainingMs });
 }
 
 /** Confirms an action briefly. A failure belongs beside its cause, in an `ErrorBanner`. */
-export function showToast(message: string, onPress = (): void => Toast.hide()): void {
-  latestToast = { params: { text1: message, onPress }, expiresAt: Date.now() + DURATION_MS };
+export function showToast(message: string, onOpen?: () => void): void {
+  latestToast = { content: { message, onOpen }, expiresAt: Date.now() + DURATION_MS };
   showLatestToast();
 }
 
@@ -42,5 +74,12 @@ export function showToast(message: string, onPress = (): void => Toast.hide()): 
 export function ToastHost(): ReactNode {
   // When an overlay closes, its toast moves to the host below.
   useEffect(() => showLatestToast, []);
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + 12} />;
+  return (
+    <Toast
+      config={config}
+      animationConfig={NO_ANIMATION}
+      swipeable={false}
+      topOffset={useSafeAreaInsets().top + HEADER_HEIGHT}
+    />
+  );
 }

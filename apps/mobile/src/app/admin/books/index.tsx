@@ -1,2 +1,2 @@
-export { AdminBooksPage as default } from '~/view/admin-books/ui/AdminBooksPage';
+export { AdminBooksPage as default } from '~/view/admin-books';
 export { ErrorBoundary } from '~/widget/access';

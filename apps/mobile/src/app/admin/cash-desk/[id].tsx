@@ -1,2 +1,2 @@
-export { TellerReceiptPage as default } from '~/view/admin-cash-desk/ui/TellerReceiptPage';
+export { TellerReceiptPage as default } from '~/view/admin-teller-receipt';
 export { ErrorBoundary } from '~/widget/access';

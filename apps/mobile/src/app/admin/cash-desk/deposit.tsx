@@ -1,2 +1,2 @@
-export { DepositPage as default } from '~/view/admin-cash-desk/ui/DepositPage';
+export { DepositPage as default } from '~/view/admin-deposit';
 export { ErrorBoundary } from '~/widget/access';

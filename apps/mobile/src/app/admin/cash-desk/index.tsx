@@ -1,2 +1,2 @@
-export { CashDeskPage as default } from '~/view/admin-cash-desk/ui/CashDeskPage';
+export { CashDeskPage as default } from '~/view/admin-cash-desk';
 export { ErrorBoundary } from '~/widget/access';

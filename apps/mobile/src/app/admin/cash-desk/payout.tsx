@@ -1,2 +1,2 @@
-export { PayoutPage as default } from '~/view/admin-cash-desk/ui/PayoutPage';
+export { PayoutPage as default } from '~/view/admin-payout';
 export { ErrorBoundary } from '~/widget/access';

@@ -1,2 +1,2 @@
-export { TillReportPage as default } from '~/view/admin-cash-desk/ui/TillReportPage';
+export { TillReportPage as default } from '~/view/admin-till-report';
 export { ErrorBoundary } from '~/widget/access';

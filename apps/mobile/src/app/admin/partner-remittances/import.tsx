@@ -1,2 +1,2 @@
-export { InboundImportPage as default } from '~/view/admin-remittances/ui/InboundImportPage';
+export { InboundImportPage as default } from '~/view/admin-inbound-import';
 export { ErrorBoundary } from '~/widget/access';

@@ -1,2 +1,2 @@
-export { InboundListPage as default } from '~/view/admin-remittances/ui/InboundListPage';
+export { InboundListPage as default } from '~/view/admin-inbound';
 export { ErrorBoundary } from '~/widget/access';

@@ -1,2 +1,2 @@
-export { OutboundQueuePage as default } from '~/view/admin-remittances/ui/OutboundQueuePage';
+export { OutboundQueuePage as default } from '~/view/admin-outbound';
 export { ErrorBoundary } from '~/widget/access';

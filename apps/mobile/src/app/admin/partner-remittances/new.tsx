@@ -1,2 +1,2 @@
-export { InboundFormPage as default } from '~/view/admin-remittances/ui/InboundFormPage';
+export { InboundFormPage as default } from '~/view/admin-inbound-form';
 export { ErrorBoundary } from '~/widget/access';

@@ -1,2 +1,2 @@
-export { AdminBundlesPage as default } from '~/view/admin-billing/ui/AdminBundlesPage';
+export { AdminBundlesPage as default } from '~/view/admin-bundles';
 export { ErrorBoundary } from '~/widget/access';

@@ -1,2 +1,2 @@
-export { AdminContactsPage as default } from '~/view/admin-settings/ui/AdminContactsPage';
+export { AdminContactsPage as default } from '~/view/admin-contacts';
 export { ErrorBoundary } from '~/widget/access';

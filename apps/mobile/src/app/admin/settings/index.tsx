@@ -1,2 +1,2 @@
-export { AdminSettingsPage as default } from '~/view/admin-settings/ui/AdminSettingsPage';
+export { AdminSettingsPage as default } from '~/view/admin-settings';
 export { ErrorBoundary } from '~/widget/access';

@@ -1,2 +1,2 @@
-export { AdminProvidersPage as default } from '~/view/admin-billing/ui/AdminProvidersPage';
+export { AdminProvidersPage as default } from '~/view/admin-providers';
 export { ErrorBoundary } from '~/widget/access';

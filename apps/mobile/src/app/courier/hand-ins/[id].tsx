@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { HandInReceiptPage } from '~/view/courier-cash/ui/HandInReceiptPage';
+import { HandInReceiptPage } from '~/view/hand-in-receipt';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

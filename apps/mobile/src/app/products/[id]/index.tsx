@@ -1,2 +1,2 @@
-export { ProductPage as default } from '~/view/product/ui/ProductPage';
+export { ProductPage as default } from '~/view/product';
 export { ErrorBoundary } from '~/widget/access';

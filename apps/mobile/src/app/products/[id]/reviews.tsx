@@ -1,2 +1,2 @@
-export { ProductReviewsPage as default } from '~/view/product/ui/ProductReviewsPage';
+export { ProductReviewsPage as default } from '~/view/product-reviews';
 export { ErrorBoundary } from '~/widget/access';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { EditProductPage } from '~/view/shop-products/ui/ProductFormPages';
+import { EditProductPage } from '~/view/product-form';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { InventoryPage } from '~/view/shop-products/ui/InventoryPage';
+import { InventoryPage } from '~/view/shop-inventory';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ProductSheetPage } from '~/view/shop-products/ui/ProductSheetPage';
+import { ProductSheetPage } from '~/view/product-sheet';
 import { RequireAccess } from '~/widget/access';
 
 export { ErrorBoundary } from '~/widget/access';

@@ -26,3 +26,9 @@ export const useBooksMessages = defineMessages({
   },
   checkedAt: { en: 'Checked: {{time}}', ar: 'وقت الفحص: {{time}}' },
 });
+
+export const useMessages = defineMessages({
+  weOwe: { en: 'We owe', ar: 'لهم عندنا' },
+  theyOwe: { en: 'They owe us', ar: 'لنا عندهم' },
+  settled: { en: 'Nothing is owed', ar: 'لا توجد مستحقات' },
+});

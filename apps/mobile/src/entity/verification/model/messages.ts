@@ -38,4 +38,5 @@ export const useMessages = defineMessages({
   item_requestedHint: { en: 'Everything else is saved', ar: 'بقية بياناتك محفوظة' },
   rejected: { en: 'We could not accept your documents', ar: 'تعذّر قبول وثائقك' },
   rejectedHint: { en: 'You can send them again', ar: 'يمكنك إرسالها من جديد' },
+  spokenDigits: { en: 'Digits to be spoken in the video', ar: 'الأرقام المطلوب نطقها في الفيديو' },
 });

@@ -28,19 +28,6 @@ export const useMessages = defineMessages({
   },
 
   partners: { en: 'Partners', ar: 'الشركاء' },
-  weOwe: { en: 'We owe', ar: 'لهم عندنا' },
-  theyOwe: { en: 'They owe us', ar: 'لنا عندهم' },
-  settled: { en: 'Nothing is owed', ar: 'لا توجد مستحقات' },
-  settlements: { en: 'Settlements', ar: 'التسويات' },
-  recordSettlement: { en: 'Record a settlement', ar: 'تسجيل تسوية' },
-  noSettlements: { en: 'No settlements yet', ar: 'لا توجد تسويات بعد' },
-  noSettlementsHint: {
-    en: 'Record each payment to or from them once it is made.',
-    ar: 'سجّل كل دفعة إليهم أو منهم بعد إتمامها.',
-  },
-  paid: { en: 'Paid to the partner', ar: 'دفعة إلى الشريك' },
-  received: { en: 'Paid by the partner', ar: 'دفعة من الشريك' },
-
   checks: { en: 'Checks', ar: 'الفحص' },
   checksHint: {
     en: 'Every day, each balance is recomputed from its entries, and held money is compared with the open items.',

@@ -5,11 +5,10 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { PartnerBalances } from '~/entity/books';
 import { useEndpointQuery } from '~/shared/api';
 import { QueryView } from '~/shared/query';
 import { Card, ListRow } from '~/shared/ui';
-
-import { PartnerBalances } from './PartnerBalances';
 
 export function PartnerPositions(): ReactNode {
   const query = useEndpointQuery(booksEndpoints.listPartnerPositions, {});

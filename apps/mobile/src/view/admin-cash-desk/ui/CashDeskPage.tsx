@@ -10,10 +10,9 @@ import { TellerBranchField } from '~/entity/branch';
 import { PAYOUT_PATH } from '~/entity/cash-operation';
 import { BACKGROUND_CLASSES } from '~/shared/theme';
 import { AdminScreen, Icon, Text, Touchable } from '~/shared/ui';
+import { OperationList, RequireBranch } from '~/widget/cash-desk';
 
 import { useMessages } from '../model/messages';
-import { OperationList } from './OperationList';
-import { RequireBranch } from './RequireBranch';
 
 const ACTIONS = [
   { name: 'deposit', icon: ArrowDownToLine, tone: 'brand', path: '/admin/cash-desk/deposit' },

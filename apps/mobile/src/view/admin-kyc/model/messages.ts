@@ -35,7 +35,6 @@ export const useMessages = defineMessages({
   },
   expiredDocument: { en: 'This ID has expired', ar: 'هذه الهوية منتهية الصلاحية' },
   previousName: { en: 'Name on the account', ar: 'الاسم الحالي في الحساب' },
-  spokenDigits: { en: 'Digits to be spoken in the video', ar: 'الأرقام المطلوب نطقها في الفيديو' },
   earlierDecisions: { en: 'Earlier decisions', ar: 'القرارات السابقة' },
   approved: { en: 'Approved', ar: 'موافقة' },
   rejected: { en: 'Rejected', ar: 'رفض' },
@@ -48,24 +47,4 @@ export const useMessages = defineMessages({
   },
   sendRequest: { en: 'Send the request', ar: 'أرسل الطلب' },
   requestSent: { en: 'The applicant has been asked', ar: 'أُرسل الطلب إلى العميل' },
-  newVideo: { en: 'New video', ar: 'الفيديو الجديد' },
-  onFile: { en: 'On file', ar: 'ملف العميل' },
-  noFile: {
-    en: 'This account has no identity documents to compare with.',
-    ar: 'لا توجد في هذا الحساب وثائق هوية للمقارنة.',
-  },
-  accountPhone: { en: 'Number on file', ar: 'الرقم المسجّل' },
-  newPhone: { en: 'New number', ar: 'الرقم الجديد' },
-  knownDevice: {
-    en: 'Requested from a device that this account uses',
-    ar: 'الطلب من جهاز يستخدمه هذا الحساب',
-  },
-  unknownDevice: {
-    en: 'Requested from a device that is new to this account',
-    ar: 'الطلب من جهاز جديد على هذا الحساب',
-  },
-  recoveryEffect: {
-    en: 'Approve only if the face matches the file and the digits are right. Every session then ends, and payments wait 24 hours. This view is recorded.',
-    ar: 'وافق فقط إذا طابق الوجه ملف العميل وكانت الأرقام صحيحة. بعدها تنتهي كل الجلسات ويتوقف الدفع 24 ساعة. اطّلاعك مسجَّل.',
-  },
 });

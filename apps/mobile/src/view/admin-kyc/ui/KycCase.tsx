@@ -6,7 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { ApplicationDetails, MediaGrid } from '~/entity/verification';
+import { ApplicationDetails, MediaGrid, SpokenDigitsRow } from '~/entity/verification';
 import { useFormatters, useLanguage } from '~/shared/i18n';
 import {
   Banner,
@@ -21,7 +21,6 @@ import {
 
 import { useMessages } from '../model/messages';
 import { RequestItemSheet } from './RequestItemSheet';
-import { SpokenDigitsRow } from './SpokenDigitsRow';
 
 function EarlierDecisions({ decisions }: { decisions: KycDetails['earlierDecisions'] }): ReactNode {
   const t = useMessages();

@@ -8,7 +8,15 @@ import { ScrollView, View } from 'react-native';
 import { type AdminSection, useAdminSections } from '~/entity/admin-section';
 import { defineMessages } from '~/shared/i18n';
 import { goHome } from '~/shared/lib';
-import { Icon, IconButton, Mark, Text, Touchable, useCommonMessages } from '~/shared/ui';
+import {
+  Icon,
+  IconButton,
+  Mark,
+  Text,
+  Touchable,
+  useCommonMessages,
+  useLeaveGuard,
+} from '~/shared/ui';
 
 const OVERVIEW_PATH = '/admin';
 
@@ -17,17 +25,21 @@ const useMessages = defineMessages({
   myWallet: { en: 'My wallet', ar: 'محفظتي' },
 });
 
-function useIsActive(path: string): boolean {
+function useSectionLink(path: string): { isActive: boolean; openSection: () => unknown } {
   const pathname = usePathname();
-  return path === OVERVIEW_PATH ? pathname === path : `${pathname}/`.startsWith(`${path}/`);
+  const guardLeave = useLeaveGuard();
+  return {
+    isActive: path === OVERVIEW_PATH ? pathname === path : `${pathname}/`.startsWith(`${path}/`),
+    openSection: () => guardLeave(() => router.replace(path)),
+  };
 }
 
 function PinnedLink({ section }: { section: AdminSection }): ReactNode {
-  const isActive = useIsActive(section.path);
+  const { isActive, openSection } = useSectionLink(section.path);
   const tone = isActive ? 'white' : 'mint';
   return (
     <Touchable
-      onPress={() => router.replace(section.path)}
+      onPress={openSection}
       className={clsx('flex-1 items-center gap-1 rounded-xl py-2', isActive && 'bg-white/15')}>
       <Icon icon={section.icon} size={18} tone={tone} />
       <Text variant="caption" weight="semibold" tone={tone} align="center">
@@ -38,12 +50,12 @@ function PinnedLink({ section }: { section: AdminSection }): ReactNode {
 }
 
 function SidebarLink({ section }: { section: AdminSection }): ReactNode {
-  const isActive = useIsActive(section.path);
+  const { isActive, openSection } = useSectionLink(section.path);
   const tone = isActive ? 'white' : 'mint';
   const openCount = section.summary?.openCount ?? 0;
   return (
     <Touchable
-      onPress={() => router.replace(section.path)}
+      onPress={openSection}
       className={clsx(
         'min-h-11 flex-row items-center gap-3 rounded-xl px-3',
         isActive && 'bg-white/15'
@@ -66,6 +78,7 @@ function SidebarLink({ section }: { section: AdminSection }): ReactNode {
 export function Sidebar(): ReactNode {
   const t = useMessages();
   const common = useCommonMessages();
+  const guardLeave = useLeaveGuard();
   const groups = useAdminSections();
 
   return (
@@ -80,7 +93,7 @@ export function Sidebar(): ReactNode {
           label={t('myWallet')}
           tone="mint"
           background="none"
-          onPress={goHome}
+          onPress={() => guardLeave(goHome)}
         />
       </View>
       <ScrollView contentContainerClassName="px-3 pb-4">

@@ -12,14 +12,6 @@ export const useMessages = defineMessages({
   days: { en: 'days', ar: 'يوم' },
   hours: { en: 'hours', ar: 'ساعة' },
   minutes: { en: 'minutes', ar: 'دقيقة' },
-  contacts: { en: 'Contacts', ar: 'بيانات التواصل' },
-  contactsHint: {
-    en: 'Customers see these on the Help screen.',
-    ar: 'يراها العملاء في شاشة المساعدة.',
-  },
-  email: { en: 'Email (optional)', ar: 'البريد الإلكتروني (اختياري)' },
-  address: { en: 'Head office', ar: 'عنوان المركز الرئيسي' },
-  openingHours: { en: 'Hours', ar: 'أوقات الدوام' },
 });
 
 export const useGroupLabels = defineMessages<SettingDefinition['group']>({

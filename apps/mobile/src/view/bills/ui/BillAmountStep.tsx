@@ -18,11 +18,10 @@ import {
   Text,
   useCommonMessages,
 } from '~/shared/ui';
+import type { BillAccount } from '~/widget/bill-account';
+import { AccountCard, useInquiry } from '~/widget/bill-account';
 
-import type { BillAccount } from '../model/billAccount';
 import { useMessages } from '../model/messages';
-import { useInquiry } from '../model/useInquiry';
-import { AccountCard } from './AccountCard';
 
 const TOP_UP_AMOUNTS = [200, 500, 1000, 2000];
 

@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { formatAmountParam } from '~/entity/wallet';
+import { AccountFlow } from '~/widget/bill-account';
 
-import { AccountFlow } from './AccountFlow';
 import { BillAmountStep } from './BillAmountStep';
 
 /** "Do it again" fills these in. */

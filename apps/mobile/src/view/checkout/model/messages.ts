@@ -1,13 +1,7 @@
 import { defineMessages } from '~/shared/i18n';
 
 export const useMessages = defineMessages({
-  cart: { en: 'Cart', ar: 'السلة' },
   checkout: { en: 'Checkout', ar: 'إتمام الطلب' },
-  goodsTotal: { en: 'Before delivery', ar: 'المجموع قبل التوصيل' },
-  severalShops: {
-    en: 'Each shop sends its items as a separate order.',
-    ar: 'يرسل كل متجر منتجاته في طلب مستقل.',
-  },
   reviewChanges: {
     en: 'Review the changed items to continue',
     ar: 'راجع المنتجات التي تغيّرت لتتابع',
@@ -27,8 +21,8 @@ export const useMessages = defineMessages({
     ar: 'نحجز المبلغ حتى تستلم طلبك',
   },
   balance: { en: 'Balance {{balance}}', ar: 'رصيدك {{balance}}' },
-  insufficientBalance: { en: 'Not enough for this order', ar: 'لا يكفي لهذا الطلب' },
   unverified: { en: 'Available once your identity is verified', ar: 'تتاح بعد توثيق هويتك' },
+  insufficientBalance: { en: 'Not enough for this order', ar: 'لا يكفي لهذا الطلب' },
   cashHint: {
     en: 'Pay the courier when your order arrives',
     ar: 'ادفع نقداً للمندوب عند وصول طلبك',
@@ -42,25 +36,4 @@ export const useMessages = defineMessages({
     en: 'An order of {{total}}, cash on delivery',
     ar: 'طلب بقيمة {{total}}، والدفع عند الاستلام',
   },
-  placed: {
-    en: { one: 'Your order is placed', other: 'Your {{count}} orders are placed' },
-    ar: {
-      zero: 'تم إرسال طلبك',
-      one: 'تم إرسال طلبك',
-      two: 'تم إرسال طلبيك',
-      few: 'تم إرسال طلباتك',
-      many: 'تم إرسال طلباتك',
-      other: 'تم إرسال طلباتك',
-    },
-  },
-  walletPlacedHint: {
-    en: 'We are holding {{total}} until delivery. If an order is cancelled, its money returns to your wallet.',
-    ar: 'حجزنا {{total}} حتى الاستلام. وإذا أُلغي الطلب يعود مبلغه إلى محفظتك.',
-  },
-  cashPlacedHint: {
-    en: 'Have {{total}} in cash ready. We will tell you at every step.',
-    ar: 'جهّز {{total}} نقداً للمندوب، وسنخبرك بكل خطوة.',
-  },
-  trackOrder: { en: 'Track order', ar: 'تتبّع الطلب' },
-  continueShopping: { en: 'Continue shopping', ar: 'متابعة التسوّق' },
 });

@@ -1,14 +1,12 @@
-import type { EndpointInput } from '@qamariya/contracts/http';
 import {
   type Address,
   type CartItem,
-  MAX_CART_LINES,
   orderEndpoints,
   type PayMethod,
 } from '@qamariya/contracts/orders';
 
 import { markCartSubmitted } from '~/entity/cart';
-import { cacheOrder } from '~/entity/order';
+import { cacheOrder, getCheckoutInput } from '~/entity/order';
 import { type Payment, usePayment } from '~/entity/payment';
 import { setEndpointData } from '~/shared/api';
 import { useFormatters } from '~/shared/i18n';
@@ -51,9 +49,4 @@ export function useCheckout(): {
   }
 
   return { payment, submitCheckout };
-}
-
-/** The input of `orderEndpoints.list` that selects every order of a checkout. */
-export function getCheckoutInput(checkoutId: string): EndpointInput<typeof orderEndpoints.list> {
-  return { query: { checkoutId, limit: MAX_CART_LINES } };
 }

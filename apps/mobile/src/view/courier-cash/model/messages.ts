@@ -20,10 +20,4 @@ export const useMessages = defineMessages({
     en: 'The cash that you collect and hand in is listed here.',
     ar: 'يظهر هنا ما تحصّله وما تورّده.',
   },
-  collection: { en: 'Order {{number}}', ar: 'تحصيل الطلب {{number}}' },
-  charge: { en: 'Shortfall, order {{number}}', ar: 'نقص الطلب {{number}}' },
-  reversal: { en: 'Correction, order {{number}}', ar: 'تصحيح الطلب {{number}}' },
-  branch_hand_in: { en: 'Handed in at a branch', ar: 'توريد في الفرع' },
-  wallet_hand_in: { en: 'Settled from the wallet', ar: 'توريد من المحفظة' },
-  remaining: { en: 'Cash still in hand', ar: 'المتبقي في العهدة' },
 });

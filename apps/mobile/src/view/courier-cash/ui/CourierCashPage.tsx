@@ -9,7 +9,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useCourierProfile, useUnsentCash } from '~/entity/courier';
+import { useCashMovementLabels, useCourierProfile, useUnsentCash } from '~/entity/courier';
 import { CashCard, RemainingCashButton, useDeliveryMessages } from '~/entity/delivery';
 import { useOrderMessages } from '~/entity/order';
 import { useEndpointList, useEndpointQuery } from '~/shared/api';
@@ -39,7 +39,7 @@ function ShortfallCard({ shortfall }: { shortfall: Shortfall }): ReactNode {
 }
 
 function MovementRow({ movement }: { movement: CashMovement }): ReactNode {
-  const t = useMessages();
+  const getLabel = useCashMovementLabels();
   const { formatRecent } = useFormatters();
   const { id, kind, amount, orderNumber, branchName, createdAt } = movement;
   const isHandIn = orderNumber === null;
@@ -47,7 +47,7 @@ function MovementRow({ movement }: { movement: CashMovement }): ReactNode {
     <ListRow
       icon={isHandIn ? ReceiptText : Banknote}
       tone={isHandIn ? 'brand' : 'amber'}
-      title={t(kind, { number: orderNumber ?? '' })}
+      title={getLabel(kind, { number: orderNumber ?? '' })}
       subtitle={[formatRecent(createdAt), branchName].filter(Boolean).join(' · ')}
       trailing={<Amount amount={amount} signed />}
       onPress={isHandIn ? () => router.push(`/courier/hand-ins/${id}`) : undefined}

@@ -6,9 +6,9 @@ import { VEHICLE_ICONS } from '~/entity/delivery';
 import { setEndpointData, useEndpointMutation } from '~/shared/api';
 import { goBack } from '~/shared/lib';
 import { Banner, Button, EmptyState, Screen, useCommonMessages } from '~/shared/ui';
+import { WorkAreaForm } from '~/widget/work-area-form';
 
 import { useApplicationMessages } from '../model/messages';
-import { WorkAreaForm } from './WorkAreaForm';
 
 export function ApplicationScreen({ application }: { application: Courier | null }): ReactNode {
   const t = useApplicationMessages();

@@ -10,12 +10,11 @@ import { JOB_PATH } from '~/entity/delivery';
 import { useOrderMessages } from '~/entity/order';
 import { useNow } from '~/shared/lib';
 import { Icon, ListRow, Section, Text, Touchable } from '~/shared/ui';
+import { JobActions, JobBadge } from '~/widget/job-actions';
 import { JobDetails } from '~/widget/job-details';
 
 import { sortOpenJobs } from '../model/jobOrder';
 import { useMessages } from '../model/messages';
-import { JobActions } from './JobActions';
-import { JobBadge } from './JobBadge';
 import { NextJobRow } from './NextJobRow';
 import { ParcelScanner } from './ParcelScanner';
 

@@ -7,9 +7,9 @@ import { STAGE_TONES, useDeliveryMessages } from '~/entity/delivery';
 import { useOrderMessages } from '~/entity/order';
 import { useFormatters, useLanguage } from '~/shared/i18n';
 import { ListRow } from '~/shared/ui';
+import { JobBadge } from '~/widget/job-actions';
 
 import { useMessages } from '../model/messages';
-import { JobBadge } from './JobBadge';
 
 export function NextJobRow({ job, onPress }: { job: LocalJob; onPress: () => void }): ReactNode {
   const t = useMessages();

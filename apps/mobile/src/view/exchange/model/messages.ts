@@ -26,7 +26,4 @@ export const useMessages = defineMessages({
   renew: { en: 'Get a new quote', ar: 'حدّث السعر' },
   pinDescription: { en: 'To exchange {{from}} for {{to}}', ar: 'لصرف {{from}} مقابل {{to}}' },
   confirm: { en: 'Confirm and exchange', ar: 'تأكيد المصارفة' },
-  receiptTitle: { en: 'Exchange complete', ar: 'تمت المصارفة' },
-  paid: { en: 'You paid', ar: 'المبلغ المخصوم' },
-  completed: { en: 'Completed', ar: 'مكتملة' },
 });

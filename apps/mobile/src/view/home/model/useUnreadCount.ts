@@ -12,7 +12,7 @@ export function useUnreadCount(): number | undefined {
     {},
     { getPollInterval: () => POLL_INTERVAL_MS }
   );
-  const newestId = data?.newestUnreadId;
+  const newestId = data?.newestId;
   const previousIdRef = useRef(newestId);
 
   useEffect(() => {

@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { NOTICE_APPEARANCE } from '~/entity/notice';
 import { useFormatters } from '~/shared/i18n';
 import { IconBadge, Text, Touchable } from '~/shared/ui';
 
-import { NOTICE_APPEARANCE } from '../model/appearance';
 import { useMessages } from '../model/messages';
 
 export function NoticeRow({ notice }: { notice: InboxNotice }): ReactNode {

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 import { type ReactNode, useEffect } from 'react';
 
-import { callEndpoint, setEndpointData, useEndpointList, useIsOnline } from '~/shared/api';
+import { callEndpoint, updateEndpointData, useEndpointList, useIsOnline } from '~/shared/api';
 import { PagedList } from '~/shared/query';
 import { EmptyState, IconButton, Screen } from '~/shared/ui';
 
@@ -13,7 +13,7 @@ import { NoticeRow } from './NoticeRow';
 /** The list is not refetched, so new notices stay highlighted while the user reads them. */
 async function markNoticesRead(newestId: string): Promise<void> {
   await callEndpoint(noticeEndpoints.markRead, { body: { newestId } });
-  setEndpointData(noticeEndpoints.getUnreadCount, {}, { unreadCount: 0, newestUnreadId: null });
+  updateEndpointData(noticeEndpoints.getUnreadCount, {}, (reply) => ({ ...reply, unreadCount: 0 }));
 }
 
 export function NoticesPage(): ReactNode {

@@ -6,10 +6,10 @@ import {
 } from '@qamariya/contracts/remittances';
 import { getFirstName, maskName } from '@qamariya/contracts/text';
 
+import type { Receipt } from '~/entity/payment';
 import { REMITTANCE_STATUS_TONES, useRemittanceLabels } from '~/entity/remittance';
 import { useFormatters, useLanguage } from '~/shared/i18n';
 import { useCommonMessages } from '~/shared/ui';
-import type { Receipt } from '~/widget/receipt';
 
 import { useMessages, useSenderTitles } from './messages';
 

@@ -12,9 +12,9 @@ import { OrderCard, useOrderMessages } from '~/entity/order';
 import type { EndpointQuery } from '~/shared/api';
 import { QueryView } from '~/shared/query';
 import { Banner, Button, SkeletonRows, useCommonMessages } from '~/shared/ui';
+import { StatusChips } from '~/widget/shop-orders';
 
 import { useMessages } from '../model/messages';
-import { StatusChips } from './StatusChips';
 
 const OPEN_STATUSES = ORDER_STATUSES.filter((status) => isOrderOpen({ status }));
 

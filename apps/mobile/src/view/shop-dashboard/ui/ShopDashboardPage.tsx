@@ -9,8 +9,8 @@ import { useMyShop } from '~/entity/shop';
 import { queryClient, useEndpointQuery } from '~/shared/api';
 import { OfflineBanner, QueryView } from '~/shared/query';
 import { Badge, Banner, Button, Screen } from '~/shared/ui';
+import { LIVE_QUERY_OPTIONS, useDashboard } from '~/widget/shop-orders';
 
-import { LIVE_QUERY_OPTIONS, useDashboard } from '../api/useDashboard';
 import { useMessages } from '../model/messages';
 import { ManagementLinks, ProductSections, RefundRequests } from './DashboardSections';
 import { OpenOrders } from './OpenOrders';

@@ -36,15 +36,4 @@ export const useMessages = defineMessages({
   resetFilters: { en: 'Reset', ar: 'إعادة الضبط' },
 
   favourites: { en: 'Favourites', ar: 'المفضلة' },
-  noFavourites: { en: 'No favourites yet', ar: 'مفضلتك فارغة' },
-  noFavouritesHint: {
-    en: 'Tap the heart on a product to keep it here.',
-    ar: 'اضغط على القلب في أي منتج ليبقى هنا.',
-  },
-  browse: { en: 'Browse the store', ar: 'تصفّح المتجر' },
-
-  shopRating: { en: 'Rating', ar: 'التقييم' },
-  shopOrders: { en: 'Orders delivered', ar: 'طلبات مسلَّمة' },
-  shopSince: { en: 'With us since', ar: 'معنا منذ' },
-  shopSections: { en: 'Sections of the shop', ar: 'أقسام المتجر' },
 });

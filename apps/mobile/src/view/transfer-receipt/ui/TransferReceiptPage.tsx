@@ -1,5 +1,5 @@
 import { isolateText } from '@qamariya/contracts/language';
-import { formatPhone } from '@qamariya/contracts/text';
+import { formatPhone, formatReference } from '@qamariya/contracts/text';
 import { transferEndpoints, type TransferReceipt } from '@qamariya/contracts/transfers';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -8,7 +8,7 @@ import { useEndpointQuery } from '~/shared/api';
 import { defineMessages, useFormatters, useLanguage } from '~/shared/i18n';
 import { QueryView } from '~/shared/query';
 import { Screen, useCommonMessages } from '~/shared/ui';
-import { formatReference, ReceiptScreen } from '~/widget/receipt';
+import { ReceiptScreen } from '~/widget/receipt';
 
 const useMessages = defineMessages({
   title: { en: 'Transfer', ar: 'تحويل' },

@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { Receipt } from '~/entity/payment';
 import {
   Amount,
   Badge,
@@ -15,8 +16,6 @@ import {
   Text,
   useCommonMessages,
 } from '~/shared/ui';
-
-import type { Receipt } from '../model/receipt';
 
 const OUTCOME_STYLES = {
   success: { icon: Check, className: 'border-brand-100 bg-brand-600' },

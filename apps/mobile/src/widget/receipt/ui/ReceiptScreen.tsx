@@ -8,6 +8,7 @@ import TypeIcon from 'lucide-react-native/icons/type';
 import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 
+import type { Receipt } from '~/entity/payment';
 import { shareText, shareViewImage } from '~/shared/device';
 import { useFormatters } from '~/shared/i18n';
 import { goBack } from '~/shared/lib';
@@ -15,7 +16,6 @@ import { ErrorBanner } from '~/shared/query';
 import { Button, ListRow, Screen, Sheet, useCommonMessages } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
-import type { Receipt } from '../model/receipt';
 import { ReceiptCard } from './ReceiptCard';
 
 interface ReceiptScreenProps {

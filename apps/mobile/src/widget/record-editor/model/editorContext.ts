@@ -1,7 +1,6 @@
 import { createContext, useContext } from 'react';
 
 interface EditorCallbacks {
-  onDirtyChange: (isDirty: boolean) => void;
   onBack: () => void;
   onSaved: () => void;
 }

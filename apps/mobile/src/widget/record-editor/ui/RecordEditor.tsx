@@ -1,11 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { goBack } from '~/shared/lib';
 import { QueryView } from '~/shared/query';
-import { EmptyState, IconButton, Screen, SplitView, useDiscardConfirmation } from '~/shared/ui';
+import { EmptyState, IconButton, Screen, SplitView, useLeaveGuard } from '~/shared/ui';
 
 import { EditorContext } from '../model/editorContext';
 import { useMessages } from '../model/messages';
@@ -36,19 +36,14 @@ export function RecordEditor<Item>({
   renderForm,
 }: RecordEditorProps<Item>): ReactNode {
   const t = useMessages();
-  const confirmDiscard = useDiscardConfirmation();
+  const guardLeave = useLeaveGuard();
   const selectedId = useLocalSearchParams<{ record?: string }>().record;
-  const [isDirty, setIsDirty] = useState(false);
 
   const selectedRecord = query.data?.items.find((record) => getRow(record).id === selectedId);
   const isAdding = addLabel !== undefined && selectedId === NEW_RECORD_ID;
 
-  async function leaveForm(navigate: () => void): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) navigate();
-  }
-
   function selectRecord(id?: string): void {
-    if (id !== selectedId) void leaveForm(() => router.setParams({ record: id }));
+    if (id !== selectedId) void guardLeave(() => router.setParams({ record: id }));
   }
 
   const addAction =
@@ -56,7 +51,6 @@ export function RecordEditor<Item>({
       ? undefined
       : { label: addLabel, onPress: () => selectRecord(NEW_RECORD_ID) };
   const callbacks = {
-    onDirtyChange: setIsDirty,
     onBack: () => selectRecord(),
     onSaved: () => router.setParams({ record: undefined }),
   };
@@ -74,7 +68,7 @@ export function RecordEditor<Item>({
       <Screen
         title={title}
         scroll={false}
-        onBack={() => void leaveForm(() => goBack('/admin/settings'))}
+        onBack={() => void guardLeave(() => goBack('/admin/settings'))}
         actions={addAction && <IconButton icon={Plus} tone="brand" {...addAction} />}>
         <View className="gap-2 px-5">
           {header}

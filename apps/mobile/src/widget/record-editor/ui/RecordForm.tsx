@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { queryClient } from '~/shared/api';
 import { useIsWide } from '~/shared/lib';
 import { SubmitFooter } from '~/shared/query';
-import { Screen, showToast, useCommonMessages } from '~/shared/ui';
+import { Screen, showToast, useCommonMessages, useUnsavedInput } from '~/shared/ui';
 
 import { useEditorCallbacks } from '../model/editorContext';
 
@@ -30,13 +30,8 @@ export function RecordForm<Input extends FieldValues, Output>({
 }: RecordFormProps<Input, Output>): ReactNode {
   const common = useCommonMessages();
   const isWide = useIsWide();
-  const { onDirtyChange, onBack, onSaved } = useEditorCallbacks();
-  const { isDirty } = useFormState({ control: form.control });
-
-  useEffect(() => {
-    onDirtyChange(isDirty);
-    return () => onDirtyChange(false);
-  }, [isDirty, onDirtyChange]);
+  const { onBack, onSaved } = useEditorCallbacks();
+  useUnsavedInput(useFormState({ control: form.control }).isDirty);
 
   const save = useMutation({
     mutationFn: (values: Output) => onSave(values),

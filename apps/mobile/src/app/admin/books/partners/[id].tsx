@@ -1,2 +1,2 @@
-export { PartnerAccountPage as default } from '~/view/admin-books/ui/PartnerAccountPage';
+export { PartnerAccountPage as default } from '~/view/admin-partner-account';
 export { ErrorBoundary } from '~/widget/access';

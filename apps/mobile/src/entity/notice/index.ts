@@ -1,0 +1,1 @@
+export { NOTICE_APPEARANCE } from './model/appearance';

@@ -1,0 +1,1 @@
+export { AddMoneyPage } from './ui/AddMoneyPage';

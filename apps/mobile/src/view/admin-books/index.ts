@@ -1,0 +1,1 @@
+export { AdminBooksPage } from './ui/AdminBooksPage';

@@ -1,0 +1,1 @@
+export { AdminBundlesPage } from './ui/AdminBundlesPage';

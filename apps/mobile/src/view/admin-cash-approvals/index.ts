@@ -1,0 +1,1 @@
+export { CashApprovalsPage } from './ui/CashApprovalsPage';

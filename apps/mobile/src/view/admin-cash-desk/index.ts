@@ -1,0 +1,1 @@
+export { CashDeskPage } from './ui/CashDeskPage';

@@ -1,0 +1,1 @@
+export { AdminContactsPage } from './ui/AdminContactsPage';

@@ -1,0 +1,1 @@
+export { InboundFormPage } from './ui/InboundFormPage';

@@ -1,0 +1,1 @@
+export { InboundImportPage } from './ui/InboundImportPage';

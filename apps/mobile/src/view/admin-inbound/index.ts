@@ -1,0 +1,1 @@
+export { InboundListPage } from './ui/InboundListPage';

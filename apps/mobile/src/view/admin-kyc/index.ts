@@ -1,0 +1,1 @@
+export { AdminKycPage } from './ui/AdminKycPage';

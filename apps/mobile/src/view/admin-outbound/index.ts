@@ -1,0 +1,1 @@
+export { OutboundQueuePage } from './ui/OutboundQueuePage';

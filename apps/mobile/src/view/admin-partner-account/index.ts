@@ -1,0 +1,1 @@
+export { PartnerAccountPage } from './ui/PartnerAccountPage';

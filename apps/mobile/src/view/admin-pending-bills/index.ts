@@ -1,0 +1,1 @@
+export { AdminPendingBillsPage } from './ui/AdminPendingBillsPage';

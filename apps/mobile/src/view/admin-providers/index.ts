@@ -1,0 +1,1 @@
+export { AdminProvidersPage } from './ui/AdminProvidersPage';

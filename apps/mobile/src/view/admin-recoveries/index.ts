@@ -1,0 +1,1 @@
+export { AdminRecoveriesPage } from './ui/AdminRecoveriesPage';

@@ -1,0 +1,1 @@
+export { TellerReceiptPage } from './ui/TellerReceiptPage';

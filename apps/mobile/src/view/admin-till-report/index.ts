@@ -1,0 +1,1 @@
+export { TillReportPage } from './ui/TillReportPage';

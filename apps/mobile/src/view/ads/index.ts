@@ -1,0 +1,1 @@
+export { AdsPage } from './ui/AdsPage';

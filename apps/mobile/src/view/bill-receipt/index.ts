@@ -1,0 +1,2 @@
+export { BillReceiptPage } from './ui/BillReceiptPage';
+export { BundleReceiptPage } from './ui/BundleReceiptPage';

@@ -1,0 +1,1 @@
+export { CashReceiptPage } from './ui/CashReceiptPage';

@@ -1,0 +1,1 @@
+export { CourierCashPage } from './ui/CourierCashPage';

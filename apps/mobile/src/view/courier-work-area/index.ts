@@ -1,0 +1,1 @@
+export { WorkAreaPage } from './ui/WorkAreaPage';

@@ -1,0 +1,1 @@
+export { DocumentViewsPage } from './ui/DocumentViewsPage';

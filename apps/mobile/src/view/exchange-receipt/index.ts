@@ -1,0 +1,1 @@
+export { ExchangeReceiptPage } from './ui/ExchangeReceiptPage';

@@ -1,0 +1,1 @@
+export { HandInReceiptPage } from './ui/HandInReceiptPage';

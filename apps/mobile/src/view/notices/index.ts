@@ -1,0 +1,1 @@
+export { NoticesPage } from './ui/NoticesPage';

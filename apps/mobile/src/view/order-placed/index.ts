@@ -1,0 +1,1 @@
+export { OrderPlacedPage } from './ui/OrderPlacedPage';

@@ -1,0 +1,1 @@
+export { PersonalDetailsPage } from './ui/PersonalDetailsPage';

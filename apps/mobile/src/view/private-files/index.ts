@@ -1,0 +1,1 @@
+export { PrivateFilesPage } from './ui/PrivateFilesPage';

@@ -1,0 +1,1 @@
+export { EditProductPage, NewProductPage } from './ui/ProductFormPages';

@@ -1,0 +1,1 @@
+export { ProductReviewsPage } from './ui/ProductReviewsPage';

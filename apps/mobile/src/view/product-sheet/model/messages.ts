@@ -1,0 +1,14 @@
+import { defineMessages } from '~/shared/i18n';
+
+export const useMessages = defineMessages({
+  sheetTitle: { en: 'Import and export', ar: 'الاستيراد والتصدير' },
+  exportHint: {
+    en: 'To change many prices or quantities, export your products, edit the file and import it. Sales made in between are kept.',
+    ar: 'لتعديل أسعار أو كميات كثيرة، صدّر منتجاتك وعدّل الملف ثم استورده. نحتسب ما يُباع في الأثناء.',
+  },
+  export: { en: 'Export my products', ar: 'تصدير منتجاتي' },
+  optionRowsHint: {
+    en: 'For sizes or colours, write one row for each under the same product name.',
+    ar: 'للمقاسات أو الألوان، اكتب صفاً لكل خيار وكرّر اسم المنتج.',
+  },
+});

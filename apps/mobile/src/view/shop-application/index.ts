@@ -1,0 +1,1 @@
+export { ShopApplicationPage } from './ui/ShopApplicationPage';

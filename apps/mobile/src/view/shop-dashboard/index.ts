@@ -1,0 +1,1 @@
+export { ShopDashboardPage } from './ui/ShopDashboardPage';

@@ -1,0 +1,1 @@
+export { ShopOrdersPage } from './ui/ShopOrdersPage';

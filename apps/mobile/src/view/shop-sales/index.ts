@@ -1,0 +1,1 @@
+export { ShopSalesPage } from './ui/ShopSalesPage';

@@ -1,0 +1,1 @@
+export const TELLER_RECEIPT_PATH = '/admin/cash-desk/:id';

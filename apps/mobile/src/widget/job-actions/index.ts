@@ -1,0 +1,2 @@
+export { JobActions } from './ui/JobActions';
+export { JobBadge } from './ui/JobBadge';

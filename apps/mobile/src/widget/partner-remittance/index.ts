@@ -1,0 +1,2 @@
+export { INBOUND_PATH, QUEUE_PATH } from './model/paths';
+export { RemittanceDetails } from './ui/RemittanceDetails';

@@ -1,0 +1,2 @@
+export { useShopForm } from './model/useShopForm';
+export { IdentityFields, PickupFields } from './ui/ShopFields';

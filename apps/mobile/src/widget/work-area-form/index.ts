@@ -1,0 +1,1 @@
+export { WorkAreaForm } from './ui/WorkAreaForm';
