@@ -56,7 +56,11 @@ export const noticeEndpoints = {
     path: '/notices/unread-count',
     summary: `Count unread notices, up to ${MAX_UNREAD_COUNT}`,
     access: 'subscriber',
-    response: z.object({ unreadCount: z.int(), newestUnreadId: idSchema.nullable() }),
+    response: z.object({
+      unreadCount: z.int(),
+      /** The newest notice, even if it is read or muted. It changes when the user's data does. */
+      newestId: idSchema.nullable(),
+    }),
   }),
   markRead: defineEndpoint({
     method: 'POST',

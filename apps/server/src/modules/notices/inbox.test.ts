@@ -91,12 +91,12 @@ describe('the unread count', () => {
     expect(await getUnreadCount()).toBe(MAX_UNREAD_COUNT);
   });
 
-  it('identifies the newest unread notice above the maximum count', async () => {
+  it('identifies the newest notice above the maximum count', async () => {
     await sendNotices(Array(MAX_UNREAD_COUNT).fill('older'));
     await sendNotices(['newest']);
     const { items } = await reader.call(noticeEndpoints.list);
-    const { newestUnreadId } = await reader.call(noticeEndpoints.getUnreadCount);
-    expect(newestUnreadId).toBe(items[0].id);
+    const { newestId } = await reader.call(noticeEndpoints.getUnreadCount);
+    expect(newestId).toBe(items[0].id);
   });
 
   it('cannot be changed with the notice of another user', async () => {
@@ -120,6 +120,13 @@ describe('a muted kind', () => {
 
   it('is left out of the unread count', async () => {
     expect(await getUnreadCount()).toBe(1);
+  });
+
+  it('still changes newestId', async () => {
+    const previousReply = await reader.call(noticeEndpoints.getUnreadCount);
+    await sendNotices(['second order'], 'order');
+    const { newestId } = await reader.call(noticeEndpoints.getUnreadCount);
+    expect(newestId).not.toBe(previousReply.newestId);
   });
 
   it('returns to the inbox when unmuted', async () => {

@@ -3,11 +3,12 @@ import {
   type noticeEndpoints,
   type NoticeKind,
 } from '@qamariya/contracts/notices';
-import { and, desc, eq, gt, notInArray, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, notInArray, type SQL, sql } from 'drizzle-orm';
 
 import {
   buildTimeCursorFilter,
   buildTimePage,
+  prepareStatement,
   type RouteReply,
   type RouteRequest,
 } from '#platform';
@@ -46,16 +47,37 @@ export async function listNotices({
   return buildTimePage(items, query.limit);
 }
 
+const selectNewestId = prepareStatement((db) =>
+  db
+    .select({ id: notices.id })
+    .from(notices)
+    .where(eq(notices.userId, sql.placeholder('userId')))
+    .orderBy(desc(notices.createdAt), desc(notices.id))
+    .limit(1)
+);
+
+const selectUnreadIds = prepareStatement((db) =>
+  db
+    .select({ id: notices.id })
+    .from(notices)
+    .where(
+      and(
+        eq(notices.userId, sql.placeholder('userId')),
+        sql`${notices.kind} <> all(${sql.placeholder('mutedKinds')})`,
+        gt(notices.createdAt, sql.placeholder('readUntil'))
+      )
+    )
+    .limit(MAX_UNREAD_COUNT)
+);
+
 export async function countUnreadNotices({
   context: { db },
   session: { userId },
 }: RouteRequest<GetUnreadCount>): Promise<RouteReply<GetUnreadCount>> {
-  const { mutedKinds, readUntil } = await getInboxState(db, userId);
-  const rows = await db
-    .select({ id: notices.id })
-    .from(notices)
-    .where(and(isInInbox(userId, mutedKinds), gt(notices.createdAt, readUntil)))
-    .orderBy(desc(notices.createdAt), desc(notices.id))
-    .limit(MAX_UNREAD_COUNT);
-  return { unreadCount: rows.length, newestUnreadId: rows[0]?.id ?? null };
+  const [inboxState, [newestNotice]] = await Promise.all([
+    getInboxState(db, userId),
+    selectNewestId(db, { userId }),
+  ]);
+  const unreadIds = await selectUnreadIds(db, { userId, ...inboxState });
+  return { unreadCount: unreadIds.length, newestId: newestNotice?.id ?? null };
 }
