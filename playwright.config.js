@@ -3,6 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './dev/browser/chromium.ts';
 
 export default defineConfig({
+  globalSetup: './test/harness/template-database.ts',
   fullyParallel: true,
   forbidOnly: true,
   reporter: 'list',

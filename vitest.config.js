@@ -7,6 +7,8 @@ export default defineConfig({
   test: {
     // Each file has its own database and server, so files can share loaded modules.
     isolate: false,
+    // Tests mostly wait for PostgreSQL. On two cores, the default is a single worker.
+    maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 180_000,
     projects: [
@@ -14,6 +16,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'server',
+          globalSetup: 'test/harness/template-database.ts',
           include: ['{packages,apps/server,dev/server,test}/**/*.test.ts'],
           exclude: ['**/node_modules/**', 'test/production/**'],
         },

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 
 import pg from 'pg';
@@ -17,7 +18,11 @@ export function replaceDatabaseName(databaseUrl: string, name: string): string {
   return url.href;
 }
 
-function getDatabaseName(databaseUrl: string): string {
+export function generateTemporaryDatabaseUrl(): string {
+  return replaceDatabaseName(getDatabaseUrl(), `qamariya_test_${randomBytes(6).toString('hex')}`);
+}
+
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
@@ -41,7 +46,10 @@ async function runMaintenanceQuery(
   }
 }
 
-export async function ensureDatabase(databaseUrl: string): Promise<void> {
+export async function ensureDatabase(
+  databaseUrl: string,
+  templateName = 'template0'
+): Promise<void> {
   const name = getDatabaseName(databaseUrl);
   const { rowCount } = await runMaintenanceQuery(
     databaseUrl,
@@ -54,7 +62,7 @@ export async function ensureDatabase(databaseUrl: string): Promise<void> {
   const locale = process.platform === 'linux' ? 'C.UTF-8' : 'en_US.UTF-8';
   await runMaintenanceQuery(
     databaseUrl,
-    `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8' locale '${locale}'`
+    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8' locale '${locale}'`
   );
 }
 

@@ -51,7 +51,8 @@ export interface SampleRoute {
   accountName: TestAccountName | null;
 }
 
-async function resolvePath(server: DevServer, route: string): Promise<string> {
+/** Returns a path that opens `route` on the sample data. */
+export async function findSamplePath(server: DevServer, route: string): Promise<string> {
   const urlPattern = Object.keys(ID_QUERIES).find((pattern) => pattern.split('?')[0] === route);
   if (!urlPattern) return route;
   const { rows } = await server.context.db.$client.query<{ id: string }>(
@@ -61,17 +62,23 @@ async function resolvePath(server: DevServer, route: string): Promise<string> {
   return urlPattern.replace('[id]', rows[0].id);
 }
 
-/** Lists every route of the app, with a path and an account that open it on the sample data. */
-export function listSampleRoutes(server: DevServer): Promise<SampleRoute[]> {
-  const routes = readdirSync(ROUTES_DIRECTORY, { recursive: true, encoding: 'utf8' })
+/** Lists every route of the app, with the test account that opens it. */
+export function listRoutes(): Omit<SampleRoute, 'path'>[] {
+  return readdirSync(ROUTES_DIRECTORY, { recursive: true, encoding: 'utf8' })
     .filter((filename) => filename.endsWith('.tsx') && !filename.endsWith('_layout.tsx'))
-    .map((filename) => `/${filename.replace(/\(\w+\)\/|\/?index\.tsx$|\.tsx$/g, '')}`);
-
-  return Promise.all(
-    routes.map(async (route) => {
+    .map((filename) => {
+      const route = `/${filename.replace(/\(\w+\)\/|\/?index\.tsx$|\.tsx$/g, '')}`;
       const [, area = ''] = route.split('/');
       const { [area]: accountName = 'regular' } = ACCOUNTS_BY_AREA;
-      return { route, path: await resolvePath(server, route), accountName };
-    })
+      return { route, accountName };
+    });
+}
+
+export function listSampleRoutes(server: DevServer): Promise<SampleRoute[]> {
+  return Promise.all(
+    listRoutes().map(async (entry) => ({
+      ...entry,
+      path: await findSamplePath(server, entry.route),
+    }))
   );
 }

@@ -77,8 +77,7 @@ afterAll(async () => {
   await once(serverProcess, 'exit');
 });
 
-async function sendRawRequest(endpoint, overrides) {
-  const { params, query, body: sampleBody } = buildSampleRequest(endpoint);
+async function sendRawRequest(endpoint, { params, query, body: sampleBody }, overrides) {
   const {
     path = buildPath(endpoint.path, params),
     search = new URLSearchParams(query),
@@ -99,8 +98,10 @@ async function sendRawRequest(endpoint, overrides) {
 
 /** Sends the requests and returns those whose status is below `minStatus` or is a 5xx. */
 async function listUnexpectedReplies(endpoint, requests, minStatus) {
+  const sampleRequest = buildSampleRequest(endpoint);
   const replies = [];
-  for (const request of requests) replies.push(await sendRawRequest(endpoint, request));
+  for (const request of requests)
+    replies.push(await sendRawRequest(endpoint, sampleRequest, request));
   return replies.filter(({ status }) => status < minStatus || status >= 500).slice(0, 3);
 }
 

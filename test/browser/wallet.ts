@@ -6,10 +6,8 @@ async function submitField(page, label, value) {
   await pressButton(page, 'Continue');
 }
 
-/** Goes from the welcome screen to the Home of a new account. */
-export async function registerAccount(page, server, { phone, fullName, pin }) {
-  await pressButton(page, 'Sign in or register');
-  await enterPhoneAndCode(page, server, phone);
+/** Goes from an accepted sign-in code to the Home of a new account. */
+export async function completeRegistration(page, { fullName, pin }) {
   await chooseNewPin(page, pin);
 
   await getField(page, 'Full name').fill(fullName);
@@ -17,6 +15,13 @@ export async function registerAccount(page, server, { phone, fullName, pin }) {
     await pressButton(page, name);
   await chooseFile(page, 'Choose from gallery', await drawIdCard('1'));
   await pressButton(page, 'Open my account');
+}
+
+/** Goes from the welcome screen to the Home of a new account. */
+export async function registerAccount(page, server, person) {
+  await pressButton(page, 'Sign in or register');
+  await enterPhoneAndCode(page, server, person.phone);
+  await completeRegistration(page, person);
 }
 
 /** Goes from Home to the review step of an own-network remittance. */

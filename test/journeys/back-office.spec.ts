@@ -56,3 +56,19 @@ test('a changed setting reaches the Help screen', async ({ openApp, server }) =>
   const visitorPage = await openApp({ path: '/help' });
   await expect(getText(visitorPage, '0.75 USD')).toBeVisible();
 });
+
+test('the sidebar asks before it discards an edited form', async ({ openApp, server }) => {
+  const page = await openApp({
+    account: await getOperator(server),
+    path: '/admin/settings/categories?record=new',
+    width: 1280,
+  });
+  await getField(page, 'Name in English').fill('Spices');
+  await pressButton(page, 'Audit log');
+  await pressButton(getSheet(page), 'Not now');
+  await expect(getField(page, 'Name in English')).toHaveValue('Spices');
+
+  await pressButton(page, 'Audit log');
+  await pressButton(getSheet(page), 'Leave');
+  await expect(page).toHaveURL('admin/audit');
+});

@@ -59,6 +59,9 @@ test('the notifier raises a remittance’s new status while the app is open', as
     body: { trackingCode, senderName: sender.fullName },
   });
 
-  await page.getByRole('status').getByText('collected your remittance').click();
+  await pressButton(
+    page.getByRole('status').filter({ hasText: 'collected your remittance' }),
+    'Open'
+  );
   await expect(page).toHaveURL(`remittances/${id}`);
 });

@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -15,8 +14,7 @@ import {
 import {
   dropDatabase,
   ensureDatabase,
-  getDatabaseUrl,
-  replaceDatabaseName,
+  generateTemporaryDatabaseUrl,
 } from '../../dev/server/database';
 import { startKannel } from './kannel';
 
@@ -27,10 +25,7 @@ export async function createDirectory() {
 }
 
 export async function createEmptyStorage() {
-  const databaseUrl = replaceDatabaseName(
-    getDatabaseUrl(),
-    `qamariya_test_${randomBytes(6).toString('hex')}`
-  );
+  const databaseUrl = generateTemporaryDatabaseUrl();
   await ensureDatabase(databaseUrl);
   onTestFinished(() => dropDatabase(databaseUrl));
   return { databaseUrl, fileDirectory: await createDirectory() };

@@ -1,21 +1,24 @@
 import { mkdir } from 'node:fs/promises';
+import { dirname } from 'node:path';
 
 import { expect, test as base } from '@playwright/test';
-import axe from 'axe-core';
+import { commonRefusals } from '@qamariya/contracts/http';
 import sharp from 'sharp';
 
 import { openAppPage, WEB_DIRECTORY } from '../../dev/browser/app-page';
-import { findAccount } from '../../dev/server/accounts';
+import { createAccount, findAccount, getOperator } from '../../dev/server/accounts';
 import { loadSampleData } from '../../dev/server/sample-data';
 import { startTemporaryServer } from '../../dev/server/temporary-server';
 import { TEST_ACCOUNTS } from '../../dev/server/test-accounts';
+import { listAccessibilityViolations, listOverflows, listRawValues } from './checks';
 
 const OUTPUT_DIRECTORY = '.data/screens';
 const PHONE_WIDTHS = [390, 320];
 const WIDE_WIDTH = 1280;
-const RAW_VALUE = /\{\{|undefined|\bNaN\b|\[object|[0-9a-f]{8}-[0-9a-f]{4}-|\d{4}-\d\d-\d\dT/;
 
-const test = base.extend({
+const WORKER_FIXTURE = { scope: 'worker', timeout: 300_000 };
+
+const sampleTest = base.extend({
   sample: [
     async ({}, provide) => {
       const server = await startTemporaryServer({ webDirectory: WEB_DIRECTORY });
@@ -26,15 +29,37 @@ const test = base.extend({
       await provide({ server, people });
       await server.stop();
     },
-    { scope: 'worker', timeout: 300_000 },
+    WORKER_FIXTURE,
   ],
 });
 
-function failApiCalls(page, state) {
-  return page.route(
-    (url) => !url.pathname.startsWith('/app'),
-    (route) => (state === 'offline' ? route.abort() : route.fulfill({ status: 500, json: {} }))
-  );
+/** Its server has an account for each role, and nobody has done anything yet. */
+const emptyTest = base.extend({
+  sample: [
+    async ({}, provide) => {
+      const server = await startTemporaryServer({ webDirectory: WEB_DIRECTORY });
+      const people = { operator: await getOperator(server), regular: await createAccount(server) };
+      for (const role of ['trader', 'courier', 'advertiser'])
+        people[role] = await createAccount(server, { roles: [role] });
+      await provide({ server, people });
+      await server.stop();
+    },
+    WORKER_FIXTURE,
+  ],
+});
+
+const API_FAILURES = {
+  offline: (route) => route.abort(),
+  error(route) {
+    const { status, code, text } = commonRefusals.internalError();
+    const message = text[route.request().headers()['accept-language']];
+    return route.fulfill({ status, json: { code, message } });
+  },
+};
+
+async function failApiCalls(page, state) {
+  if (state in API_FAILURES)
+    await page.route((url) => !url.pathname.startsWith('/app'), API_FAILURES[state]);
 }
 
 async function waitUntilLoaded(page) {
@@ -45,46 +70,20 @@ async function waitUntilLoaded(page) {
   );
 }
 
-/** Lists text that crosses the side of the window, other than inside a horizontal scroller. */
-function listOverflowingText() {
-  const isInScroller = (element) =>
-    element !== null &&
-    (/auto|scroll/.test(getComputedStyle(element).overflowX) ||
-      isInScroller(element.parentElement));
-  return [...document.querySelectorAll('[dir=auto]')]
-    .filter((element) => {
-      const { left, right } = element.getBoundingClientRect();
-      return (left < -1 || right > window.innerWidth + 1) && !isInScroller(element);
-    })
-    .map((element) => element.textContent);
-}
-
-async function listAccessibilityViolations(page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(
-      ({ id, nodes }) =>
-        `${id}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`
-    );
-}
-
 async function captureAtWidth(page, width, problems) {
   await page.setViewportSize({ width, height: 844 });
   await page.waitForTimeout(250);
   await waitUntilLoaded(page);
-  problems.push(
-    ...(await page.evaluate(listOverflowingText)).map((text) => `Overflow at ${width}: ${text}`)
-  );
+  problems.push(...(await listOverflows(page)));
   return page.screenshot();
 }
 
 async function saveContactSheet(name, images, across) {
-  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  const path = `${OUTPUT_DIRECTORY}/${name}.png`;
+  await mkdir(dirname(path), { recursive: true });
   await sharp(images, {
     join: { across, shim: 8, background: '#7F8B88', halign: 'centre' },
-  }).toFile(`${OUTPUT_DIRECTORY}/${name}.png`);
+  }).toFile(path);
 }
 
 /**
@@ -94,10 +93,11 @@ async function saveContactSheet(name, images, across) {
  * - `as`: a test account's name, or a function of `{ server, people }` that returns an account.
  * - `path`: the route, or a function of `{ server, people, account }` that returns it.
  * - `prepare`: takes the page to the state to capture. `selectText(english, arabic)` selects a label.
- * - `state`: `offline` or `error` makes every API call fail in that way.
+ * - `state`: `empty` leaves out the sample data. `offline` or `error` makes every API call fail in that way.
  * - `wide`: also captures a desktop window.
  */
 export function defineScreen(name, { as, path, prepare, state, wide }) {
+  const test = state === 'empty' ? emptyTest : sampleTest;
   test(name, async ({ browser, sample }) => {
     const problems = [];
     const phoneImages = [];
@@ -106,7 +106,7 @@ export function defineScreen(name, { as, path, prepare, state, wide }) {
     for (const language of ['ar', 'en']) {
       const account = typeof as === 'function' ? await as(sample) : sample.people[as];
       const route = typeof path === 'function' ? await path({ ...sample, account }) : path;
-      const beforeLoad = state && ((page) => failApiCalls(page, state));
+      const beforeLoad = (page) => failApiCalls(page, state);
       const page = await openAppPage(
         browser,
         sample.server,
@@ -124,11 +124,7 @@ export function defineScreen(name, { as, path, prepare, state, wide }) {
         phoneImages.push(await captureAtWidth(page, width, problems));
       if (language === 'ar') problems.push(...(await listAccessibilityViolations(page)));
       if (wide) wideImages.push(await captureAtWidth(page, WIDE_WIDTH, problems));
-      problems.push(
-        ...(await page.locator('body').innerText())
-          .split('\n')
-          .filter((line) => RAW_VALUE.test(line))
-      );
+      problems.push(...(await listRawValues(page)));
       await page.context().close();
     }
 

@@ -1,17 +1,3 @@
--- Inserts all entries of a posting in one statement, so that the trigger below sees them together.
-CREATE FUNCTION insert_posting(posting uuid, ref uuid, posted_at timestamptz, entries json)
-RETURNS integer LANGUAGE plpgsql AS $$
-DECLARE
-  entry_count integer;
-BEGIN
-  INSERT INTO ledger_entries (posting_id, account, owner_id, currency, amount, kind, ref_id, created_at)
-  SELECT posting, entry.account, entry."ownerId", entry.currency, entry.amount, entry.kind, ref, posted_at
-  FROM json_to_recordset(entries)
-    AS entry(account text, "ownerId" uuid, currency text, amount bigint, kind text);
-  GET DIAGNOSTICS entry_count = ROW_COUNT;
-  RETURN entry_count;
-END $$;
---> statement-breakpoint
 -- Rejects an unbalanced posting and applies wallet entries to balances.
 -- Wallets are locked in key order, so concurrent postings cannot deadlock.
 CREATE FUNCTION apply_ledger_entries() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -42,6 +28,16 @@ END $$;
 --> statement-breakpoint
 CREATE TRIGGER apply_ledger_entries AFTER INSERT ON ledger_entries
 REFERENCING NEW TABLE AS inserted FOR EACH STATEMENT EXECUTE FUNCTION apply_ledger_entries();
+--> statement-breakpoint
+CREATE FUNCTION reject_second_settlement() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  RAISE check_violation USING
+    MESSAGE = 'The status of a settled bill payment is final',
+    CONSTRAINT = 'bill_payments_settled_once';
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER reject_second_settlement BEFORE UPDATE OF status ON bill_payments FOR EACH ROW
+WHEN (OLD.status <> 'pending') EXECUTE FUNCTION reject_second_settlement();
 --> statement-breakpoint
 CREATE FUNCTION reject_modification() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

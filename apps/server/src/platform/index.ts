@@ -27,7 +27,7 @@ export { buildContainsPattern } from './database/like-pattern';
 export { migrateDatabase } from './database/migrate';
 export { buildPage, buildSinglePage, decodeCursor, encodeCursor } from './database/paging';
 export { readSnapshot } from './database/snapshot';
-export { createPlaceholders, prepareStatement, requireRow } from './database/statements';
+export { prepareStatement, requireRow } from './database/statements';
 export { buildTimeCursorFilter, buildTimePage, timeCursorSchema } from './database/time-paging';
 export {
   type Executor,

@@ -18,7 +18,5 @@ export interface AuditEvent {
 
 export function recordAudit(tx: Transaction, event: AuditEvent): void {
   const foldedSummary = foldText(`${event.summary.ar} ${event.summary.en}`);
-  tx.defer(
-    tx.insert(auditEvents).values({ ...event, foldedSummary, id: createId(), createdAt: tx.now })
-  );
+  tx.deferInsert(auditEvents, [{ ...event, foldedSummary, id: createId(), createdAt: tx.now }]);
 }

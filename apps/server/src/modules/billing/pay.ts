@@ -20,7 +20,7 @@ export function payBill(request: RouteRequest<PayBill>): Promise<RouteReply<PayB
       if (amount < minAmount || amount > maxAmount) {
         throw billingRefusals.amountOutOfRange({ minAmount, maxAmount });
       }
-      return { ...account, amount, bundle: null };
+      return { amount, bundle: null, ...account };
     },
   });
 }

@@ -60,7 +60,7 @@ function presentReceipt(
 export function presentBillPayment(payment: PaymentRow, language: Language): BillPaymentReply {
   const { bundle, accountNo, status } = payment;
   if (bundle) throw commonRefusals.notFound();
-  return { ...presentReceipt(payment, language), accountNo, status };
+  return { accountNo, status, ...presentReceipt(payment, language) };
 }
 
 export function presentBundlePurchase(

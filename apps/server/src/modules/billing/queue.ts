@@ -101,18 +101,18 @@ export const queue: Queue = createQueue(pendingBillsQueue, {
 
   async decide(tx, decision) {
     const { id, reason } = decision;
-    const { status, userId } = requireRow(
+    const payment = requireRow(
       await tx
         .select()
         .from(billPayments)
         .where(and(eq(billPayments.id, id), isEscalated))
         .for('update')
     );
+    const { status, userId } = payment;
     assertCanDecide(decision, { isOpen: status === 'pending', involvedUserIds: [userId] });
 
     const isRefund = decision.status === 'rejected';
-    await settlePayment(tx, {
-      id,
+    settlePayment(tx, payment, {
       status: isRefund ? 'failed' : 'success',
       providerRef: null,
       failureReason: isRefund && reason ? localizeText(() => reason) : null,

@@ -25,7 +25,7 @@ function claimDuePayments(context: Context): Promise<PaymentRow[]> {
       .limit(BATCH_SIZE)
       .for('update', { skipLocked: true });
 
-    for (const payment of payments) {
+    return payments.map((payment) => {
       const checkCount = payment.checkCount + 1;
       const delayMs = Math.min(FIRST_CHECK_DELAY_MS * 2 ** checkCount, MAX_CHECK_DELAY_MS);
       const nextCheckAt = addMilliseconds(tx.now, delayMs);
@@ -35,8 +35,8 @@ function claimDuePayments(context: Context): Promise<PaymentRow[]> {
           .set({ checkCount, nextCheckAt })
           .where(eq(billPayments.id, payment.id))
       );
-    }
-    return payments;
+      return { ...payment, checkCount, nextCheckAt };
+    });
   });
 }
 

@@ -1,7 +1,6 @@
 import type { billEndpoints, Provider } from '@qamariya/contracts/billing';
 import type { Language } from '@qamariya/contracts/language';
 import { addMilliseconds } from '@qamariya/contracts/time';
-import { sql } from 'drizzle-orm';
 
 import {
   assertExpectedTotal,
@@ -9,13 +8,7 @@ import {
   postEntries,
   runPayment,
 } from '#modules/ledger';
-import {
-  createId,
-  createPlaceholders,
-  prepareStatement,
-  type RouteRequest,
-  type Transaction,
-} from '#platform';
+import { createId, type RouteRequest, type Transaction } from '#platform';
 import { billPayments } from '#schema/billing';
 
 import { requireBiller } from './biller-calls';
@@ -33,22 +26,12 @@ interface BillerPaymentSteps<Reply> {
   presentPayment: (payment: PaymentRow, language: Language) => Reply;
 }
 
-const insertPayment = prepareStatement((db) =>
-  db.insert(billPayments).values({
-    ...createPlaceholders('id', 'userId', 'kind', 'provider', 'providerName', 'accountNo'),
-    ...createPlaceholders('amount', 'nextCheckAt', 'createdAt'),
-    // Drizzle would encode a null placeholder as the JSON value `null`.
-    bundle: sql`${sql.placeholder('bundle')}`,
-  })
-);
-
 function createPendingPayment(
   tx: Transaction,
   userId: string,
   { provider, ...purchase }: Purchase
 ): PaymentRow {
   const payment: PaymentRow = {
-    ...purchase,
     id: createId(),
     userId,
     kind: purchase.bundle ? 'bundle' : 'bill',
@@ -63,8 +46,9 @@ function createPendingPayment(
     escalatedAt: null,
     settledAt: null,
     createdAt: tx.now,
+    ...purchase,
   };
-  tx.defer(insertPayment(tx, payment));
+  tx.deferInsert(billPayments, [payment]);
   postEntries(tx, {
     kind: payment.kind,
     refId: payment.id,

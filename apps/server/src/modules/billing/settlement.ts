@@ -6,6 +6,7 @@ import {
   type BillerResult,
   billerResultSchema,
   type Context,
+  getViolatedConstraint,
   prepareStatement,
   runTransaction,
   type Transaction,
@@ -16,7 +17,7 @@ import { callBiller, requireBiller } from './biller-calls';
 import { getPayment, getReceiptPath, isPending, type PaymentRow } from './payments';
 import { describeSettlement, FAILURE_REASONS } from './settlement-texts';
 
-interface Settlement extends Pick<PaymentRow, 'id' | 'providerRef' | 'failureReason'> {
+interface Settlement extends Pick<PaymentRow, 'providerRef' | 'failureReason'> {
   status: 'success' | 'failed';
 }
 
@@ -25,24 +26,25 @@ const markSettled = prepareStatement((db) =>
     .update(billPayments)
     .set({
       status: sql`${sql.placeholder('status')}`,
-      providerRef: sql`coalesce(${sql.placeholder('providerRef')}, ${billPayments.providerRef})`,
+      providerRef: sql`${sql.placeholder('providerRef')}`,
       failureReason: sql`${sql.placeholder('failureReason')}`,
       settledAt: sql`${sql.placeholder('settledAt')}`,
     })
-    .where(and(eq(billPayments.id, sql.placeholder('id')), isPending))
-    .returning()
+    .where(eq(billPayments.id, sql.placeholder('id')))
 );
 
 /**
- * Pays the biller or refunds the customer. Only a pending row is updated, so exactly one of any
- * concurrent callers moves the money, and the others get `undefined`.
+ * Pays the biller or refunds the customer. PostgreSQL rejects the settlement of a payment that is
+ * no longer pending, so exactly one of any concurrent callers moves the money.
  */
-export async function settlePayment(
+export function settlePayment(
   tx: Transaction,
+  pendingPayment: PaymentRow,
   settlement: Settlement
-): Promise<PaymentRow | undefined> {
-  const [payment] = await markSettled(tx, { ...settlement, settledAt: tx.now });
-  if (!payment) return undefined;
+): PaymentRow {
+  const providerRef = settlement.providerRef ?? pendingPayment.providerRef;
+  const payment = { ...pendingPayment, ...settlement, providerRef, settledAt: tx.now };
+  tx.defer(markSettled(tx, payment));
 
   const { id, userId, amount } = payment;
   const isRefund = payment.status === 'failed';
@@ -83,9 +85,10 @@ export function requestResult(
 /** Settles `payment` on a final `result`, or else records it. Returns the payment's current state. */
 export async function applyBillerResult(
   context: Context,
-  { id, userId }: PaymentRow,
+  pendingPayment: PaymentRow,
   result: BillerResult | undefined
 ): Promise<PaymentRow> {
+  const { id, userId } = pendingPayment;
   const status = result?.status ?? 'no_reply';
   if (status !== 'success' && status !== 'failed') {
     await context.db
@@ -98,11 +101,12 @@ export async function applyBillerResult(
   const providerRef = result?.providerRef ?? null;
   const failureReason =
     status === 'failed' ? FAILURE_REASONS[result?.failureCode ?? 'declined'] : null;
-  const settledPayment = await runTransaction(context, (tx) =>
-    settlePayment(tx, { id, status, providerRef, failureReason })
-  );
-
-  const payment = settledPayment ?? (await getPayment(context.db, userId, id));
+  const payment = await runTransaction(context, (tx) =>
+    settlePayment(tx, pendingPayment, { status, providerRef, failureReason })
+  ).catch((error: unknown) => {
+    if (getViolatedConstraint(error) !== 'bill_payments_settled_once') throw error;
+    return getPayment(context.db, userId, id);
+  });
   if (payment.status !== status) {
     context.logger.error(
       { paymentId: id, billerStatus: status },

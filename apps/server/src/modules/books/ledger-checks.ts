@@ -66,7 +66,7 @@ async function runCheck(context: Context, features: readonly Feature[]): Promise
 
   await runTransaction(context, async (tx) => {
     const check = { ...report, id: createId(), differenceCount, differences, createdAt: tx.now };
-    tx.defer(tx.insert(ledgerChecks).values(check));
+    tx.deferInsert(ledgerChecks, [check]);
     if (differenceCount > 0) await alertOperators(tx);
   });
 }

@@ -48,7 +48,7 @@ export function recordSettlement(
       const settlement = { ...request.body, id: createId(), createdAt: tx.now };
       const paidAmount = direction === 'paid' ? amount : -amount;
 
-      tx.defer(tx.insert(settlements).values(settlement));
+      tx.deferInsert(settlements, [settlement]);
       postEntries(tx, {
         kind: 'settlement',
         refId: settlement.id,

@@ -32,15 +32,15 @@ function recordTrip(
   order: OrderRow,
   trip: Pick<typeof trips.$inferInsert, 'outcome' | 'earning'>
 ): void {
-  tx.defer(
-    tx.insert(trips).values({
+  tx.deferInsert(trips, [
+    {
       ...trip,
       id: createId(),
       orderId: order.id,
       courierId: getCourierId(order),
       createdAt: tx.now,
-    })
-  );
+    },
+  ]);
 }
 
 export async function pickUpJob(tx: Transaction, job: JobRows): Promise<JobRows> {

@@ -6,42 +6,12 @@ import {
 
 import { assertExpectedTotal, postEntries, runPayment } from '#modules/ledger';
 import { getTradableQuotes } from '#modules/rates';
-import {
-  createId,
-  createPlaceholders,
-  getViolatedConstraint,
-  prepareStatement,
-  type RouteReply,
-  type RouteRequest,
-} from '#platform';
+import { createId, type RouteReply, type RouteRequest } from '#platform';
 import { exchanges } from '#schema/exchange';
 
 import { verifyQuote } from './quotes';
 
 type CreateExchange = typeof exchangeEndpoints.create;
-
-const insertExchange = prepareStatement((db) =>
-  db
-    .insert(exchanges)
-    .values(
-      createPlaceholders(
-        'id',
-        'creditId',
-        'userId',
-        'fromCurrency',
-        'fromAmount',
-        'toCurrency',
-        'toAmount',
-        'buyRate',
-        'sellRate',
-        'createdAt'
-      )
-    )
-);
-
-function translateInsertError(error: unknown): never {
-  throw getViolatedConstraint(error) === 'exchanges_pkey' ? exchangeRefusals.quoteUsed() : error;
-}
 
 export function createExchange(
   request: RouteRequest<CreateExchange>
@@ -59,10 +29,10 @@ export function createExchange(
       }
       assertExpectedTotal(expectedTotal, fromAmount, fromCurrency);
 
-      const exchange = { ...terms, id: quote.id, userId: user.id, createdAt: tx.now };
-      tx.defer(
-        insertExchange(tx, { ...exchange, creditId: createId() }).catch(translateInsertError)
-      );
+      const exchange = { id: quote.id, userId: user.id, createdAt: tx.now, ...terms };
+      tx.deferInsert(exchanges, [{ creditId: createId(), ...exchange }], {
+        exchanges_pkey: exchangeRefusals.quoteUsed,
+      });
       postEntries(tx, {
         kind: 'exchange',
         refId: exchange.id,

@@ -27,11 +27,9 @@ export async function updatePreferences(
   const noticeVersion = Math.max(user.noticeVersion, changes.noticeVersion ?? 0);
 
   function recordConsent(kind: ConsentRecord['kind'], isGranted: boolean): void {
-    tx.defer(
-      tx
-        .insert(consentRecords)
-        .values({ id: createId(), userId, kind, isGranted, noticeVersion, createdAt: tx.now })
-    );
+    tx.deferInsert(consentRecords, [
+      { id: createId(), userId, kind, isGranted, noticeVersion, createdAt: tx.now },
+    ]);
   }
 
   if (noticeVersion > user.noticeVersion) recordConsent('privacyNotice', true);

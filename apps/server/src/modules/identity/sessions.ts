@@ -34,8 +34,8 @@ export function createSession(
 ): string {
   const token = randomBytes(32).toString('base64url');
   recordDevice(tx, userId, device);
-  tx.defer(
-    tx.insert(sessions).values({
+  tx.deferInsert(sessions, [
+    {
       id: createId(),
       userId,
       installationId: device.installationId,
@@ -43,8 +43,8 @@ export function createSession(
       pinVerifier: computePinVerifier(tx.context.keyring, token, pinDigest),
       createdAt: tx.now,
       expiresAt: addMilliseconds(tx.now, SESSION_LIFETIME_MS),
-    })
-  );
+    },
+  ]);
   return token;
 }
 

@@ -5,7 +5,6 @@ import { and, eq, sql } from 'drizzle-orm';
 import { assertRegistered, type LockedUser, lockUser } from '#modules/identity';
 import {
   type Context,
-  createPlaceholders,
   hashSha256,
   prepareStatement,
   type RouteReply,
@@ -45,12 +44,6 @@ const selectRecord = prepareStatement((db) =>
         eq(idempotencyRecords.key, sql.placeholder('key'))
       )
     )
-);
-
-const insertRecord = prepareStatement((db) =>
-  db
-    .insert(idempotencyRecords)
-    .values(createPlaceholders('userId', 'key', 'fingerprint', 'reply', 'createdAt'))
 );
 
 /** The record is read after the lock is granted, so it reflects a duplicate that held the lock. */
@@ -95,7 +88,9 @@ export function runIdempotent<Reply, Loaded = undefined>(
 
     const reply = await execute(tx, user, loaded as Loaded);
     if (key !== undefined && hasMovedMoney(reply))
-      tx.defer(insertRecord(tx, { userId: user.id, key, fingerprint, reply, createdAt: tx.now }));
+      tx.deferInsert(idempotencyRecords, [
+        { userId: user.id, key, fingerprint, reply, createdAt: tx.now },
+      ]);
     return reply;
   });
 }
@@ -124,7 +119,7 @@ export function voidIdempotencyKey(
   return runTransaction(context, async (tx) => {
     const { record } = await lockKey(tx, userId, key);
     if (record) return describeOutcome(record);
-    tx.defer(tx.insert(idempotencyRecords).values({ userId, key, createdAt: tx.now }));
+    tx.deferInsert(idempotencyRecords, [{ userId, key, createdAt: tx.now }]);
     return { status: 'voided', reply: null };
   });
 }

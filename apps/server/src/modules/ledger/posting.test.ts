@@ -35,7 +35,7 @@ describe('the database', () => {
     await expect(
       runTransaction(server.context, (tx) => postFee(tx, posting))
     ).rejects.toMatchObject({
-      cause: { constraint: 'ledger_entries_balanced' },
+      constraint: 'ledger_entries_balanced',
     });
   });
 

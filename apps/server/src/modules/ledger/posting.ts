@@ -2,14 +2,7 @@ import { type Account, type EntryKind, ledgerRefusals } from '@qamariya/contract
 import type { Currency } from '@qamariya/contracts/money';
 import { and, eq, sql } from 'drizzle-orm';
 
-import {
-  createId,
-  type Executor,
-  getViolatedConstraint,
-  prepareStatement,
-  requireRow,
-  type Transaction,
-} from '#platform';
+import { createId, type Executor, requireRow, type Transaction } from '#platform';
 import { ledgerEntries } from '#schema/ledger';
 
 export interface Entry {
@@ -32,20 +25,11 @@ interface Posting {
   entries: readonly Entry[];
 }
 
-const insertEntries = prepareStatement((db) =>
-  db.select({ entryCount: sql`entry_count` }).from(
-    sql`insert_posting(${sql.placeholder('postingId')}, ${sql.placeholder('refId')},
-      ${sql.placeholder('createdAt')}, ${sql.placeholder('entries')}) entry_count`
-  )
-);
-
-function translateLedgerError(error: unknown): never {
-  const constraint = getViolatedConstraint(error);
-  if (constraint === 'wallets_balance_non_negative') throw ledgerRefusals.insufficientBalance();
-  if (constraint === 'wallets_not_frozen') throw ledgerRefusals.walletFrozen();
-  if (constraint === 'wallets_closed_is_empty') throw ledgerRefusals.accountClosed();
-  throw error;
-}
+const WALLET_REFUSALS = {
+  wallets_balance_non_negative: ledgerRefusals.insufficientBalance,
+  wallets_not_frozen: ledgerRefusals.walletFrozen,
+  wallets_closed_is_empty: ledgerRefusals.accountClosed,
+};
 
 /**
  * The only function that moves money. PostgreSQL updates the wallets, in a fixed lock order, and
@@ -53,16 +37,11 @@ function translateLedgerError(error: unknown): never {
  * with the matching refusal.
  */
 export function postEntries(tx: Transaction, { kind, refId, currency, entries }: Posting): void {
+  const postingId = createId();
   const rows = entries
-    .filter((entry) => entry.amount !== 0)
-    .map((entry) => ({ ...entry, kind: entry.kind ?? kind, currency: entry.currency ?? currency }));
-  const values = {
-    postingId: createId(),
-    refId,
-    createdAt: tx.now.toISOString(),
-    entries: JSON.stringify(rows),
-  };
-  tx.defer(insertEntries(tx, values).catch(translateLedgerError));
+    .filter(({ amount }) => amount !== 0)
+    .map((entry) => ({ postingId, kind, refId, currency, createdAt: tx.now, ...entry }));
+  if (rows.length > 0) tx.deferInsert(ledgerEntries, rows, WALLET_REFUSALS);
 }
 
 /** Sums the entries of one owner's company account, such as a branch till. */

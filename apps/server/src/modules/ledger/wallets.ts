@@ -42,8 +42,9 @@ export async function loadWallets(context: Context, userId: string): Promise<Wal
 }
 
 export function openWallets(tx: Transaction, userId: string): void {
-  tx.defer(
-    tx.insert(wallets).values(CURRENCIES.map((currency) => ({ id: createId(), userId, currency })))
+  tx.deferInsert(
+    wallets,
+    CURRENCIES.map((currency) => ({ id: createId(), userId, currency }))
   );
 }
 

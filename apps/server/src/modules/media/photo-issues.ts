@@ -15,9 +15,9 @@ export async function listPhotoIssues(bytes: Buffer): Promise<PhotoIssue[]> {
   const sample = await sharp(bytes)
     .resize(SAMPLE_EDGE, SAMPLE_EDGE, { fit: 'inside', withoutEnlargement: true })
     .greyscale()
-    .png()
-    .toBuffer();
-  const { sharpness, channels } = await sharp(sample).stats();
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const { sharpness, channels } = await sharp(sample.data, { raw: sample.info }).stats();
   const { mean = 0, stdev = 0 } = channels[0] ?? {};
 
   const issues: PhotoIssue[] = [];

@@ -1,7 +1,7 @@
 import type { LocalizedText } from '@qamariya/contracts/language';
 import type { NoticeKind } from '@qamariya/contracts/notices';
 
-import { createId, createPlaceholders, prepareStatement, type Transaction } from '#platform';
+import { createId, type Transaction } from '#platform';
 import { notices } from '#schema/notices';
 
 interface Notice {
@@ -14,16 +14,6 @@ interface Notice {
   mentionedUserId?: string | null;
 }
 
-const insertNotice = prepareStatement((db) =>
-  db
-    .insert(notices)
-    .values(
-      createPlaceholders('id', 'userId', 'kind', 'text', 'path', 'mentionedUserId', 'createdAt')
-    )
-);
-
 export function sendNotice(tx: Transaction, notice: Notice): void {
-  tx.defer(
-    insertNotice(tx, { mentionedUserId: null, ...notice, id: createId(), createdAt: tx.now })
-  );
+  tx.deferInsert(notices, [{ id: createId(), createdAt: tx.now, ...notice }]);
 }

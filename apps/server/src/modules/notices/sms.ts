@@ -4,7 +4,6 @@ import { eq, inArray, lte, sql } from 'drizzle-orm';
 import {
   type Context,
   createId,
-  createPlaceholders,
   prepareStatement,
   type SmsSender,
   type Sweep,
@@ -20,10 +19,6 @@ const BATCH_SIZE = 50;
 const MAX_ATTEMPTS = 12;
 /** Longer than a sender's timeout, so that no other server claims a message still being sent. */
 const RETRY_STEP = sql`interval '30 seconds'`;
-
-const insertMessage = prepareStatement((db) =>
-  db.insert(smsOutbox).values(createPlaceholders('id', 'ciphertext'))
-);
 
 /** Claims due messages by scheduling their next attempt. */
 const claimMessages = prepareStatement((db) => {
@@ -57,7 +52,7 @@ export function enqueueSms(tx: Transaction, message: SmsMessage): void {
   // Basic handsets draw direction marks as boxes.
   const text = stripDirectionMarks(message.text);
   const ciphertext = tx.context.keyring.encrypt(JSON.stringify({ ...message, text }));
-  tx.defer(insertMessage(tx, { id: createId(), ciphertext }));
+  tx.deferInsert(smsOutbox, [{ id: createId(), ciphertext }]);
 }
 
 /** Returns whether the message is finished: sent, or out of attempts. */

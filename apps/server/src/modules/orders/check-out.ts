@@ -8,9 +8,10 @@ import type { LockedUser } from '#modules/identity';
 import { assertExpectedTotal, authorizeDebit, postEntries, runIdempotent } from '#modules/ledger';
 import { getSettings } from '#modules/settings';
 import { createId, type RouteReply, type RouteRequest, type Transaction } from '#platform';
+import { orders } from '#schema/orders';
 
 import { buildOrder, type Checkout } from './build-order';
-import { countOpenCashOrders, insertOrder, reserveOrderNumbers } from './checkout-queries';
+import { countOpenCashOrders, reserveOrderNumbers } from './checkout-queries';
 import { notifyOrderStatus } from './order-notices';
 import { buildOrderReply, type NamedOrder } from './present-order';
 import { reviewCart } from './review-cart';
@@ -39,7 +40,7 @@ function assertCartUnchanged(changes: LineChange[]): void {
 }
 
 function placeOrder(tx: Transaction, order: NamedOrder): void {
-  tx.defer(insertOrder(tx, order));
+  tx.deferInsert(orders, [order]);
   takeStock(tx, order.items);
   notifyOrderStatus(tx, order, 'buyer');
   if (order.payMethod === 'cod') return;

@@ -1,7 +1,7 @@
 import type { CartItem } from '@qamariya/contracts/orders';
 import { and, count, eq, sql } from 'drizzle-orm';
 
-import { createPlaceholders, prepareStatement, requireRow, type Transaction } from '#platform';
+import { prepareStatement, requireRow, type Transaction } from '#platform';
 import { products } from '#schema/catalog';
 import { orderNumbers, orders } from '#schema/orders';
 
@@ -36,12 +36,3 @@ const selectCashOrderCount = prepareStatement((db) =>
 export async function countOpenCashOrders(tx: Transaction, buyerId: string): Promise<number> {
   return requireRow(await selectCashOrderCount(tx, { buyerId })).orderCount;
 }
-
-export const insertOrder = prepareStatement((db) =>
-  db.insert(orders).values({
-    ...createPlaceholders('id', 'number', 'checkoutId', 'buyerId', 'shopId', 'traderId', 'status'),
-    ...createPlaceholders('items', 'total', 'commission', 'payMethod', 'escrowAmount'),
-    ...createPlaceholders('origin', 'destination', 'deliveryFee', 'courierPay', 'usualDays'),
-    ...createPlaceholders('address', 'note', 'handoverCode', 'expiresAt', 'createdAt'),
-  })
-);

@@ -19,9 +19,7 @@ export function payDebt(request: RouteRequest<PayDebt>): Promise<RouteReply<PayD
       assertExpectedTotal(request.body.expectedTotal, amount, 'YER');
 
       const id = createId();
-      tx.defer(
-        tx.insert(debtPayments).values({ id, traderId: trader.id, amount, createdAt: tx.now })
-      );
+      tx.deferInsert(debtPayments, [{ id, traderId: trader.id, amount, createdAt: tx.now }]);
       postEntries(tx, {
         kind: 'debt',
         refId: id,

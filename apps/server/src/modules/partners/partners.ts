@@ -47,7 +47,7 @@ function buildColumns(
 
 export function createPartner(tx: Transaction, input: PartnerInput): PartnerRow {
   const partner = { id: createId(), ...buildColumns(tx, input, null) };
-  tx.defer(tx.insert(partners).values(partner));
+  tx.deferInsert(partners, [partner]);
   return partner;
 }
 

@@ -48,7 +48,7 @@ export async function publishRates(
 ): Promise<void> {
   await runTransaction(context, (tx) => {
     const id = createId();
-    tx.defer(tx.insert(rateSnapshots).values({ id, zone, quotes, createdAt: tx.now }));
+    tx.deferInsert(rateSnapshots, [{ id, zone, quotes, createdAt: tx.now }]);
     if (operatorId === undefined) return;
     recordAudit(tx, {
       operatorId,

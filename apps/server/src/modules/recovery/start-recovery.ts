@@ -74,7 +74,7 @@ export function startRecovery({
       expiresAt: addMilliseconds(tx.now, CHALLENGE_LIFETIME_MS),
     };
     consumeSignInCode(tx, body.phone);
-    tx.defer(tx.insert(recoveryChallenges).values(challenge));
+    tx.deferInsert(recoveryChallenges, [challenge]);
     return { token, spokenDigits: challenge.spokenDigits, expiresAt: challenge.expiresAt };
   });
 }

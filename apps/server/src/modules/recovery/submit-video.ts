@@ -44,11 +44,9 @@ export async function submitVideo({
     tx.defer(
       tx.update(recoveryChallenges).set({ isSubmitted: true, pinHash: '' }).where(matchesToken)
     );
-    tx.defer(
-      tx
-        .insert(recoveries)
-        .values({ ...challenge, id: createId(), videoRef, status: 'pending', createdAt: tx.now })
-    );
+    tx.deferInsert(recoveries, [
+      { ...challenge, id: createId(), videoRef, status: 'pending', createdAt: tx.now },
+    ]);
 
     enqueueSms(tx, { phone: user.phone, text: OWNER_ALERT[user.lang] });
     sendNotice(tx, { userId: user.id, kind: 'security', text: OWNER_ALERT, path: '/my-data' });

@@ -4,19 +4,11 @@ import {
   type remittanceEndpoints,
   remittanceRefusals,
 } from '@qamariya/contracts/remittances';
-import { sql } from 'drizzle-orm';
 
 import { findUserByPhone } from '#modules/identity';
 import { assertExpectedTotal, postEntries, runPayment } from '#modules/ledger';
 import { getActivePartner } from '#modules/partners';
-import {
-  createPlaceholders,
-  getViolatedConstraint,
-  prepareStatement,
-  type RouteRequest,
-  type Transaction,
-  TransactionRestart,
-} from '#platform';
+import { type RouteRequest, type Transaction, TransactionRestart } from '#platform';
 import { remittances, TRACKING_CODE_INDEX } from '#schema/remittances';
 
 import { announceRemittance } from './notifications';
@@ -26,20 +18,6 @@ import { buildRemittance, type RemittanceRow } from './remittance-rows';
 import { getTariff } from './tariff';
 
 type CreateRequest = RouteRequest<typeof remittanceEndpoints.create>;
-
-// Drizzle cannot encode a null timestamp placeholder, so `availableAt` is passed as raw SQL.
-const insertRemittance = prepareStatement((db) =>
-  db.insert(remittances).values({
-    ...createPlaceholders('id', 'trackingCode', 'channel', 'partnerId', 'status', 'createdAt'),
-    ...createPlaceholders('senderId', 'senderName', 'receiverName', 'receiverPhone', 'country'),
-    ...createPlaceholders('amount', 'currency', 'fee', 'purpose'),
-    availableAt: sql`${sql.placeholder('availableAt')}`,
-  })
-);
-
-function restartOnDuplicateCode(error: unknown): never {
-  throw getViolatedConstraint(error) === TRACKING_CODE_INDEX ? new TransactionRestart() : error;
-}
 
 /** Refuses a destination that the chosen network does not serve. */
 async function quoteRemittance(
@@ -106,7 +84,9 @@ export async function createRemittance(request: CreateRequest): Promise<Customer
         purpose,
         status: channel === 'own' ? 'available' : 'created',
       });
-      tx.defer(insertRemittance(tx, remittance).catch(restartOnDuplicateCode));
+      tx.deferInsert(remittances, [remittance], {
+        [TRACKING_CODE_INDEX]: () => new TransactionRestart(),
+      });
       debitSender(tx, sender.id, remittance);
       if (channel === 'own') announceRemittance(tx, remittance, receiverAccount);
       if (isPartnerConnected) schedulePartnerSync(tx, remittance);

@@ -62,7 +62,6 @@ export async function presentToSender(
   language: Language
 ): Promise<CustomerView> {
   return {
-    ...presentCommonFields(row, language),
     direction: 'sent',
     channel: row.channel,
     partnerId: row.partnerId,
@@ -72,6 +71,7 @@ export async function presentToSender(
     payoutBranchName: null,
     expiresAt: await getExpiry(executor, row),
     actions: listSenderActions(row),
+    ...presentCommonFields(row, language),
   };
 }
 

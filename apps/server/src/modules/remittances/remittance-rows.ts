@@ -13,7 +13,10 @@ import { remittances } from '#schema/remittances';
 
 export type RemittanceRow = typeof remittances.$inferSelect;
 
-type NewRemittance = Omit<typeof remittances.$inferInsert, 'id' | 'trackingCode' | 'createdAt'>;
+type NewRemittance = Omit<
+  typeof remittances.$inferInsert,
+  'id' | 'trackingCode' | 'createdAt' | 'availableAt'
+>;
 
 const NULL_COLUMNS = {
   partnerId: null,
@@ -36,12 +39,12 @@ const NULL_COLUMNS = {
 /** Builds a complete row with a new id and a random tracking code. Does not insert it. */
 export function buildRemittance(now: Date, fields: NewRemittance): RemittanceRow {
   return {
-    ...NULL_COLUMNS,
-    ...fields,
     id: createId(),
     trackingCode: generateCode(TRACKING_CODE_LENGTH, TRACKING_CODE_ALPHABET),
     createdAt: now,
     availableAt: fields.status === 'available' ? now : null,
+    ...NULL_COLUMNS,
+    ...fields,
   };
 }
 

@@ -6,13 +6,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { matchesPhone } from '#modules/identity';
 import { assertExpectedTotal, postEntries, runPayment } from '#modules/ledger';
 import { sendNotice } from '#modules/notices';
-import {
-  createId,
-  createPlaceholders,
-  prepareStatement,
-  type RouteReply,
-  type RouteRequest,
-} from '#platform';
+import { createId, prepareStatement, type RouteReply, type RouteRequest } from '#platform';
 import { users } from '#schema/identity';
 import { wallets } from '#schema/ledger';
 import { transfers } from '#schema/transfers';
@@ -30,14 +24,6 @@ const selectRecipient = prepareStatement((db) =>
       and(eq(wallets.userId, users.id), eq(wallets.currency, sql.placeholder('currency')))
     )
     .where(matchesPhone(sql.placeholder('phone')))
-);
-
-const insertTransfer = prepareStatement((db) =>
-  db
-    .insert(transfers)
-    .values(
-      createPlaceholders('id', 'fromUserId', 'toUserId', 'amount', 'currency', 'note', 'createdAt')
-    )
 );
 
 export function createTransfer(
@@ -62,7 +48,7 @@ export function createTransfer(
         note,
         createdAt: tx.now,
       };
-      tx.defer(insertTransfer(tx, transfer));
+      tx.deferInsert(transfers, [transfer]);
       postEntries(tx, {
         kind: 'transfer',
         refId: transfer.id,

@@ -8,6 +8,7 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 
 const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 15_000;
+const KEEP_ALIVE_DELAY_MS = 60_000;
 
 export function wrapClient<Client extends pg.Pool | pg.PoolClient>(
   client: Client
@@ -19,6 +20,10 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
+    // An idle connection stays open, and so keeps its prepared statements.
+    idleTimeoutMillis: 0,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     pipeline: true,
     stream: () => new CoalescingSocket(),

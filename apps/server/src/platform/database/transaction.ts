@@ -1,9 +1,17 @@
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
-import type { PoolClient } from 'pg';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { PoolClient, QueryConfig } from 'pg';
 
 import type { Context } from '../context';
 import { type Database, wrapClient } from './connection';
 import { getDatabaseError } from './errors';
+import {
+  type ConstraintErrors,
+  type EncodedInsert,
+  encodeInsert,
+  getMergedStatement,
+  translateInsertError,
+} from './merged-inserts';
 import type { Snapshot } from './snapshot';
 
 const DEADLOCK_CODE = '40P01';
@@ -23,6 +31,15 @@ export interface Transaction extends NodePgDatabase {
    * round trip. If the write fails, the transaction rolls back and rejects with its error.
    */
   defer(write: PromiseLike<unknown>): void;
+  /**
+   * Defers an insert of a few rows. Consecutive inserts into different tables become one prepared
+   * statement, which is sent before the next query.
+   */
+  deferInsert<Table extends PgTable>(
+    table: Table,
+    rows: readonly Table['$inferInsert'][],
+    constraintErrors?: ConstraintErrors
+  ): void;
   /** Commits and then throws `error`. For attempt counters that must survive a refusal. */
   commitAndThrow(error: Error): Promise<never>;
 }
@@ -33,11 +50,19 @@ export type Executor = Database | Transaction | Snapshot;
 /** Thrown by a transaction body to run itself again in a new transaction. */
 export class TransactionRestart extends Error {}
 
-/** One Drizzle instance per connection, so that prepared statements are built once for each. */
-const executorsByClient = new WeakMap<PoolClient, NodePgDatabase>();
+interface ClientExecutor extends NodePgDatabase {
+  beforeQuery?(): void;
+}
 
-function getExecutor(client: PoolClient): NodePgDatabase {
-  const executor = executorsByClient.get(client) ?? wrapClient(client);
+/** One Drizzle instance per connection, so that prepared statements are built once for each. */
+const executorsByClient = new WeakMap<PoolClient, ClientExecutor>();
+
+function createExecutor(client: PoolClient): ClientExecutor {
+  function query(config: QueryConfig, values: unknown[]): unknown {
+    executor.beforeQuery?.();
+    return client.query(config, values);
+  }
+  const executor: ClientExecutor = wrapClient({ query } as PoolClient);
   executorsByClient.set(client, executor);
   return executor;
 }
@@ -47,6 +72,8 @@ async function attemptTransaction<Result>(
   body: (tx: Transaction) => Promise<Result> | Result
 ): Promise<Result> {
   const client = await context.db.$client.connect();
+  const executor = executorsByClient.get(client) ?? createExecutor(client);
+  const unsentInserts: EncodedInsert[] = [];
   const pendingWrites: PromiseLike<unknown>[] = [];
   const writeErrors: unknown[] = [];
 
@@ -54,7 +81,26 @@ async function attemptTransaction<Result>(
     pendingWrites.push(write.then(undefined, (error: unknown) => writeErrors.push(error)));
   }
 
+  function deferInsert(...insert: Parameters<typeof encodeInsert>): void {
+    const encodedInsert = encodeInsert(...insert);
+    // A statement trigger would see two inserts into one table as a single insert.
+    if (unsentInserts.some(({ table }) => table === encodedInsert.table)) sendInserts();
+    unsentInserts.push(encodedInsert);
+  }
+
+  function sendInserts(): void {
+    if (unsentInserts.length === 0) return;
+    const inserts = unsentInserts.splice(0);
+    const values = ([] as unknown[]).concat(...inserts.map((insert) => insert.values));
+    defer(
+      client.query(getMergedStatement(executor, inserts), values).catch((error: unknown) => {
+        throw translateInsertError(inserts, error);
+      })
+    );
+  }
+
   async function commit(): Promise<void> {
+    sendInserts();
     // A write that fails in the client never reaches PostgreSQL and so cannot abort the
     // transaction there. Its rejection is visible once pending microtasks have run.
     await new Promise((resolve) => process.nextTick(resolve));
@@ -72,9 +118,10 @@ async function attemptTransaction<Result>(
 
   try {
     defer(client.query(BEGIN));
+    executor.beforeQuery = sendInserts;
     const now = context.clock.now();
     const result = await body(
-      Object.assign(getExecutor(client), { context, now, defer, commitAndThrow })
+      Object.assign(executor, { context, now, defer, deferInsert, commitAndThrow })
     );
     await commit();
     client.release();
