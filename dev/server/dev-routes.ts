@@ -16,13 +16,19 @@ import { TEST_ACCOUNTS, TEST_PIN } from './test-accounts';
 const CONSOLE_DIRECTORY = fileURLToPath(new URL('../console', import.meta.url));
 const LOOPBACK_ADDRESSES = new Set(['127.0.0.1', '::1', '::ffff:127.0.0.1']);
 
-const accountSchema = z.object({
-  phone: phoneSchema.optional(),
-  fullName: nameSchema.optional(),
-  verified: z.boolean().optional(),
-  roles: z.array(roleSchema).optional(),
-  balances: z.partialRecord(currencySchema, z.int().min(0).max(MAX_AMOUNT)).optional(),
-});
+const accountSchema = z
+  .object({
+    phone: phoneSchema.optional(),
+    fullName: nameSchema.optional(),
+    verified: z.boolean().optional(),
+    roles: z.array(roleSchema).optional(),
+    balances: z.partialRecord(currencySchema, z.int().min(0).max(MAX_AMOUNT)).optional(),
+  })
+  .refine(
+    ({ verified, roles = [] }) =>
+      verified !== false || roles.every((role) => role === 'subscriber'),
+    'roles other than subscriber require verified: true'
+  );
 
 function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   const result = schema.safeParse(input ?? {});

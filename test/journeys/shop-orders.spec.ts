@@ -130,6 +130,7 @@ test('an operator refunds a disputed order and the trader repays the debt', asyn
   await pressButton(adminPage, /20,000 YER/);
   await expect(getText(adminPage, 'It left the shop sealed')).toBeVisible();
   await pressButton(adminPage, 'Refund the buyer');
+  await pressButton(adminPage, 'Confirm');
   await expect.poll(() => getBalance(buyer)).toBe(20_000);
 
   await pressButton(traderPage, 'Back');
@@ -138,4 +139,24 @@ test('an operator refunds a disputed order and the trader repays the debt', asyn
   await enterPin(traderPage);
   await expect(getText(traderPage, 'Your shop owes nothing now')).toBeVisible();
   expect(await getBalance(trader)).toBe(0);
+});
+
+test('an operator finds an order by its buyer’s phone and cancels it', async ({
+  server,
+  openApp,
+}) => {
+  const buyer = await createAccount(server, { balances: { YER: 10_000 } });
+  const trader = await createAccount(server, { roles: ['trader'] });
+  const order = await placeOrder(buyer, await createProduct(trader), { payMethod: 'wallet' });
+  const page = await openApp({ account: await getOperator(server), path: '/admin/orders' });
+
+  await page.getByRole('searchbox').fill(trader.phone);
+  await expect(getText(page, 'Nothing matches')).toBeVisible();
+  await page.getByRole('searchbox').fill(buyer.phone.replace('+967', ''));
+  await pressButton(page, new RegExp(String(order.number)));
+  await pressButton(page, 'Cancel the order');
+  await getField(page, 'Reason').fill('The shop does not answer');
+  await pressButton(page.getByRole('dialog'), 'Cancel the order');
+
+  await expect.poll(() => getBalance(buyer)).toBe(10_000);
 });

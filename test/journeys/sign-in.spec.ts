@@ -5,6 +5,7 @@ import {
   expect,
   getBalances,
   getButton,
+  getField,
   getSheet,
   getText,
   pressButton,
@@ -70,4 +71,14 @@ test('choosing Arabic switches the layout to right-to-left', async ({ openApp })
   await page.getByRole('radio', { name: 'العربية' }).click();
   await expect(getButton(page, 'تصفّح المتجر')).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
+});
+
+test('going back to check the number keeps the code that was sent', async ({ server, openApp }) => {
+  const page = await openApp({ path: '/sign-in' });
+  const code = await requestSignInCode(page, server, '+967771234567');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Send code');
+  await getField(page, 'Verification code').first().fill(code);
+
+  await expect(getText(page, 'Choose a PIN')).toBeVisible();
 });

@@ -9,7 +9,7 @@ async function findAdPath(advertiser, status) {
 }
 
 async function fillContent({ page, selectText }) {
-  await getField(page, selectText('Title', 'العنوان')).fill(
+  await getField(page, selectText('Title', 'عنوان الإعلان')).fill(
     selectText('Adeni incense for Eid', 'بخور عدني أصلي للعيد')
   );
   await pressButton(page, selectText(/^Opens/, /^وجهة الإعلان/));

@@ -38,7 +38,8 @@ defineScreen('bills-no-answer', {
 defineScreen('bills-saved-number', {
   as: 'regular',
   path: '/bills',
-  prepare: ({ page, selectText }) => pressButton(page, selectText('Edit الوالدة', 'تعديل الوالدة')),
+  prepare: ({ page, selectText }) =>
+    pressButton(page, selectText('Edit الوالدة', 'تعديل رقم «الوالدة»')),
 });
 for (const status of ['completed', 'pending', 'failed']) {
   defineScreen(`bill-receipt-${status}`, {

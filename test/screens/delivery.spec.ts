@@ -52,7 +52,7 @@ defineScreen('courier-jobs-next', {
   prepare: ({ page, selectText }) =>
     getButton(
       page,
-      selectText('Area and vehicle', 'منطقة العمل والمركبة')
+      selectText('Area and vehicle', 'منطقة العمل ووسيلة النقل')
     ).scrollIntoViewIfNeeded(),
 });
 defineScreen('courier-jobs-offline', {

@@ -34,7 +34,7 @@ function createApplicantToRedo(item) {
 }
 
 async function startRedo({ page, selectText }) {
-  await pressButton(page, selectText('Redo this item', 'أعد هذا البند'));
+  await pressButton(page, selectText('Redo this item', 'أعد هذه الخطوة'));
   await page.getByRole('img', { name: /^(Step|الخطوة) 1/ }).waitFor();
 }
 

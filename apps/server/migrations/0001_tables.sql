@@ -890,7 +890,7 @@ CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at"
 CREATE UNIQUE INDEX "users_phone_index" ON "users" USING btree ("phone") WHERE "users"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "users_folded_name_phone_index" ON "users" USING gin ("folded_name" gin_trgm_ops,"phone" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "users_extra_roles_index" ON "users" USING btree ("id") WHERE cardinality("users"."roles") > 1;--> statement-breakpoint
-CREATE INDEX "ledger_entries_owner_id_account_created_at_index" ON "ledger_entries" USING btree ("owner_id","account","created_at") WHERE "ledger_entries"."owner_id" is not null;--> statement-breakpoint
+CREATE INDEX "ledger_entries_owner_id_account_currency_created_at_index" ON "ledger_entries" USING btree ("owner_id","account","currency","created_at") WHERE "ledger_entries"."owner_id" is not null;--> statement-breakpoint
 CREATE INDEX "ledger_entries_created_at_index" ON "ledger_entries" USING brin ("created_at");--> statement-breakpoint
 CREATE INDEX "files_owner_id_id_index" ON "files" USING btree ("owner_id","id");--> statement-breakpoint
 CREATE INDEX "files_content_hash_index" ON "files" USING btree ("content_hash");--> statement-breakpoint

@@ -28,7 +28,7 @@ const REFUNDS: SampleRefund[] = [
   {
     ageHours: 100,
     quantities: { 2: 2, 5: 1 },
-    reason: 'غطاء البرطمان غير محكم وتسرّب بعض العسل',
+    reason: 'غطاء العلبة غير محكم وتسرّب بعض العسل',
     icon: 'honey-pot',
     paidBy: 'trader',
   },
@@ -39,7 +39,7 @@ const REFUNDS: SampleRefund[] = [
     icon: 'hot-beverage',
     objection: 'أرسلنا حبوباً كما في الطلب، ولا نبيع هذا الصنف مطحوناً',
   },
-  { ageHours: 9, quantities: { 1: 2 }, reason: 'وصل أحد البرطمانين مكسوراً', icon: 'jar' },
+  { ageHours: 9, quantities: { 1: 2 }, reason: 'وصلت إحدى العلبتين مكسورة', icon: 'jar' },
 ];
 
 async function answerRefund(
@@ -74,7 +74,7 @@ export async function loadRefunds(server: DevServer, people: People): Promise<vo
     });
     const photo =
       icon &&
-      (await buyer.call(mediaEndpoints.uploadPhoto, {
+      (await buyer.call(mediaEndpoints.uploadDocument, {
         file: await drawPicture(icon, { background: '#E9EDEC', width: 540, height: 540 }),
       }));
     const body = {

@@ -121,7 +121,6 @@ async function loadOutbound(
     await sendRemittance(server, 410, regular, { ...toStudent, amount: 30_000 }),
     [409.6, 408.1, 387.3]
   );
-  await sendRemittance(server, 1.3, regular, { ...toStudent, amount: 40_000 });
 
   const cancelledRemittance = await sendRemittance(server, 6.5, advertiser, {
     ...SUPPLIER,
@@ -130,6 +129,7 @@ async function loadOutbound(
   });
   await advanceCase(cancelledRemittance, [6.1]);
   await advertiser.call(remittanceEndpoints.cancel, { params: { id: cancelledRemittance.id } });
+  await sendRemittance(server, 1.3, regular, { ...toStudent, amount: 40_000 });
 
   await sendRemittance(server, 0, regular, {
     ...PATIENT,

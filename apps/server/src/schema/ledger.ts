@@ -52,7 +52,7 @@ export const ledgerEntries = pgTable(
   },
   (table) => [
     index()
-      .on(table.ownerId, table.account, table.createdAt)
+      .on(table.ownerId, table.account, table.currency, table.createdAt)
       .where(sql`${table.ownerId} is not null`),
     index('ledger_entries_created_at_index').using('brin', table.createdAt),
   ]

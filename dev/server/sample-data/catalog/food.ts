@@ -3,7 +3,7 @@ import type { SampleProduct } from './types';
 export const HONEY: SampleProduct[] = [
   {
     title: 'عسل سدر دوعني',
-    description: 'عسل سدر من وادي دوعن، قطفة الشتاء. غير مسخَّن، ويُعبَّأ في برطمان زجاجي محكم.',
+    description: 'عسل سدر من وادي دوعن، قطفة الشتاء. غير مسخَّن، ويُعبَّأ في علبة زجاجية محكمة.',
     icons: ['honey-pot', 'honeybee', 'deciduous-tree'],
     price: 11_000,
     stock: 40,

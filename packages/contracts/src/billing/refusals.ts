@@ -39,8 +39,8 @@ export const billingRefusals = {
     ar: 'هذا الرقم غير مسجّل لدى الشركة. تأكد منه',
   }),
   inquiryFailed: defineRefusal('bill_inquiry_failed', 424, {
-    en: 'The provider did not tell us the status of this number',
-    ar: 'لم يصلنا رد الشركة عن حالة هذا الرقم',
+    en: 'We could not check this number. You can still pay',
+    ar: 'تعذّر الاستعلام عن الرقم، ويمكنك متابعة السداد',
   }),
   tooManySavedNumbers: defineRefusal('too_many_saved_numbers', 422, {
     en: `You can save up to ${MAX_SAVED_NUMBERS} numbers. Remove one first`,

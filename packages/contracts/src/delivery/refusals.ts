@@ -19,7 +19,7 @@ export const deliveryRefusals = {
     422,
     ({ available }: { available: number }) => ({
       en: `This courier has room for only ${formatMoney(available, 'YER', 'en')} under their cash limit`,
-      ar: `المتبقي من سقف النقد لهذا المندوب ${formatMoney(available, 'YER', 'ar')} فقط`,
+      ar: `المتبقي من سقف العهدة لهذا المندوب ${formatMoney(available, 'YER', 'ar')} فقط`,
     })
   ),
   handoverCodeRequired: defineRefusal('handover_code_required', 422, {

@@ -86,7 +86,7 @@ export const commonRefusals = {
     429,
     ({ retryAfterSeconds }: { retryAfterSeconds: number }) => ({
       en: `Too many attempts. Try again in ${Math.ceil(retryAfterSeconds / 60)} min`,
-      ar: `محاولات كثيرة. أعد المحاولة بعد ${Math.ceil(retryAfterSeconds / 60)} د`,
+      ar: `محاولات كثيرة. الدقائق المتبقية لإعادة المحاولة: ${Math.ceil(retryAfterSeconds / 60)}`,
     })
   ),
   internalError: defineRefusal('internal_error', 500, {

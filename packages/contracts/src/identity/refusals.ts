@@ -1,4 +1,5 @@
 import { defineRefusal } from '../http';
+import { getAdenTime } from '../time';
 
 export const identityRefusals = {
   wrongOtp: defineRefusal('wrong_code', 422, {
@@ -13,10 +14,13 @@ export const identityRefusals = {
     en: `Wrong PIN. Attempts left: ${attemptsLeft}`,
     ar: `الرمز السري غير صحيح. المحاولات المتبقية: ${attemptsLeft}`,
   })),
-  pinLocked: defineRefusal('pin_locked', 423, (_details: { lockedUntil: string }) => ({
-    en: 'Too many wrong PINs. Payments are locked for 30 minutes',
-    ar: 'أخطأت في الرمز السري عدة مرات. أُوقف الدفع لمدة 30 دقيقة',
-  })),
+  pinLocked: defineRefusal('pin_locked', 423, ({ lockedUntil }: { lockedUntil: string }) => {
+    const time = getAdenTime(new Date(lockedUntil));
+    return {
+      en: `Too many wrong PINs. Payments and sign-in are locked for 30 minutes, until ${time} Yemen time`,
+      ar: `أخطأت في الرمز السري عدة مرات. أُوقف الدفع والدخول 30 دقيقة، حتى ${time} بتوقيت اليمن`,
+    };
+  }),
   pinResetRequired: defineRefusal('pin_reset_required', 423, {
     en: 'Too many wrong PINs. Reset your PIN to continue',
     ar: 'أخطأت في الرمز السري مرات كثيرة. أعد تعيينه للمتابعة',

@@ -14,6 +14,7 @@ export const paymentFields = {
 
 export const walletSchema = z.object({
   id: idSchema,
+  userId: idSchema,
   currency: currencySchema,
   balance: z.int(),
   frozen: z.boolean(),

@@ -36,7 +36,7 @@ describe('parseAmount', () => {
     ['1.2345', 'USD', 'too many digits'],
     ['2e3', 'YER', 'digits only'],
     ['-8', 'YER', 'digits only'],
-    ['', 'YER', 'digits only'],
+    ['', 'YER', 'Enter an amount'],
     ['0', 'YER', 'above zero'],
     ['9007199254740995', 'YER', 'too large'],
   ])('rejects "%s" %s with its cause', (text, currency, expectedCause) => {

@@ -6,6 +6,7 @@ import { rejectValue } from '../validation';
 import { type Currency, CURRENCY_DECIMALS, MAX_AMOUNT } from './currency';
 
 const PARSE_ERRORS = {
+  empty: { en: 'Enter an amount', ar: 'أدخل المبلغ' },
   notNumeric: { en: 'Enter the amount in digits only', ar: 'اكتب المبلغ بالأرقام فقط' },
   ambiguousComma: {
     en: 'A comma separates thousands only. Use a point for fractions',
@@ -38,6 +39,7 @@ export function parseDecimal(text: string, decimals: number): ParsedNumber {
     .trim()
     .replace(/٫/g, '.')
     .replace(/[٬،\s]/g, ',');
+  if (normalized === '') return { error: PARSE_ERRORS.empty };
   const [integerPart = '', fraction = '', ...extraParts] = normalized.split('.');
   if (!/\d/.test(normalized) || /[^\d,.]/.test(normalized))
     return { error: PARSE_ERRORS.notNumeric };

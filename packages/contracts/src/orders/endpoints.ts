@@ -118,6 +118,14 @@ export const orderEndpoints = {
     query: pageQuerySchema.extend({ status: z.enum(ORDER_STATUSES).optional() }),
     response: orderPageSchema,
   }),
+  search: defineEndpoint({
+    method: 'GET',
+    path: '/admin/orders',
+    summary: 'Find orders by number or by the phone of their buyer. Without q, list the open ones',
+    access: 'operator',
+    query: pageQuerySchema.extend({ q: createTextSchema({ min: 0, max: 40 }).optional() }),
+    response: orderPageSchema,
+  }),
   getDashboard: defineEndpoint({
     method: 'GET',
     path: '/shop/dashboard',

@@ -81,6 +81,8 @@ export const orderSchema = z.object({
       commission: z.int(),
       debtRepaid: z.int(),
       proceeds: z.int(),
+      /** The trader's share of the refunds that were paid. */
+      refundedShare: z.int(),
       paidAt: timestampSchema.nullable(),
     })
     .nullable(),

@@ -4,6 +4,7 @@ import {
   createPageSchema,
   defineEndpoint,
   defineRefusal,
+  fileSchema,
   idParamsSchema,
   idSchema,
   pageQuerySchema,
@@ -42,6 +43,14 @@ export const refundEndpoints = {
     params: idParamsSchema,
     body: refundRequestSchema,
     response: refundSchema,
+  }),
+  getPhoto: defineEndpoint({
+    method: 'GET',
+    path: '/refunds/photos/:id',
+    summary: 'Get a photo of a refund request, as its buyer, its trader or an operator',
+    access: 'subscriber',
+    params: idParamsSchema,
+    response: fileSchema,
   }),
   listOpenForShop: defineEndpoint({
     method: 'GET',

@@ -45,7 +45,7 @@ export const reportEndpoints = {
 /** Approving a report removes its target. Rejecting it keeps the target. */
 export const reportQueue = defineQueue({
   name: 'reports',
-  title: { en: 'Reports', ar: 'البلاغات' },
+  title: { en: 'Reported content', ar: 'البلاغات' },
   details: z.object({
     note: z.string(),
     reporterName: z.string(),

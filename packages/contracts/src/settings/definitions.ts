@@ -42,7 +42,7 @@ export const SETTING_DEFINITIONS = {
     group: 'remittances',
     label: {
       en: 'Remind about an unclaimed remittance after',
-      ar: 'التذكير بالحوالة غير المستلمة بعد',
+      ar: 'مهلة التذكير باستلام الحوالة',
     },
     unit: 'days',
     defaultValue: 7,
@@ -51,7 +51,7 @@ export const SETTING_DEFINITIONS = {
   },
   remittanceExpiryDays: {
     group: 'remittances',
-    label: { en: 'Refund an unclaimed remittance after', ar: 'إرجاع الحوالة غير المستلمة بعد' },
+    label: { en: 'Refund an unclaimed remittance after', ar: 'مهلة استلام الحوالة قبل إرجاعها' },
     unit: 'days',
     defaultValue: 30,
     min: 2,
@@ -124,7 +124,7 @@ export const SETTING_DEFINITIONS = {
   },
   orderAcceptanceHours: {
     group: 'market',
-    label: { en: 'Cancel an unaccepted order after', ar: 'إلغاء الطلب غير المقبول بعد' },
+    label: { en: 'Cancel an unaccepted order after', ar: 'مهلة قبول الطلب قبل إلغائه' },
     unit: 'hours',
     defaultValue: 48,
     min: 1,
@@ -134,7 +134,7 @@ export const SETTING_DEFINITIONS = {
     group: 'market',
     label: {
       en: 'Cancel an order not picked up after',
-      ar: 'إلغاء الطلب الذي لم يستلمه مندوب بعد',
+      ar: 'مهلة استلام المندوب للطلب قبل إلغائه',
     },
     unit: 'days',
     defaultValue: 7,
@@ -143,7 +143,7 @@ export const SETTING_DEFINITIONS = {
   },
   courierCashLimit: {
     group: 'delivery',
-    label: { en: 'Cash limit of a new courier', ar: 'سقف النقد للمندوب الجديد' },
+    label: { en: 'Cash limit of a new courier', ar: 'سقف العهدة للمندوب الجديد' },
     unit: 'YER',
     defaultValue: 1_000_000,
     min: 10_000,

@@ -31,6 +31,11 @@ export function getAdenDayStart(date: string): Date {
   return addMilliseconds(new Date(`${date}T00:00:00Z`), -ADEN_OFFSET_MS);
 }
 
+/** Returns the time of day in Asia/Aden as HH:mm. */
+export function getAdenTime(instant: Date): string {
+  return addMilliseconds(instant, ADEN_OFFSET_MS).toISOString().slice(11, 16);
+}
+
 export function addDays(date: string, dayCount: number): string {
   return getAdenDate(addMilliseconds(getAdenDayStart(date), dayCount * DAY_MS));
 }

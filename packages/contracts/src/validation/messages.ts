@@ -34,10 +34,10 @@ function describeMaximum(origin: string, maximum: number | bigint): LocalizedTex
 
 function getIssueText(issue: z.core.$ZodRawIssue): LocalizedText {
   if (issue.code === 'custom') return (issue.params?.text as LocalizedText | undefined) ?? INVALID;
+  if (issue.input === undefined || issue.input === null || issue.input === '') return REQUIRED;
   if (issue.code === 'too_small') return describeMinimum(issue.origin, issue.minimum);
   if (issue.code === 'too_big') return describeMaximum(issue.origin, issue.maximum);
-  const isEmpty = issue.input === undefined || issue.input === null || issue.input === '';
-  return isEmpty ? REQUIRED : INVALID;
+  return INVALID;
 }
 
 /** Creates the zod error map that forms and the server share. */

@@ -1,6 +1,7 @@
 export { cacheOrder, useOrder, useOrderRefunds, useOrderUpdate } from './api/orders';
 export { getCheckoutInput } from './model/getCheckoutInput';
 export { useOrderMessages } from './model/messages';
+export { OperatorCancelSheet } from './ui/OperatorCancelSheet';
 export { OrderCard } from './ui/OrderCard';
 export { OrderLineRow } from './ui/OrderLineRow';
 export { OrderList } from './ui/OrderList';

@@ -1,5 +1,6 @@
-export { signOut, useProfileRefresh } from './api/profile';
+export { useProfileRefresh } from './api/profile';
 export { type CheckedCode, useRecoveryCodeStore } from './model/checkedCode';
+export { useSignOutConfirmation } from './model/useSignOutConfirmation';
 export { DeviceRow } from './ui/DeviceRow';
 export { KycBadge } from './ui/KycBadge';
 export { LanguageChoice } from './ui/LanguageChoice';

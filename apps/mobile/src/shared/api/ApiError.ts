@@ -3,7 +3,10 @@ import type { RefusalBody } from '@qamariya/contracts/http';
 /** A failed call. It holds no part of the request, so a PIN digest cannot reach a log through it. */
 export class ApiError extends Error {
   /** `refusal` is absent when the outcome is unknown: a timeout, a lost connection or a 5xx. */
-  constructor(readonly refusal?: RefusalBody) {
+  constructor(
+    readonly refusal?: RefusalBody,
+    readonly serverErrorStatus?: number
+  ) {
     super(refusal ? `Request refused with code ${refusal.code}` : 'Request got no usable reply');
     this.name = 'ApiError';
   }

@@ -61,7 +61,7 @@ async function sendRequest(config: AxiosRequestConfig): Promise<AxiosResponse<un
 }
 
 function createError({ status, data, config }: AxiosResponse<unknown>): ApiError {
-  if (status >= 500) return new ApiError();
+  if (status >= 500) return new ApiError(undefined, status);
   const body: unknown =
     config.responseType === 'arraybuffer'
       ? JSON.parse(new TextDecoder().decode(data as ArrayBuffer))

@@ -24,6 +24,8 @@ const useMessages = defineMessages({
   today: { en: 'Today', ar: 'اليوم' },
   yesterday: { en: 'Yesterday', ar: 'أمس' },
   tomorrow: { en: 'Tomorrow', ar: 'غداً' },
+  timeAm: { en: '{{time}}\u00a0am', ar: '{{time}}\u00a0ص' },
+  timePm: { en: '{{time}}\u00a0pm', ar: '{{time}}\u00a0م' },
   minutes: {
     en: { zero: 'under a minute', one: '1 min', other: '{{count}} min' },
     ar: {
@@ -87,7 +89,8 @@ export function useFormatters(): Formatters {
 
   const formatDate: Formatters['formatDate'] = (time, pattern = 'D MMM YYYY') =>
     dayjs.utc(time).add(ADEN_OFFSET_MS).locale(language).format(pattern);
-  const formatTime: Formatters['formatTime'] = (time) => formatDate(time, 'H:mm');
+  const formatTime: Formatters['formatTime'] = (time) =>
+    t(Number(formatDate(time, 'H')) < 12 ? 'timeAm' : 'timePm', { time: formatDate(time, 'h:mm') });
   const formatList: Formatters['formatList'] = (parts) =>
     parts.filter(Boolean).join(COMMA[language]);
 
@@ -107,7 +110,8 @@ export function useFormatters(): Formatters {
   }
 
   return {
-    formatMoney: (amount, currency = 'YER') => formatMoney(amount, currency, language),
+    formatMoney: (amount, currency = 'YER') =>
+      formatMoney(amount, currency, language).replace(' ', '\u00a0'),
     formatDate,
     formatTime,
     formatDateTime: (time) => formatList([formatDate(time), formatTime(time)]),

@@ -10,7 +10,8 @@ import { useMessages } from './messages';
 export function useErrorMessage(error: unknown): string | undefined {
   const t = useMessages();
   if (!error) return undefined;
-  return error instanceof ApiError ? (error.refusal?.message ?? t('noReply')) : t('unexpected');
+  if (!(error instanceof ApiError)) return t('unexpected');
+  return error.refusal?.message ?? t(error.serverErrorStatus ? 'serverError' : 'noReply');
 }
 
 /** Renders nothing while `error` is empty. */

@@ -1,6 +1,8 @@
+import { commonRefusals } from '@qamariya/contracts/http';
 import type { ReactNode } from 'react';
 
-import { useIsOnline } from '~/shared/api';
+import { hasRefusalCode, useIsOnline } from '~/shared/api';
+import { colors } from '~/shared/theme';
 import { EmptyState, SkeletonRows, useCommonMessages } from '~/shared/ui';
 
 import { useErrorMessage } from './ErrorBanner';
@@ -24,10 +26,16 @@ export function QueryView<Data>({
   const errorMessage = useErrorMessage(query.error);
 
   if (query.data !== undefined) return children?.(query.data);
-  if (!isOnline) return <EmptyState title={t('offline')} message={t('offlineHint')} />;
+  if (!isOnline)
+    return (
+      <EmptyState markColor={colors.amber[400]} title={t('offline')} message={t('offlineHint')} />
+    );
   if (errorMessage === undefined) return skeleton;
+  if (hasRefusalCode(query.error, commonRefusals.notFound))
+    return <EmptyState title={t('notFound')} message={t('notFoundHint')} />;
   return (
     <EmptyState
+      markColor={colors.ink[300]}
       title={t('loadFailed')}
       message={errorMessage}
       action={{ label: common('retry'), onPress: query.refetch }}

@@ -9,15 +9,21 @@ import { Text } from './Text';
 
 interface EmptyStateProps {
   title: string;
+  markColor?: string;
   /** Says what to do next. */
   message?: string;
   action?: { label: string; onPress: () => unknown };
 }
 
-export function EmptyState({ title, message, action }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  title,
+  message,
+  action,
+  markColor = colors.brand[100],
+}: EmptyStateProps): ReactNode {
   return (
     <View className="items-center gap-1 px-6 py-9">
-      <Mark width={104} color={colors.brand[100]} />
+      <Mark width={104} color={markColor} />
       <Text variant="label" align="center" className="mt-3">
         {title}
       </Text>

@@ -92,7 +92,7 @@ export function IconButton({
       )}>
       <Icon size={20} {...props} />
       {count > 0 && (
-        <View className="absolute -end-0.5 -top-0.5 min-w-[18px] rounded-full bg-ruby-600 px-1">
+        <View className="absolute -end-1.5 -top-1.5 min-w-[18px] rounded-full bg-ruby-600 px-1">
           <Text
             variant="caption"
             weight="semibold"

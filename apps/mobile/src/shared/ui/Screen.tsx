@@ -39,6 +39,9 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.round(contentHeight) > Math.round(viewportHeight);
   const column = COLUMN_CLASSES[width];
   const background = tinted ? 'bg-brand-50' : 'bg-white';
   const bottomPadding = Math.max(insets.bottom, 20);
@@ -53,6 +56,8 @@ export function Screen({
       {scroll ? (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + 24}
+          onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 12 : bottomPadding }}
           refreshControl={
@@ -67,7 +72,12 @@ export function Screen({
         <KeyboardStickyView offset={{ opened: bottomPadding - 12 }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            className={clsx(column, background, 'gap-2 px-5 pt-2')}
+            className={clsx(
+              column,
+              background,
+              'gap-2 border-t px-5 pt-2',
+              isOverflowing ? 'border-ink-900/10' : 'border-transparent'
+            )}
             style={{ paddingBottom: bottomPadding }}>
             {footer}
           </View>

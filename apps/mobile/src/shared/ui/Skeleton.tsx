@@ -44,3 +44,12 @@ export function SkeletonTiles({ columnCount }: { columnCount: number }): ReactNo
     </View>
   );
 }
+
+export function SkeletonCard({ className }: { className: string }): ReactNode {
+  const t = useControlMessages();
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')}>
+      <Skeleton className={className} />
+    </View>
+  );
+}

@@ -16,8 +16,8 @@ import {
 
 const VARIANTS = {
   display: { fontSize: 36, lineHeight: 50, weight: 'bold', maxScale: 1.1 },
-  title: { fontSize: 28, lineHeight: 40, weight: 'bold', maxScale: 1.2 },
-  heading: { fontSize: 20, lineHeight: 30, weight: 'semibold', maxScale: 1.4 },
+  title: { fontSize: 28, lineHeight: 45, weight: 'bold', maxScale: 1.2 },
+  heading: { fontSize: 20, lineHeight: 32, weight: 'semibold', maxScale: 1.4 },
   label: { fontSize: 16, lineHeight: 24, weight: 'semibold', maxScale: 1.6 },
   body: { fontSize: 16, lineHeight: 24, weight: 'regular', maxScale: 1.6 },
   small: { fontSize: 14, lineHeight: 21, weight: 'regular', maxScale: 1.6 },

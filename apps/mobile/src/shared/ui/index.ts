@@ -25,7 +25,7 @@ export { Screen, type ScreenProps } from './Screen';
 export { SearchField } from './SearchField';
 export { Section } from './Section';
 export { Sheet } from './Sheet';
-export { Skeleton, SkeletonRows, SkeletonTiles } from './Skeleton';
+export { Skeleton, SkeletonCard, SkeletonRows, SkeletonTiles } from './Skeleton';
 export { SplitView } from './SplitView';
 export { StarInput, StarRating, StarRow } from './Stars';
 export { StatTile } from './StatTile';

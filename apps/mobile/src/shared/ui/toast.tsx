@@ -31,13 +31,13 @@ function ToastBar({ message, onOpen }: ToastContent): ReactNode {
   }
 
   return (
-    <Entrance offsetY={-8} pointerEvents="box-none">
+    <Entrance offsetY={-8} style={{ width: '100%', maxWidth: 480 }} pointerEvents="box-none">
       <View
         role="status"
         aria-live="polite"
         pointerEvents="box-none"
-        className="mx-5 max-w-md flex-row items-center rounded-2xl bg-ink-900">
-        <View pointerEvents="none" className="shrink px-5 py-3">
+        className="mx-5 flex-row items-center rounded-xl bg-ink-900">
+        <View pointerEvents="none" className="flex-1 px-5 py-3">
           <Text variant="small" weight="semibold" tone="white">
             {message}
           </Text>

@@ -2,7 +2,7 @@ import { ENTRY_KIND_NAMES, STATEMENT_LABELS } from '@qamariya/contracts/books';
 import type { LocalizedText } from '@qamariya/contracts/language';
 import { CURRENCY_SYMBOLS, type Money } from '@qamariya/contracts/money';
 import { formatReference } from '@qamariya/contracts/text';
-import { addMilliseconds, ADEN_OFFSET_MS } from '@qamariya/contracts/time';
+import { getAdenDate, getAdenTime } from '@qamariya/contracts/time';
 
 import { type StatementScope, streamStatementLines } from './statement';
 
@@ -22,7 +22,7 @@ const AMOUNT_HEADINGS: LocalizedText[] = [
 
 /** Formats `instant` in Asia/Aden as "2027-01-07 09:41", which spreadsheets parse as a time. */
 function formatAdenTime(instant: Date): string {
-  return addMilliseconds(instant, ADEN_OFFSET_MS).toISOString().slice(0, 16).replace('T', ' ');
+  return `${getAdenDate(instant)} ${getAdenTime(instant)}`;
 }
 
 /** Yields the headings, the opening balance, every line, and the totals with the closing balance. */

@@ -7,16 +7,18 @@ import {
 } from '@qamariya/contracts/delivery';
 import { idSchema, type Page } from '@qamariya/contracts/http';
 import { queueRefusals } from '@qamariya/contracts/queues';
-import { and, desc, eq, inArray, isNotNull, lt, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNotNull, lt, min, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { recordAudit } from '#modules/audit';
 import { buildUserSearch } from '#modules/identity';
+import { buildNumberSearch } from '#modules/orders';
 import {
   buildPage,
   type Context,
   decodeCursor,
   encodeCursor,
+  type Queue,
   requireRow,
   type RouteReply,
   type RouteRequest,
@@ -27,13 +29,7 @@ import { orders } from '#schema/orders';
 
 import { findCourier, selectCouriers } from './courier-rows';
 import { assignJob, lockDispatch } from './dispatch';
-import {
-  buildNumberSearch,
-  getCashDue,
-  IS_OPEN_JOB,
-  IS_UNASSIGNED,
-  lockJobForAction,
-} from './job-rows';
+import { getCashDue, IS_OPEN_JOB, IS_UNASSIGNED, lockJobForAction } from './job-rows';
 import { listOpenJobs } from './list-jobs';
 
 type ListJobs = typeof dispatchEndpoints.listJobs;
@@ -65,6 +61,19 @@ export async function countBoardJobs({ db, clock }: Context): Promise<Record<Boa
       .where(IS_OPEN_JOB)
   );
 }
+
+/** Counts the orders without a courier beside the other queues. The board has its own routes. */
+export const unassignedQueue: Queue = {
+  name: 'dispatch',
+  routes: [],
+  summarize: async (executor) =>
+    requireRow(
+      await executor
+        .select({ openCount: count(), oldestAt: min(orders.readyAt) })
+        .from(orders)
+        .where(IS_UNASSIGNED)
+    ),
+};
 
 export function listBoardJobs(request: RouteRequest<ListJobs>): Promise<RouteReply<ListJobs>> {
   const { q, view } = request.query;

@@ -11,6 +11,7 @@ import type { z } from 'zod';
 
 import { recordAudit } from '#modules/audit';
 import { buildUserSearch, selectUserName } from '#modules/identity';
+import { buildNumberSearch } from '#modules/orders';
 import {
   buildCaseFilter,
   buildCaseOrder,
@@ -25,7 +26,6 @@ import { users } from '#schema/identity';
 import { orders } from '#schema/orders';
 
 import { type ExceptionRow, IS_PENDING } from './exception-rows';
-import { buildNumberSearch } from './job-rows';
 import { listResolutions, resolveException } from './resolve-exception';
 
 const KIND_TITLES: Record<ExceptionKind, LocalizedText> = {

@@ -2,6 +2,7 @@ import type { Feature } from '#platform';
 
 import { activitySources } from './activity';
 import { applicationQueue } from './courier-queue';
+import { unassignedQueue } from './dispatch-board';
 import { sweeps } from './dispatch-sweeps';
 import { deliveryExceptionQueue } from './exception-queue';
 import { holdings } from './holdings';
@@ -13,7 +14,7 @@ export { dispatchWaitingOrders } from './dispatch-sweeps';
 export const deliveryFeature: Feature = {
   routes,
   sweeps,
-  queues: [applicationQueue, deliveryExceptionQueue],
+  queues: [applicationQueue, deliveryExceptionQueue, unassignedQueue],
   activitySources,
   holdings,
   personalData,

@@ -8,7 +8,6 @@ import { commonRefusals } from '@qamariya/contracts/http';
 import type { LocalizedText } from '@qamariya/contracts/language';
 import { isOrderOpen } from '@qamariya/contracts/orders';
 import { getNextState } from '@qamariya/contracts/state-machine';
-import { normalizeDigits } from '@qamariya/contracts/text';
 import { eq, type SQL, sql } from 'drizzle-orm';
 
 import { sendNotice } from '#modules/notices';
@@ -27,12 +26,6 @@ export interface JobRows {
 // Literals instead of parameters, so that a prepared statement can use the partial indexes.
 export const IS_OPEN_JOB = sql`${orders.status} in ('ready', 'picked_up')`;
 export const IS_UNASSIGNED = sql`${orders.status} = 'ready' and ${orders.courierId} is null`;
-
-/** Builds a condition on the order number. Returns `undefined` unless `searchText` is a number. */
-export function buildNumberSearch(searchText = ''): SQL | undefined {
-  const digits = /^#?(\d{1,15})$/.exec(normalizeDigits(searchText))?.[1];
-  return digits === undefined ? undefined : eq(orders.number, Number(digits));
-}
 
 const selectDelivery = prepareStatement((db) =>
   db

@@ -3,7 +3,7 @@ import {
   ledgerRefusals,
   UNVERIFIED_DAILY_LIMIT_YER,
 } from '@qamariya/contracts/ledger';
-import type { Money } from '@qamariya/contracts/money';
+import { CURRENCIES, type Money } from '@qamariya/contracts/money';
 import { getAdenDate, getAdenDayStart } from '@qamariya/contracts/time';
 import { and, eq, gte, inArray } from 'drizzle-orm';
 
@@ -23,6 +23,8 @@ async function sumUsedToday(tx: Transaction, userId: string): Promise<number> {
       and(
         eq(ledgerEntries.ownerId, userId),
         eq(ledgerEntries.account, 'wallet'),
+        // With every currency named, the index also serves the time range.
+        inArray(ledgerEntries.currency, CURRENCIES),
         gte(ledgerEntries.createdAt, getAdenDayStart(getAdenDate(tx.now))),
         inArray(ledgerEntries.kind, [...LIMITED_KINDS, 'refund'])
       )

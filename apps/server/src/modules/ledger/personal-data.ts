@@ -1,5 +1,5 @@
 import { ACCOUNTS } from '@qamariya/contracts/ledger';
-import { formatMoney } from '@qamariya/contracts/money';
+import { CURRENCIES, formatMoney } from '@qamariya/contracts/money';
 import { and, eq } from 'drizzle-orm';
 
 import { getCreationKey, streamRows } from '#modules/streaming';
@@ -16,8 +16,14 @@ export const personalData: PersonalDataPolicy = {
     entries: streamRows(
       executor.select().from(ledgerEntries),
       getCreationKey(ledgerEntries),
-      ...ACCOUNTS.map((account) =>
-        and(eq(ledgerEntries.ownerId, user.id), eq(ledgerEntries.account, account))
+      ...ACCOUNTS.flatMap((account) =>
+        CURRENCIES.map((currency) =>
+          and(
+            eq(ledgerEntries.ownerId, user.id),
+            eq(ledgerEntries.account, account),
+            eq(ledgerEntries.currency, currency)
+          )
+        )
       )
     ),
   }),
@@ -29,7 +35,7 @@ export const personalData: PersonalDataPolicy = {
         en: `Withdraw or send your balance of ${formatMoney(balance, currency, 'en')}`,
         ar: `اسحب أو أرسل رصيدك البالغ ${formatMoney(balance, currency, 'ar')}`,
       },
-      path: '/cash/withdraw',
+      path: `/cash/withdraw?currency=${currency}`,
     }));
   },
   async eraseData(tx, user) {

@@ -26,7 +26,7 @@ const loadWalletRows = defineBatchLoader(
 
 function presentWallets(rows: readonly Wallet[]): Wallet[] {
   return rows
-    .map(({ id, currency, balance, frozen }) => ({ id, currency, balance, frozen }))
+    .map(({ id, userId, currency, balance, frozen }) => ({ id, userId, currency, balance, frozen }))
     .sort(
       (first, second) => CURRENCIES.indexOf(first.currency) - CURRENCIES.indexOf(second.currency)
     );

@@ -7,7 +7,7 @@ import { personalData } from './personal-data';
 import { routes } from './routes';
 
 export { fundEscrow } from './escrow';
-export { lockOrder, type OrderRow, setOrderCourier } from './order-rows';
+export { buildNumberSearch, lockOrder, type OrderRow, setOrderCourier } from './order-rows';
 export { getOrderViewer, presentOrder } from './present-order';
 export { addTraderDebt } from './trader-debt';
 export { transitionOrder } from './transition-order';

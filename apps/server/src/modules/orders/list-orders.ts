@@ -1,12 +1,15 @@
 import type { Page, PageQuery } from '@qamariya/contracts/http';
 import type { Language } from '@qamariya/contracts/language';
 import type { orderEndpoints, OrderStatus, OrderViewer } from '@qamariya/contracts/orders';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { parsePhone } from '@qamariya/contracts/text';
+import { and, eq, or, type SQL, sql } from 'drizzle-orm';
 
+import { matchesPhone } from '#modules/identity';
 import { buildPage, type Context, type RouteRequest } from '#platform';
+import { users } from '#schema/identity';
 import { orders } from '#schema/orders';
 
-import { IS_OPEN } from './order-rows';
+import { buildNumberSearch, IS_OPEN } from './order-rows';
 import { buildOrderReply, type OrderReply, selectNamedOrders } from './present-order';
 
 interface ListRequest {
@@ -55,4 +58,19 @@ export function listShopOrders(
   request: RouteRequest<typeof orderEndpoints.listForShop>
 ): Promise<Page<OrderReply>> {
   return listOrders(request, 'trader', eq(orders.traderId, request.session.userId));
+}
+
+function buildOrderSearch(searchText: string): SQL {
+  const phone = parsePhone(searchText);
+  const buyerFilter = phone
+    ? sql`${orders.buyerId} = (select ${users.id} from ${users} where ${matchesPhone(phone)})`
+    : undefined;
+  return or(buyerFilter, buildNumberSearch(searchText)) ?? sql`false`;
+}
+
+export function searchOrders(
+  request: RouteRequest<typeof orderEndpoints.search>
+): Promise<Page<OrderReply>> {
+  const { q } = request.query;
+  return listOrders(request, 'operator', q ? buildOrderSearch(q) : IS_OPEN);
 }

@@ -1,4 +1,5 @@
-import { eq, sql } from 'drizzle-orm';
+import { normalizeDigits } from '@qamariya/contracts/text';
+import { eq, type SQL, sql } from 'drizzle-orm';
 
 import { prepareStatement, requireRow, type Transaction } from '#platform';
 import { orders } from '#schema/orders';
@@ -9,6 +10,12 @@ export type OrderRow = typeof orders.$inferSelect;
 export const IS_OPEN = sql`${orders.status} not in ('delivered', 'cancelled')`;
 export const IS_NOT_CANCELLED = sql`${orders.status} <> 'cancelled'`;
 export const IS_UNSETTLED = sql`${IS_NOT_CANCELLED} and ${orders.settledAt} is null`;
+
+/** Builds a condition on the order number. Returns `undefined` unless `searchText` is a number. */
+export function buildNumberSearch(searchText = ''): SQL | undefined {
+  const digits = /^#?(\d{1,15})$/.exec(normalizeDigits(searchText))?.[1];
+  return digits === undefined ? undefined : eq(orders.number, Number(digits));
+}
 
 const selectForUpdate = prepareStatement((db) =>
   db

@@ -1,4 +1,5 @@
 import { commonRefusals } from '@qamariya/contracts/http';
+import { CLOSED_ACCOUNT_NAME } from '@qamariya/contracts/identity';
 import type { Language } from '@qamariya/contracts/language';
 import {
   isOrderOpen,
@@ -7,6 +8,7 @@ import {
   type OrderViewer,
 } from '@qamariya/contracts/orders';
 import { listActions } from '@qamariya/contracts/state-machine';
+import { sql } from 'drizzle-orm';
 import { desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 
@@ -14,12 +16,14 @@ import { selectUserName } from '#modules/identity';
 import { type Executor, requireRow, type Session } from '#platform';
 import { shops } from '#schema/catalog';
 import { orders } from '#schema/orders';
+import { refunds } from '#schema/refunds';
 
 import { calculateEarnings } from './escrow';
 import type { OrderRow } from './order-rows';
 
 export type OrderReply = z.output<typeof orderSchema>;
-export type NamedOrder = OrderRow & Pick<OrderReply, 'shopName' | 'buyerName'>;
+export type NamedOrder = OrderRow &
+  Pick<OrderReply, 'shopName' | 'buyerName'> & { refundedShare?: number };
 
 /** Returns the caller's part in the order. Throws `not_found` when they have none. */
 export function getOrderViewer(
@@ -36,7 +40,7 @@ export function getOrderViewer(
 export function buildOrderReply(order: NamedOrder, viewer: OrderViewer): OrderReply {
   const canSeeAddress = viewer === 'buyer' || viewer === 'operator' || isOrderOpen(order);
   const canSeeSale = viewer === 'trader' || viewer === 'operator';
-  const { commission, debtRepaid } = order;
+  const { commission, debtRepaid, refundedShare = 0 } = order;
   const proceeds = calculateEarnings(order) - debtRepaid;
   return {
     id: order.id,
@@ -59,7 +63,9 @@ export function buildOrderReply(order: NamedOrder, viewer: OrderViewer): OrderRe
     note: canSeeAddress ? order.note : '',
     usualDays: order.usualDays,
     handoverCode: viewer === 'buyer' ? order.handoverCode : null,
-    sale: canSeeSale ? { commission, debtRepaid, proceeds, paidAt: order.settledAt } : null,
+    sale: canSeeSale
+      ? { commission, debtRepaid, proceeds, refundedShare, paidAt: order.settledAt }
+      : null,
     cancelCause: order.cancelCause,
     cancelReason: order.cancelReason,
     expiresAt: order.expiresAt,
@@ -80,7 +86,12 @@ export function selectNamedOrders(
   return executor
     .select({
       ...getTableColumns(orders),
-      shopName: shops.name,
+      // Erasure renames a shop in Arabic only.
+      shopName: sql<string>`coalesce(nullif(${shops.name}, ${CLOSED_ACCOUNT_NAME.ar}), ${CLOSED_ACCOUNT_NAME[language]})`,
+      refundedShare: sql`(select coalesce(sum(${refunds.traderShare}), 0) from ${refunds}
+        where ${refunds.orderId} = ${orders.id} and ${refunds.status} = 'refunded')`.mapWith(
+        Number
+      ),
       buyerName: selectUserName(orders.buyerId, language),
     })
     .from(orders)

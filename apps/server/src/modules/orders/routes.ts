@@ -5,7 +5,7 @@ import { buildSinglePage, defineRoute, type Route } from '#platform';
 import { createAddress, deleteAddress, listAddresses, updateAddress } from './addresses';
 import { checkOut } from './check-out';
 import { getDashboard } from './get-dashboard';
-import { listBuyerOrders, listShopOrders } from './list-orders';
+import { listBuyerOrders, listShopOrders, searchOrders } from './list-orders';
 import { payDebt } from './pay-debt';
 import { presentOrder } from './present-order';
 import { quoteCart } from './quote-cart';
@@ -19,6 +19,7 @@ export const routes: Route[] = [
     presentOrder(request.context.db, request.params.id, request)
   ),
   defineRoute(orderEndpoints.listForShop, listShopOrders),
+  defineRoute(orderEndpoints.search, searchOrders),
   defineRoute(orderEndpoints.getDashboard, ({ context, session }) =>
     getDashboard(context, session.userId)
   ),

@@ -2,7 +2,7 @@ import { type LocalizedText, localizeText } from '@qamariya/contracts/language';
 import { formatMoney } from '@qamariya/contracts/money';
 import type { RefundActor } from '@qamariya/contracts/refunds';
 
-import { sendNotice } from '#modules/notices';
+import { appendReason, sendNotice } from '#modules/notices';
 import type { Transaction } from '#platform';
 
 import type { RefundRow } from './refund-rows';
@@ -33,10 +33,13 @@ function describeStatus(refund: RefundRow, party: 'buyer' | 'trader'): Localized
             ar: `أعدنا المبلغ لمشتري الطلب ${number}، وسيُخصم ${share.ar} من مبيعاتك القادمة`,
           };
     case 'rejected':
-      return {
-        en: `The refund request for order ${number} was rejected`,
-        ar: `رُفض استرداد الطلب ${number}`,
-      };
+      return appendReason(
+        {
+          en: `The refund request for order ${number} was rejected`,
+          ar: `رُفض استرداد الطلب ${number}`,
+        },
+        refund.operatorNote
+      );
     case 'withdrawn':
       return {
         en: `The buyer withdrew the refund request for order ${number}`,
@@ -55,6 +58,8 @@ export function notifyRefundStatus(tx: Transaction, refund: RefundRow, actor: Re
       kind: 'order',
       text: describeStatus(refund, party),
       path: `/orders/${refund.orderId}`,
+      // An operator's note may name the other party.
+      mentionedUserId: refund.operatorNote ? userIds[party === 'buyer' ? 'trader' : 'buyer'] : null,
     });
   }
 }

@@ -106,9 +106,30 @@ describe('a refund request', () => {
   });
 
   it('is refused with another user’s photo', async () => {
-    const photo = await trader.call(mediaEndpoints.uploadPhoto, { file: await drawIdCard('1') });
+    const photo = await trader.call(mediaEndpoints.uploadDocument, { file: await drawIdCard('1') });
     await expect(requestRefund(buyer, order, { photos: [photo.id] })).rejects.toMatchObject({
       code: 'file_missing',
+    });
+  });
+
+  describe('with a photo', () => {
+    let photo;
+
+    beforeEach(async () => {
+      photo = await buyer.call(mediaEndpoints.uploadDocument, { file: await drawIdCard('1') });
+      await requestRefund(buyer, order, { photos: [photo.id] });
+    });
+
+    it('shows the photo to the trader', async () => {
+      const content = await trader.call(refundEndpoints.getPhoto, { params: photo });
+      expect(content).toEqual(await buyer.call(mediaEndpoints.getDocument, { params: photo }));
+    });
+
+    it('hides the photo from another user', async () => {
+      const otherUser = await createAccount(server);
+      await expect(
+        otherUser.call(refundEndpoints.getPhoto, { params: photo })
+      ).rejects.toMatchObject({ status: 404 });
     });
   });
 

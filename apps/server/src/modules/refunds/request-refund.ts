@@ -54,7 +54,7 @@ export function requestRefund({
     // An order has one open request at most, so the share cannot change before it is paid.
     const traderShare = amount - calculateCommissionReversal(order, previousAmount, amount);
 
-    await attachFiles(tx, { ownerId: order.buyerId, visibility: 'public' }, body.photos);
+    await attachFiles(tx, { ownerId: order.buyerId, visibility: 'private' }, body.photos);
     const refund = requireRow(
       await tx
         .insert(refunds)

@@ -59,8 +59,8 @@ async function announceProgress(
   const amount = describeAmount(remittance);
   const senderTexts = {
     mark_sent: {
-      en: `Your remittance of ${amount.en} was sent to ${partner.en}`,
-      ar: `أرسلنا حوالتك بمبلغ ${amount.ar} إلى ${partner.ar}`,
+      en: `Your remittance of ${amount.en} was sent through ${partner.en}`,
+      ar: `أرسلنا حوالتك بمبلغ ${amount.ar} عبر ${partner.ar}`,
     },
     mark_available: {
       en: `Your remittance of ${amount.en} is ready to collect at ${partner.en}`,

@@ -111,7 +111,7 @@ export function requestItem({
       appendReason(
         {
           en: `To verify your identity, we need one item again. ${itemName.en}`,
-          ar: `لتوثيق هويتك نحتاج إلى إعادة بند واحد. ${itemName.ar}`,
+          ar: `لتوثيق هويتك نحتاج إلى إعادة خطوة واحدة. ${itemName.ar}`,
         },
         reason
       )

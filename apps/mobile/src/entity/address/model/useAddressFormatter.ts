@@ -10,8 +10,8 @@ export function useAddressFormatter(): (address: Address) => string {
   const { formatList } = useFormatters();
   return ({ district, landmark, governorate }) =>
     formatList([
-      isolateText(district, language),
-      isolateText(landmark, language),
+      isolateText(formatList([district, landmark]), language),
+
       GOVERNORATE_NAMES[governorate][language],
     ]);
 }

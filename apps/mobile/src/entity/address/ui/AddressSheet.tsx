@@ -13,6 +13,7 @@ import { Sheet, SwitchRow, useDiscardConfirmation } from '~/shared/ui';
 
 import { useAddresses } from '../api/useAddresses';
 import { useAddressMessages } from '../model/messages';
+import { useDestinationStore } from '../model/useDestination';
 
 interface AddressSheetProps {
   /** Omitted for a new address. */
@@ -25,6 +26,7 @@ export function AddressSheet({ address, onSaved, onClose }: AddressSheetProps): 
   const t = useAddressMessages();
   const confirmDiscard = useDiscardConfirmation();
   const phone = useSessionUser()?.phone ?? '';
+  const governorate = useDestinationStore().chosen;
   const savedAddresses = useAddresses().data?.items ?? [];
   const hasOtherAddresses = savedAddresses.some(({ id }) => id !== address?.id);
   const {
@@ -33,7 +35,7 @@ export function AddressSheet({ address, onSaved, onClose }: AddressSheetProps): 
     handleSubmit,
   } = useZodForm(
     savedAddressInputSchema,
-    address ?? { governorate: undefined, district: '', landmark: '', phone, isDefault: false }
+    address ?? { governorate, district: '', landmark: '', phone, isDefault: false }
   );
   const creation = useEndpointMutation(addressEndpoints.create, {
     // Checkout must not fall back to another address while the list is being refetched.

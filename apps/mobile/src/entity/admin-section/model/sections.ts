@@ -12,6 +12,7 @@ import PackageX from 'lucide-react-native/icons/package-x';
 import Scale from 'lucide-react-native/icons/scale';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Store from 'lucide-react-native/icons/store';
 import Trash from 'lucide-react-native/icons/trash';
 import Truck from 'lucide-react-native/icons/truck';
@@ -66,7 +67,8 @@ export const SECTION_GROUPS: { title: LocalizedText; sections: SectionDefinition
     title: { en: 'Market', ar: 'السوق' },
     sections: [
       { name: 'shops', icon: Store, title: { en: 'Shops', ar: 'المتاجر' } },
-      { name: 'reports', icon: Flag, title: { en: 'Reports', ar: 'البلاغات' } },
+      { name: 'orders', icon: ShoppingBag, title: { en: 'Orders', ar: 'طلبات الشراء' } },
+      { name: 'reports', icon: Flag, title: { en: 'Reported content', ar: 'البلاغات' } },
       { name: 'refunds', icon: Undo, title: { en: 'Refund disputes', ar: 'نزاعات الاسترداد' } },
       { name: 'ads', icon: Megaphone, title: { en: 'Ads', ar: 'الإعلانات' } },
     ],

@@ -35,7 +35,7 @@ export const useDeliveryMessages = defineMessages({
   attempt: { en: 'Attempt {{number}}: {{reason}}', ar: 'المحاولة {{number}}: {{reason}}' },
   nextAttempt: { en: 'Next attempt: {{time}}', ar: 'المحاولة القادمة: {{time}}' },
   shortBy: { en: 'Short by {{amount}}', ar: 'ناقص {{amount}}' },
-  recordRest: { en: 'Record the rest', ar: 'تسجيل الباقي' },
+  recordRest: { en: 'Record the rest', ar: 'تحصيل المتبقي' },
   restAmount: { en: 'Further cash collected', ar: 'المبلغ الإضافي المحصّل' },
   restHint: {
     en: '{{collected}} of {{total}} is recorded so far',

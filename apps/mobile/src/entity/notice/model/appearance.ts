@@ -1,5 +1,5 @@
 import type { NoticeKind } from '@qamariya/contracts/notices';
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Bike from 'lucide-react-native/icons/bike';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -14,7 +14,7 @@ import type { IconComponent } from '~/shared/ui';
 
 export const NOTICE_APPEARANCE: Record<NoticeKind, { icon: IconComponent; tone: Tone }> = {
   money: { icon: Wallet, tone: 'brand' },
-  remittance: { icon: ArrowUpRight, tone: 'brand' },
+  remittance: { icon: ArrowUpDown, tone: 'brand' },
   bill: { icon: FileText, tone: 'sky' },
   order: { icon: ShoppingBag, tone: 'amber' },
   job: { icon: Bike, tone: 'sky' },

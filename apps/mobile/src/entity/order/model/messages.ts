@@ -18,7 +18,7 @@ export const useOrderMessages = defineMessages({
   cashCollected: { en: 'Cash collected', ar: 'المبلغ المحصَّل' },
   commission: { en: 'Commission {{rate}}', ar: 'العمولة {{rate}}' },
   debtRepaid: { en: 'Owed for earlier refunds', ar: 'خصم استردادات سابقة' },
-  proceedsPaid: { en: 'Paid to the shop', ar: 'صافي المتجر' },
+  proceedsPaid: { en: 'Paid to the shop', ar: 'الصافي المدفوع' },
   proceedsDue: { en: 'The shop will get', ar: 'الصافي المستحق' },
   moreLines: {
     en: { one: '{{title}} and 1 more', other: '{{title}} and {{count}} more', zero: '{{title}}' },
@@ -39,4 +39,11 @@ export const useOrderMessages = defineMessages({
   declineHint: { en: 'The buyer will read this', ar: 'سيظهر السبب للمشتري' },
   declineConfirm: { en: 'Decline the order', ar: 'تأكيد الاعتذار' },
   statusChanged: { en: 'Order {{number}}: {{status}}', ar: 'الطلب {{number}}: {{status}}' },
+  operatorCancel: { en: 'Cancel the order', ar: 'إلغاء الطلب' },
+  operatorCancelHint: {
+    en: 'The buyer and the shop will read this. Stock and held money go back.',
+    ar: 'سيظهر السبب للمشتري والمتجر، ويُعاد المخزون والمبلغ المحجوز.',
+  },
+  operatorCancelled: { en: 'Order {{number}} is cancelled', ar: 'تم إلغاء الطلب {{number}}' },
+  refundedShare: { en: 'Refunded since', ar: 'أُعيد للمشتري لاحقاً' },
 });

@@ -29,6 +29,11 @@ export function SaleRows({ order: { items, sale } }: { order: Order }): ReactNod
       <DetailRow label={sale.paidAt ? t('proceedsPaid') : t('proceedsDue')} emphasized>
         <Amount amount={sale.proceeds} tone={sale.paidAt ? 'brand' : 'ink'} />
       </DetailRow>
+      {sale.refundedShare > 0 && (
+        <DetailRow label={t('refundedShare')}>
+          <Amount amount={-sale.refundedShare} variant="small" weight="semibold" />
+        </DetailRow>
+      )}
     </>
   );
 }

@@ -50,7 +50,13 @@ function OpenPinSheet({ prompt }: { prompt: PinPrompt }): ReactNode {
         error={errorMessage}
         disabled={isPending}
       />
-      {error && <Button label={t('forgotPin')} variant="text" compact onPress={openRecovery} />}
+      <Button
+        label={t('forgotPin')}
+        variant="text"
+        compact
+        disabled={isPending}
+        onPress={openRecovery}
+      />
     </Sheet>
   );
 }

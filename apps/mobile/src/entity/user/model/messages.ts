@@ -2,7 +2,7 @@ import { defineMessages } from '~/shared/i18n';
 
 export const useMessages = defineMessages({
   language: { en: 'Language', ar: 'اللغة' },
-  pending_kyc: { en: 'Under review', ar: 'قيد المراجعة' },
+  pending_kyc: { en: 'Not verified yet', ar: 'لم يُوثّق بعد' },
   verified: { en: 'Verified', ar: 'موثّق' },
   rejected: { en: 'Not verified', ar: 'غير موثّق' },
   phoneHint: { en: 'We will send a code to it by SMS.', ar: 'سنرسل إليه رمز تحقق في رسالة نصية.' },

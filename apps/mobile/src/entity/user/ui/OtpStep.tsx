@@ -1,6 +1,5 @@
-import { identityEndpoints, OTP_LENGTH, OTP_RESEND_SECONDS } from '@qamariya/contracts/identity';
+import { identityEndpoints, OTP_LENGTH } from '@qamariya/contracts/identity';
 import { formatPhone } from '@qamariya/contracts/text';
-import { SECOND_MS } from '@qamariya/contracts/time';
 import { type ReactNode, useState } from 'react';
 
 import { useEndpointMutation } from '~/shared/api';
@@ -10,28 +9,30 @@ import { ErrorBanner, SubmitFooter } from '~/shared/query';
 import { Button, type StepPosition, StepScreen, useCommonMessages } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
+import { getSecondsUntilResend, type SentCode } from '../model/sentCode';
 
 interface OtpStepProps {
   position: StepPosition;
-  phone: string;
+  sentCode: SentCode;
+  onResent: (sentCode: SentCode) => void;
   onChecked: (result: { code: string; hasAccount: boolean }) => void;
 }
 
-/** Asks for the code sent to `phone` and checks it without consuming it. */
-export function OtpStep({ position, phone, onChecked }: OtpStepProps): ReactNode {
+/** Asks for the code that was sent and checks it without consuming it. */
+export function OtpStep({ position, sentCode, onResent, onChecked }: OtpStepProps): ReactNode {
   const t = useMessages();
   const common = useCommonMessages();
   const now = useNow();
   const [code, setCode] = useState('');
-  const [sentAt, setSentAt] = useState(now);
-  const secondsUntilResend = OTP_RESEND_SECONDS - Math.floor((now - sentAt) / SECOND_MS);
+  const { phone } = sentCode;
+  const secondsUntilResend = getSecondsUntilResend(sentCode, now);
 
   const check = useEndpointMutation(identityEndpoints.checkOtp, {
     onSuccess: ({ hasAccount }, { body }) => onChecked({ code: body.code, hasAccount }),
   });
   const resend = useEndpointMutation(identityEndpoints.requestOtp, {
     onSuccess() {
-      setSentAt(Date.now());
+      onResent({ phone, sentAt: Date.now() });
       setCode('');
       check.reset();
     },

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import type { StepPosition } from '~/shared/ui';
 
 import type { CheckedCode } from '../model/checkedCode';
+import type { SentCode } from '../model/sentCode';
 import { OtpStep } from './OtpStep';
 import { PhoneStep } from './PhoneStep';
 
@@ -26,38 +27,39 @@ export function PhoneCodeSteps({
   renderNextSteps,
   children,
 }: PhoneCodeStepsProps): ReactNode {
-  const [phone, setPhone] = useState(initialCode?.phone ?? '');
-  const [isCodeSent, setIsCodeSent] = useState(initialCode !== undefined);
+  const [sentCode, setSentCode] = useState<SentCode>();
+  const [isEditingPhone, setIsEditingPhone] = useState(false);
   const [checkedCode, setCheckedCode] = useState(initialCode);
 
-  function handleCodeSent(sentToPhone: string): void {
-    setPhone(sentToPhone);
-    setIsCodeSent(true);
+  function handleCodeSent(newCode: SentCode): void {
+    setSentCode(newCode);
+    setIsEditingPhone(false);
   }
 
-  if (!isCodeSent) {
-    return (
-      <PhoneStep
-        position={position}
-        question={question}
-        initialPhone={phone}
-        onCodeSent={handleCodeSent}>
-        {children}
-      </PhoneStep>
-    );
+  if (checkedCode) {
+    return renderNextSteps(checkedCode, {
+      ...position,
+      step: position.step + 2,
+      onBack: () => setCheckedCode(undefined),
+    });
   }
-  if (!checkedCode) {
+  if (sentCode && !isEditingPhone) {
     return (
       <OtpStep
-        position={{ ...position, step: position.step + 1, onBack: () => setIsCodeSent(false) }}
-        phone={phone}
-        onChecked={(result) => setCheckedCode({ ...result, phone })}
+        position={{ ...position, step: position.step + 1, onBack: () => setIsEditingPhone(true) }}
+        sentCode={sentCode}
+        onResent={setSentCode}
+        onChecked={(result) => setCheckedCode({ ...result, phone: sentCode.phone })}
       />
     );
   }
-  return renderNextSteps(checkedCode, {
-    ...position,
-    step: position.step + 2,
-    onBack: () => setCheckedCode(undefined),
-  });
+  return (
+    <PhoneStep
+      position={position}
+      question={question}
+      previousCode={sentCode}
+      onCodeSent={handleCodeSent}>
+      {children}
+    </PhoneStep>
+  );
 }

@@ -7,29 +7,33 @@ import { SubmitFooter } from '~/shared/query';
 import { type StepPosition, StepScreen } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
+import { canResend, type SentCode } from '../model/sentCode';
 
 interface PhoneStepProps {
   position: StepPosition;
   question: string;
-  initialPhone: string;
-  onCodeSent: (phone: string) => void;
+  previousCode: SentCode | undefined;
+  onCodeSent: (sentCode: SentCode) => void;
   children?: ReactNode;
 }
 
-/** Asks for a phone number and sends a code to it. */
+/** Asks for a phone number and sends a code to it, unless one has just been sent. */
 export function PhoneStep({
   position,
   question,
-  initialPhone,
+  previousCode,
   onCodeSent,
   children,
 }: PhoneStepProps): ReactNode {
   const t = useMessages();
-  const form = useZodForm(identityEndpoints.requestOtp.body, { phone: initialPhone });
+  const form = useZodForm(identityEndpoints.requestOtp.body, { phone: previousCode?.phone ?? '' });
   const codeRequest = useEndpointMutation(identityEndpoints.requestOtp, {
-    onSuccess: (_reply, { body }) => onCodeSent(body.phone),
+    onSuccess: (_reply, { body }) => onCodeSent({ phone: body.phone, sentAt: Date.now() }),
   });
-  const submitPhone = form.handleSubmit((body) => codeRequest.mutate({ body }));
+  const submitPhone = form.handleSubmit((body) => {
+    if (previousCode?.phone === body.phone && !canResend(previousCode)) onCodeSent(previousCode);
+    else codeRequest.mutate({ body });
+  });
 
   return (
     <StepScreen

@@ -34,7 +34,7 @@ export const useMessages = defineMessages({
     en: 'We will tell you as soon as we finish',
     ar: 'سنخبرك بالنتيجة فور انتهائنا',
   },
-  item_requested: { en: 'We need one item again', ar: 'نحتاج إلى إعادة بند واحد' },
+  item_requested: { en: 'We need one item again', ar: 'خطوة واحدة تحتاج إلى إعادة' },
   item_requestedHint: { en: 'Everything else is saved', ar: 'بقية بياناتك محفوظة' },
   rejected: { en: 'We could not accept your documents', ar: 'تعذّر قبول وثائقك' },
   rejectedHint: { en: 'You can send them again', ar: 'يمكنك إرسالها من جديد' },

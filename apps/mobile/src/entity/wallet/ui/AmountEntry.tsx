@@ -12,7 +12,7 @@ import { useFormatters, useLanguage } from '~/shared/i18n';
 import { colors, FONT_FAMILIES } from '~/shared/theme';
 import { Text, useCommonMessages, useInputTextStyle } from '~/shared/ui';
 
-import { useBalance } from '../api/useWallets';
+import { useBalance, useWallets } from '../api/useWallets';
 import { useMessages } from '../model/messages';
 
 /** The width of a bold digit as a share of the font size. The input is as wide as its text. */
@@ -28,6 +28,8 @@ interface AmountEntryProps {
   onCurrencyChange?: (currency: Currency) => void;
   /** Set to false when the amount is not paid from the user's own wallet. */
   showsBalance?: boolean;
+  /** Runs when the user types. Unlike `onChange`, it does not run when the text is reformatted. */
+  onEdit?: () => void;
   onSubmit?: () => unknown;
 }
 
@@ -38,6 +40,7 @@ export function AmountEntry({
   currency,
   onCurrencyChange,
   showsBalance = true,
+  onEdit,
   onSubmit,
 }: AmountEntryProps): ReactNode {
   const t = useMessages();
@@ -46,7 +49,9 @@ export function AmountEntry({
   const { formatMoney } = useFormatters();
   const textStyle = useInputTextStyle({ ltr: true });
   const balance = useBalance(currency);
+  const balanceFallback = useWallets().isError && showsBalance ? t('balanceFailed') : ' ';
   const { value: amount, error } = parseAmount(value, currency);
+  const isOverBalance = (amount ?? 0) > (balance ?? 0);
   const fontSize = value.length > LONG_TEXT_LENGTH ? 32 : 48;
   const width = Math.max(value.length, 1) * fontSize * DIGIT_WIDTH_RATIO + 16;
 
@@ -61,6 +66,7 @@ export function AmountEntry({
           placeholder="0"
           placeholderTextColor={colors.ink[400]}
           value={value}
+          onChange={onEdit}
           onChangeText={onChange}
           onBlur={() => amount !== undefined && onChange(formatAmount(amount, currency))}
           onSubmitEditing={() => onSubmit?.()}
@@ -79,10 +85,12 @@ export function AmountEntry({
           {error[language]}
         </Text>
       ) : (
-        <Text variant="small" tone="muted" align="center">
+        <Text variant="small" tone={isOverBalance ? 'amber' : 'muted'} align="center">
           {balance === undefined || !showsBalance
-            ? ' '
-            : t('balance', { amount: formatMoney(balance, currency) })}
+            ? balanceFallback
+            : t(isOverBalance ? 'overBalance' : 'balance', {
+                amount: formatMoney(balance, currency),
+              })}
         </Text>
       )}
       {onCurrencyChange && (

@@ -58,7 +58,7 @@ export function BalanceCard({
         tone="white"
         adjustsFontSizeToFit
       />
-      <View className="mt-2 flex-row items-center gap-2">
+      <View className="mt-2 flex-row items-end gap-2">
         <View className="flex-1 flex-row flex-wrap gap-2">
           {otherWallets.map(({ currency, balance }) => (
             <View key={currency} className="rounded-full bg-white/10 px-3 py-2">

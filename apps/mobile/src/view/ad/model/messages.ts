@@ -25,4 +25,5 @@ export const useMessages = defineMessages({
     en: 'The unspent budget, now {{amount}}, returns to your wallet.',
     ar: 'يعود إلى محفظتك باقي الميزانية، وهو الآن {{amount}}.',
   },
+  newAd: { en: 'Create another ad', ar: 'أنشئ إعلاناً جديداً' },
 });

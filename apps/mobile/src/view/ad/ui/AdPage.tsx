@@ -1,5 +1,5 @@
 import { type Ad, adEndpoints } from '@qamariya/contracts/ads';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 
@@ -9,6 +9,7 @@ import { useFormatters } from '~/shared/i18n';
 import { QueryView, SubmitFooter } from '~/shared/query';
 import {
   Banner,
+  Button,
   Card,
   DetailRow,
   ProgressBar,
@@ -59,13 +60,17 @@ export function AdPage(): ReactNode {
       actions={ad && <AdStatusBadge ad={ad} />}
       onRefresh={adQuery.refetch}
       footer={
-        ad?.actions.includes('stop') && (
-          <SubmitFooter
-            label={t('stop')}
-            variant="danger"
-            action={stop}
-            onPress={() => confirmStop(ad)}
-          />
+        ad?.endCause ? (
+          <Button label={t('newAd')} onPress={() => router.push('/ads/new')} />
+        ) : (
+          ad?.actions.includes('stop') && (
+            <SubmitFooter
+              label={t('stop')}
+              variant="danger"
+              action={stop}
+              onPress={() => confirmStop(ad)}
+            />
+          )
         )
       }>
       <QueryView query={adQuery} />

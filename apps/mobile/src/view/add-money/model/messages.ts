@@ -12,8 +12,12 @@ export const useMessages = defineMessages({
     en: 'Send a remittance to your number through a partner, then collect it here',
     ar: 'أرسل حوالة إلى رقمك عبر أحد شركائنا، ثم استلمها هنا',
   },
+  throughPartners: {
+    en: 'Send a remittance to your number through {{names}}, then collect it here',
+    ar: 'أرسل حوالة إلى رقمك عبر {{names}}، ثم استلمها هنا',
+  },
   yourNumber: { en: 'Your number', ar: 'رقمك' },
-  showQr: { en: 'Show my QR', ar: 'اعرض رمزي' },
+  showQr: { en: 'Show my QR', ar: 'اعرض باركود محفظتي' },
   branches: { en: 'Our branches', ar: 'فروعنا' },
   withdraw: { en: 'Withdraw cash', ar: 'سحب نقدي' },
   withdrawHint: {

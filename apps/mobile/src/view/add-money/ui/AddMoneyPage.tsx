@@ -1,7 +1,6 @@
 import { formatPhone } from '@qamariya/contracts/text';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
-import Globe from 'lucide-react-native/icons/globe';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,25 +11,19 @@ import { useSessionUser } from '~/shared/session';
 import { Card, IconButton, ListRow, Screen, Section, Text } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
+import { FromAbroadRow } from './FromAbroadRow';
 import { OpenVouchers } from './OpenVouchers';
 
 export function AddMoneyPage(): ReactNode {
   const t = useMessages();
   const user = useSessionUser();
-  const hasNoBranch = useBranches().data?.items.length === 0;
+  const branches = useBranches();
+  const hasNoBranch = branches.data?.items.length === 0;
 
   return (
     <Screen title={t('addMoney')}>
-      <OfflineBanner />
-      {user?.country !== 'YE' && (
-        <ListRow
-          icon={Globe}
-          tone="sky"
-          title={t('fromAbroad')}
-          subtitle={t('fromAbroadHint')}
-          onPress={() => router.push('/receive')}
-        />
-      )}
+      {branches.data && <OfflineBanner />}
+      {user && user.country !== 'YE' && <FromAbroadRow country={user.country} />}
       <Card tone="brand">
         <View className="gap-0.5">
           <Text role="heading" variant="heading">

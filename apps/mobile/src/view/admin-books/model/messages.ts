@@ -42,6 +42,7 @@ export const useMessages = defineMessages({
   openCustomer: { en: 'See the customer', ar: 'عرض العميل' },
   expected: { en: 'Expected', ar: 'المتوقع' },
   actual: { en: 'Found', ar: 'الموجود' },
+  earlierChecks: { en: 'Earlier checks', ar: 'الفحوصات السابقة' },
 });
 
 export const useInvariantLabels = defineMessages<LedgerDifference['invariant']>({

@@ -13,7 +13,16 @@ import { LedgerCheckRow } from '~/entity/books';
 import { useEndpointMutation, useEndpointQuery } from '~/shared/api';
 import { useLanguage } from '~/shared/i18n';
 import { QueryView, SubmitFooter } from '~/shared/query';
-import { Amount, Button, Card, DetailRow, showToast, Text, useCommonMessages } from '~/shared/ui';
+import {
+  Amount,
+  Button,
+  Card,
+  DetailRow,
+  Section,
+  showToast,
+  Text,
+  useCommonMessages,
+} from '~/shared/ui';
 
 import { useInvariantLabels, useMessages } from '../model/messages';
 
@@ -94,11 +103,13 @@ export function LedgerChecks(): ReactNode {
               action={request}
               onPress={() => request.mutate({})}
             />
-            <View>
-              {earlierChecks.map((check) => (
-                <LedgerCheckRow key={check.id} check={check} />
-              ))}
-            </View>
+            {earlierChecks.length > 0 && (
+              <Section title={t('earlierChecks')}>
+                {earlierChecks.map((check) => (
+                  <LedgerCheckRow key={check.id} check={check} />
+                ))}
+              </Section>
+            )}
           </>
         )}
       </QueryView>

@@ -6,4 +6,5 @@ export const useMessages = defineMessages({
   deposit: { en: 'Deposit', ar: 'إيداع' },
   payout: { en: 'Pay out', ar: 'صرف' },
   tillReport: { en: 'Day report', ar: 'يومية الصندوق' },
+  courierCash: { en: 'Courier cash', ar: 'عهدة مندوب' },
 });

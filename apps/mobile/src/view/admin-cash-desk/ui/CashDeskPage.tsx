@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import Bike from 'lucide-react-native/icons/bike';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactNode } from 'react';
@@ -17,6 +18,7 @@ import { useMessages } from '../model/messages';
 const ACTIONS = [
   { name: 'deposit', icon: ArrowDownToLine, tone: 'brand', path: '/admin/cash-desk/deposit' },
   { name: 'payout', icon: HandCoins, tone: 'amber', path: PAYOUT_PATH },
+  { name: 'courierCash', icon: Bike, tone: 'brand', path: '/admin/couriers?state=decided' },
   { name: 'tillReport', icon: ClipboardList, tone: 'sky', path: '/admin/cash-desk/report' },
 ] as const;
 
@@ -25,13 +27,13 @@ export function CashDeskPage(): ReactNode {
   const header = (
     <>
       <TellerBranchField />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {ACTIONS.map(({ name, icon, tone, path }) => (
           <Touchable
             key={name}
             onPress={() => router.push(path)}
             className={clsx(
-              'flex-1 items-center gap-1.5 rounded-2xl px-1 py-4',
+              'grow basis-32 items-center gap-1.5 rounded-2xl px-1 py-4',
               BACKGROUND_CLASSES[tone]
             )}>
             <Icon icon={icon} size={26} tone={tone} />

@@ -1,4 +1,5 @@
 import { type Courier, courierCashEndpoints, courierEndpoints } from '@qamariya/contracts/delivery';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -26,7 +27,13 @@ function BranchHandInSheet({
   const { formatMoney } = useFormatters();
   const branch = useTellerBranch();
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const handIn = usePayment(courierCashEndpoints.handInAtBranch, { onSuccess: onClose });
+  const handIn = usePayment(courierCashEndpoints.handInAtBranch, {
+    opensReceipt: false,
+    onSuccess({ id }) {
+      onClose();
+      router.push(`/courier/hand-ins/${id}`);
+    },
+  });
 
   function submitHandIn(amount: number): void {
     setHasSubmitted(true);

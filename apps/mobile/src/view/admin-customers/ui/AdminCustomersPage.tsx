@@ -53,6 +53,7 @@ export function AdminCustomersPage(): ReactNode {
 
   return (
     <SplitView
+      hasItems={Boolean(customers.data?.length)}
       placeholder={t('noSelection')}
       detail={
         selectedId ? (

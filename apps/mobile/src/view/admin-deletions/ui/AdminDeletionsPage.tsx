@@ -62,6 +62,10 @@ export function AdminDeletionsPage(): ReactNode {
       queue={deletionQueue}
       icon={Trash}
       searchLabel={t('search')}
+      getActionLabels={({ details }) => ({
+        isApprovalDestructive: true,
+        approvalWarning: details.blockers.length === 0 ? t('closesNow') : undefined,
+      })}
       renderDetails={({ details }) => <DeletionCase details={details} />}
     />
   );

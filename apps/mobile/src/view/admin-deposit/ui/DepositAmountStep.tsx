@@ -89,6 +89,7 @@ export function DepositAmountStep({
         currency={currency}
         onCurrencyChange={(newCurrency) => onChange({ amountText, currency: newCurrency })}
         showsBalance={false}
+        onSubmit={confirmDeposit}
       />
       <Card tone="ink">
         <DetailRow label={t('customer')}>{depositor.fullName}</DetailRow>

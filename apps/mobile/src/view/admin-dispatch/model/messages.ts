@@ -10,7 +10,7 @@ export const useMessages = defineMessages({
   searchJobs: { en: 'Order number', ar: 'رقم الطلب' },
   lateBy: { en: 'Late by {{duration}}', ar: 'متأخر منذ {{duration}}' },
   noJobs: { en: 'No orders here', ar: 'لا توجد طلبات هنا' },
-  noJobsHint: { en: 'The board updates by itself.', ar: 'تتحدّث اللوحة تلقائياً.' },
+  noJobsHint: { en: 'The board updates by itself.', ar: 'تُحدَّث اللوحة تلقائياً.' },
   noCouriers: { en: 'No couriers yet', ar: 'لا يوجد مندوبون بعد' },
   openJobs: {
     en: { zero: 'No open jobs', one: '1 open job', other: '{{count}} open jobs' },
@@ -32,10 +32,8 @@ export const useMessages = defineMessages({
   },
   assigned: { en: 'Order {{number}} is assigned', ar: 'تم إسناد الطلب {{number}}' },
   openOrder: { en: 'Open the order', ar: 'عرض الطلب' },
-  cancel: { en: 'Cancel the order', ar: 'إلغاء الطلب' },
-  cancelHint: {
-    en: 'The buyer and the shop will read this. Stock and held money go back.',
-    ar: 'سيظهر السبب للمشتري والمتجر، ويُعاد المخزون والمبلغ المحجوز.',
+  reassignHint: {
+    en: 'Choose someone other than the current courier',
+    ar: 'اختر مندوباً غير المندوب الحالي',
   },
-  cancelled: { en: 'Order {{number}} is cancelled', ar: 'تم إلغاء الطلب {{number}}' },
 });

@@ -4,9 +4,8 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { StageBadge, useDeliveryMessages } from '~/entity/delivery';
-import { useOrderMessages, useOrderUpdate } from '~/entity/order';
+import { OperatorCancelSheet, useOrderMessages } from '~/entity/order';
 import { useEndpointMutation } from '~/shared/api';
-import { ReasonSheet } from '~/shared/form';
 import { SubmitFooter } from '~/shared/query';
 import { Button, Card, DetailRow, Sheet, showToast, useCommonMessages } from '~/shared/ui';
 import { JobDetails } from '~/widget/job-details';
@@ -33,7 +32,7 @@ function AssignmentSheet({ job, onClose }: JobSheetProps): ReactNode {
   return (
     <Sheet
       title={t(job.courierId ? 'reassign' : 'assign')}
-      subtitle={job.pickedUpAt ? t('handoverHint') : undefined}
+      subtitle={job.courierId ? t(job.pickedUpAt ? 'handoverHint' : 'reassignHint') : undefined}
       scroll={false}
       onClose={onClose}
       footer={
@@ -60,10 +59,6 @@ export function BoardJobSheet({ job, onClose }: JobSheetProps): ReactNode {
   const orderText = useOrderMessages();
   const [step, setStep] = useState<'details' | 'assignment' | 'cancellation'>('details');
   const { id, number } = job;
-  const cancellation = useOrderUpdate(() => {
-    showToast(t('cancelled', { number }));
-    onClose();
-  });
 
   function openOrder(): void {
     onClose();
@@ -71,19 +66,7 @@ export function BoardJobSheet({ job, onClose }: JobSheetProps): ReactNode {
   }
 
   if (step === 'assignment') return <AssignmentSheet job={job} onClose={onClose} />;
-  if (step === 'cancellation')
-    return (
-      <ReasonSheet
-        title={orderText('order', { number })}
-        hint={t('cancelHint')}
-        confirmLabel={t('cancel')}
-        action={cancellation}
-        onSubmit={(reason) =>
-          cancellation.mutate({ params: { id }, body: { status: 'cancelled', reason } })
-        }
-        onClose={onClose}
-      />
-    );
+  if (step === 'cancellation') return <OperatorCancelSheet order={job} onClose={onClose} />;
   return (
     <Sheet
       title={orderText('order', { number })}
@@ -99,7 +82,7 @@ export function BoardJobSheet({ job, onClose }: JobSheetProps): ReactNode {
           <View className="flex-row flex-wrap gap-2">
             <Button label={t('openOrder')} variant="neutral" className="grow" onPress={openOrder} />
             <Button
-              label={t('cancel')}
+              label={orderText('operatorCancel')}
               variant="danger"
               className="grow"
               onPress={() => setStep('cancellation')}

@@ -30,6 +30,7 @@ export function InboundListPage(): ReactNode {
 
   return (
     <SplitView
+      hasItems={Boolean(remittances.data?.length)}
       placeholder={t('noSelection')}
       detail={
         selected && (

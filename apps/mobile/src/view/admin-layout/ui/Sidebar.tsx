@@ -57,7 +57,7 @@ function SidebarLink({ section }: { section: AdminSection }): ReactNode {
     <Touchable
       onPress={openSection}
       className={clsx(
-        'min-h-11 flex-row items-center gap-3 rounded-xl px-3',
+        'min-h-11 flex-row items-center gap-3 rounded-xl px-3 web:min-h-8',
         isActive && 'bg-white/15'
       )}>
       <Icon icon={section.icon} size={18} tone={tone} />

@@ -9,7 +9,7 @@ import { CurrencyChips } from '~/shared/form';
 import { useFormatters } from '~/shared/i18n';
 import { useIsWide } from '~/shared/lib';
 import { OfflineBanner, QueryView } from '~/shared/query';
-import { Amount, BarChart, Card, Skeleton, Text } from '~/shared/ui';
+import { Amount, BarChart, Card, SkeletonCard, Text } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
 
@@ -61,7 +61,7 @@ export function DailyCharts(): ReactNode {
   );
 
   return (
-    <QueryView query={query} skeleton={<Skeleton className="h-60 rounded-2xl" />}>
+    <QueryView query={query} skeleton={<SkeletonCard className="h-60 rounded-2xl" />}>
       {(daysByCurrency) => (
         <View className="gap-2">
           <OfflineBanner updatedAt={query.dataUpdatedAt} />

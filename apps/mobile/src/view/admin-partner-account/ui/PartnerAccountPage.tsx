@@ -40,7 +40,7 @@ export function PartnerAccountPage(): ReactNode {
       </Text>
     </>
   ) : (
-    <ErrorBanner error={positions.error} />
+    settlements.data && <ErrorBanner error={positions.error} />
   );
 
   return (

@@ -1,7 +1,7 @@
 import { defineMessages } from '~/shared/i18n';
 
 export const useMessages = defineMessages({
-  title: { en: 'Partners', ar: 'الشركات الشريكة' },
+  title: { en: 'Partners', ar: 'الشركاء' },
   add: { en: 'Add a partner', ar: 'إضافة شركة' },
   name: { en: 'Name', ar: 'الاسم' },
   feeHint: {

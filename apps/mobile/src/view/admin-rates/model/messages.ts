@@ -5,7 +5,7 @@ export const useMessages = defineMessages({
   zone: { en: 'Rial zone', ar: 'منطقة التعامل' },
   hint: {
     en: 'Customers exchange at these rates from the moment you publish. Publish every day, even with no change: old rates pause exchange.',
-    ar: 'يصارف العملاء بهذه الأسعار فور نشرها. انشرها يومياً وإن لم تتغيّر، فالمصارفة تتوقف إذا قدُمت الأسعار.',
+    ar: 'يصارف العملاء بهذه الأسعار فور نشرها. انشرها يومياً وإن لم تتغيّر، فالمصارفة تتوقف إذا لم تُحدَّث الأسعار.',
   },
   publish: { en: 'Publish rates', ar: 'نشر الأسعار' },
   published: { en: 'Rates published', ar: 'تم نشر الأسعار' },

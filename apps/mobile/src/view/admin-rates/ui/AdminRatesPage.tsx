@@ -5,6 +5,7 @@ import {
   RATE_SIDES,
   RATE_ZONE_NAMES,
   RATE_ZONES,
+  rateRefusals,
 } from '@qamariya/contracts/rates';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
@@ -16,10 +17,11 @@ import {
   useRateHistory,
   useRates,
 } from '~/entity/rate';
+import { hasRefusalCode } from '~/shared/api';
 import { FormField, FormTextField, useZodForm } from '~/shared/form';
 import { useLanguage } from '~/shared/i18n';
-import { ErrorBanner, SubmitFooter } from '~/shared/query';
-import { Banner, Card, ChipGroup, FieldFrame, Screen, SkeletonRows, Text } from '~/shared/ui';
+import { ErrorBanner, QueryView, SubmitFooter } from '~/shared/query';
+import { Banner, Card, ChipGroup, FieldFrame, Screen, Text } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
 import { createFormValues, formSchema } from '../model/rateForm';
@@ -28,7 +30,8 @@ import { usePublishRates } from '../model/usePublishRates';
 export function AdminRatesPage(): ReactNode {
   const t = useMessages();
   const language = useLanguage();
-  const { data: rates, error, isLoading } = useRates();
+  const ratesQuery = useRates();
+  const { data: rates, error } = ratesQuery;
   const history = useRateHistory();
   const form = useZodForm(formSchema, createFormValues(rates));
   const publication = usePublishRates((published) => form.reset(createFormValues(published)));
@@ -37,10 +40,10 @@ export function AdminRatesPage(): ReactNode {
   // Cached rates can be outdated, so untouched fields follow the latest reply.
   useEffect(() => form.reset(createFormValues(rates), { keepDirtyValues: true }), [form, rates]);
 
-  if (isLoading)
+  if (!rates && !hasRefusalCode(error, rateRefusals.ratesUnavailable))
     return (
       <Screen title={t('title')}>
-        <SkeletonRows />
+        <QueryView query={ratesQuery} />
       </Screen>
     );
   return (

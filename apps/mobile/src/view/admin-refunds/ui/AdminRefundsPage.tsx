@@ -1,5 +1,5 @@
 import type { Wire } from '@qamariya/contracts/http';
-import { isRefundOpen, refundQueue } from '@qamariya/contracts/refunds';
+import { refundQueue } from '@qamariya/contracts/refunds';
 import { formatPhone } from '@qamariya/contracts/text';
 import { router } from 'expo-router';
 import Undo from 'lucide-react-native/icons/undo-2';
@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 
 import { useOrderMessages } from '~/entity/order';
 import { defineMessages, useFormatters } from '~/shared/i18n';
-import { Banner, Button, Card, DetailRow, Divider } from '~/shared/ui';
+import { Button, Card, DetailRow, Divider } from '~/shared/ui';
 import { RefundCard } from '~/widget/refund';
 import { ReviewQueue } from '~/widget/review-queue';
 
@@ -34,7 +34,6 @@ function RefundCase({ refund, order, shopPhone }: Wire<typeof refundQueue.detail
     <>
       {/* The queue's screen already shows the operator's note. */}
       <RefundCard refund={{ ...refund, operatorNote: null }} />
-      {isRefundOpen(refund) && <Banner message={t('consequence')} />}
       <Card>
         <DetailRow label={orderText('buyer')}>{order.buyerName}</DetailRow>
         {address && <DetailRow label={t('buyerPhone')}>{formatPhone(address.phone)}</DetailRow>}
@@ -66,7 +65,7 @@ export function AdminRefundsPage(): ReactNode {
       queue={refundQueue}
       icon={Undo}
       searchLabel={t('search')}
-      getActionLabels={() => ({ approve: t('approve') })}
+      getActionLabels={() => ({ approve: t('approve'), approvalWarning: t('consequence') })}
       renderDetails={({ details }) => <RefundCase {...details} />}
     />
   );

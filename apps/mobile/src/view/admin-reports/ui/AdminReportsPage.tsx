@@ -81,6 +81,7 @@ export function AdminReportsPage(): ReactNode {
       getActionLabels={({ details }) => ({
         approve: t(details.review ? 'removeReview' : 'removeProduct'),
         approvalWarning: t('removalWarning'),
+        isApprovalDestructive: true,
         reject: t('dismiss'),
       })}
     />

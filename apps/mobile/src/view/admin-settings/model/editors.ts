@@ -31,7 +31,7 @@ export const EDITOR_LINKS: EditorLink[] = [
     name: 'providers',
     icon: FileText,
     tone: 'sky',
-    title: { en: 'Providers', ar: 'مزوّدو الخدمة' },
+    title: { en: 'Providers', ar: 'شركات الاتصالات' },
   },
   { name: 'bundles', icon: Wifi, tone: 'sky', title: { en: 'Bundles', ar: 'الباقات' } },
   { name: 'categories', icon: Tags, tone: 'amber', title: { en: 'Categories', ar: 'التصنيفات' } },

@@ -34,9 +34,8 @@ function ShopDetails({ shop }: { shop: Shop }): ReactNode {
       <Card>
         <DetailRow label={shopText('pickupAddress')}>
           {formatList([
+            isolateText(formatList([shop.district, shop.landmark]), language),
             GOVERNORATE_NAMES[shop.governorate][language],
-            shop.district,
-            shop.landmark,
           ])}
         </DetailRow>
         {shop.phone !== '' && (

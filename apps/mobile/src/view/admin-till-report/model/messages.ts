@@ -9,5 +9,5 @@ export const useMessages = defineMessages({
     ar: 'في الصندوق أيضاً {{amount}} من إيداعات تنتظر الاعتماد.',
   },
   dayOperations: { en: 'Counter operations', ar: 'عمليات الصندوق' },
-  treasuryTransfer: { en: 'Treasury transfer', ar: 'تحويل مع الخزينة' },
+  treasuryTransfer: { en: 'Treasury transfer', ar: 'تحويل من الخزينة أو إليها' },
 });

@@ -1,5 +1,6 @@
 import { booksEndpoints, ENTRY_KIND_NAMES, STATEMENT_LABELS } from '@qamariya/contracts/books';
 import type { Branch } from '@qamariya/contracts/branches';
+import { CASH_OPERATION_NAMES } from '@qamariya/contracts/cash-desk';
 import type { EndpointReply } from '@qamariya/contracts/http';
 import { isolateLtr } from '@qamariya/contracts/language';
 import { type Currency, CURRENCY_NAMES, formatAmount } from '@qamariya/contracts/money';
@@ -21,6 +22,8 @@ import { useMessages } from '../model/messages';
 
 type TillReport = EndpointReply<typeof booksEndpoints.getTillReport>;
 
+const MOVEMENT_NAMES = { ...ENTRY_KIND_NAMES, remit_in: CASH_OPERATION_NAMES.pickup };
+
 function TillReportScreen({ branch }: { branch: Branch }): ReactNode {
   const t = useMessages();
   const common = useCommonMessages();
@@ -40,7 +43,7 @@ function TillReportScreen({ branch }: { branch: Branch }): ReactNode {
 
   function buildFigures(report: TillReport): { figures: Figure[]; total: Figure } {
     const movements = report.movements.map(({ kind, amount, entryCount }) => {
-      const name = kind === 'settlement' ? t('treasuryTransfer') : ENTRY_KIND_NAMES[kind][language];
+      const name = kind === 'settlement' ? t('treasuryTransfer') : MOVEMENT_NAMES[kind][language];
       return { label: `${name} (${entryCount})`, amount, signed: true };
     });
     return {

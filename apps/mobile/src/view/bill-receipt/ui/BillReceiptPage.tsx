@@ -31,7 +31,7 @@ export function BillReceiptPage(): ReactNode {
       payment={query.data}
       title={t(`bill_${status}`, { provider: providerName })}
       accountNo={accountNo}
-      repeatPath={`/bills?provider=${provider}&accountNo=${accountNo}&amount=${amount}`}
+      repeatPath={`/bills?provider=${provider}&accountNo=${accountNo}&repeatAmount=${amount}`}
     />
   );
 }

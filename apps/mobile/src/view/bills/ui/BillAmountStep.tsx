@@ -30,6 +30,8 @@ interface BillAmountStepProps {
   account: BillAccount;
   /** Undefined until the user types. The amount due is shown meanwhile. */
   typedAmount: string | undefined;
+  /** The amount of the payment being repeated. It applies to a prepaid account only. */
+  repeatAmount: string;
   onChange: (text: string) => void;
 }
 
@@ -37,6 +39,7 @@ export function BillAmountStep({
   position,
   account,
   typedAmount,
+  repeatAmount,
   onChange,
 }: BillAmountStepProps): ReactNode {
   const t = useMessages();
@@ -52,7 +55,8 @@ export function BillAmountStep({
 
   const { provider, accountNo } = account;
   const { amountDue, loan = 0 } = inquiry.summary ?? {};
-  const amountText = typedAmount ?? (amountDue ? formatAmount(amountDue, 'YER') : '');
+  const dueText = amountDue ? formatAmount(amountDue, 'YER') : '';
+  const amountText = typedAmount ?? (amountDue === null ? repeatAmount : dueText);
   const amount = parseAmount(amountText, 'YER').value ?? 0;
   const isInRange = amount >= provider.minAmount && amount <= provider.maxAmount;
   const suggestedAmounts = amountDue
@@ -100,7 +104,7 @@ export function BillAmountStep({
           message={t('billLoanHint')}
         />
       )}
-      <AmountEntry value={amountText} onChange={onChange} currency="YER" />
+      <AmountEntry onEdit={payment.reset} value={amountText} onChange={onChange} currency="YER" />
       <ChipGroup
         label={t('suggestedAmounts')}
         layout="center"

@@ -6,8 +6,8 @@ import { AccountFlow } from '~/widget/bill-account';
 
 import { BillAmountStep } from './BillAmountStep';
 
-/** "Do it again" fills these in. */
-type BillParams = Partial<Record<'provider' | 'accountNo' | 'amount', string>>;
+/** "Do it again" passes `repeatAmount`, and the repayment of a loan `amount`. */
+type BillParams = Partial<Record<'provider' | 'accountNo' | 'amount' | 'repeatAmount', string>>;
 
 function createInitialAmounts({ provider, accountNo, amount }: BillParams): Record<string, string> {
   return amount ? { [`${provider}:${accountNo}`]: formatAmountParam(amount, 'YER') } : {};
@@ -28,6 +28,7 @@ export function BillsPage(): ReactNode {
             position={position}
             account={account}
             typedAmount={amountsByAccount[accountKey]}
+            repeatAmount={formatAmountParam(params.repeatAmount, 'YER')}
             onChange={(text) => setAmountsByAccount({ ...amountsByAccount, [accountKey]: text })}
           />
         );

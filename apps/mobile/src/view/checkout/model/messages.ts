@@ -27,7 +27,7 @@ export const useMessages = defineMessages({
     en: 'Pay the courier when your order arrives',
     ar: 'ادفع نقداً للمندوب عند وصول طلبك',
   },
-  note: { en: 'Note for the shop (optional)', ar: 'ملاحظة للمتجر (اختياري)' },
+  note: { en: 'Note for the shop and courier (optional)', ar: 'ملاحظة للمتجر والمندوب (اختياري)' },
   placeOrder: { en: 'Place order', ar: 'تأكيد الطلب' },
   walletTotal: { en: 'From your wallet', ar: 'يُخصم من محفظتك' },
   cashTotal: { en: 'In cash on delivery', ar: 'نقداً عند الاستلام' },
@@ -36,4 +36,5 @@ export const useMessages = defineMessages({
     en: 'An order of {{total}}, cash on delivery',
     ar: 'طلب بقيمة {{total}}، والدفع عند الاستلام',
   },
+  addressRequired: { en: 'Add a delivery address to continue', ar: 'أضف عنوان التوصيل لتتابع' },
 });

@@ -28,7 +28,8 @@ export function CheckoutPage(): ReactNode {
   const [chosenPayMethod, setChosenPayMethod] = useState<PayMethod>('wallet');
   const [note, setNote] = useState('');
 
-  const addresses = useAddresses().data?.items ?? [];
+  const addressQuery = useAddresses();
+  const addresses = addressQuery.data?.items ?? [];
   const address = addresses.find(({ id }) => id === addressId) ?? addresses[0];
   const { items, shops, goodsTotal, deliveryFee, hasChanges, quote } = useCartReview(
     address?.governorate
@@ -42,6 +43,7 @@ export function CheckoutPage(): ReactNode {
 
   function getBlockingMessage(): string | undefined {
     if (user?.country !== 'YE') return orderRefusals.outsideYemen().text[language];
+    if (addressQuery.data && !address) return t('addressRequired');
     if (shops.some((shop) => shop.terms === null)) return t('unservedShop');
     return hasChanges ? t('reviewChanges') : undefined;
   }

@@ -39,7 +39,7 @@ function WalletHandInSheet({
       label={common('amount')}
       hint={balance === undefined ? undefined : t('balance', { amount: formatMoney(balance) })}
       confirmLabel={common('continue')}
-      initialAmount={cashInHand}
+      initialAmount={Math.min(cashInHand, balance ?? cashInHand)}
       maxAmount={cashInHand}
       action={payment}
       onSubmit={submitHandIn}

@@ -10,5 +10,5 @@ export const useMessages = defineMessages({
   showJobs: { en: 'Show my jobs', ar: 'اعرض مهامي' },
   contents: { en: 'In the parcel', ar: 'محتويات الطرد' },
   pay: { en: 'Your pay', ar: 'أجرتك' },
-  dueAt: { en: 'Due by', ar: 'الموعد الأقصى' },
+  dueAt: { en: 'Due by', ar: 'آخر موعد' },
 });

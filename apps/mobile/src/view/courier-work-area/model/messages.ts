@@ -1,5 +1,5 @@
 import { defineMessages } from '~/shared/i18n';
 
 export const useApplicationMessages = defineMessages({
-  workArea: { en: 'Area and vehicle', ar: 'منطقة العمل والمركبة' },
+  workArea: { en: 'Area and vehicle', ar: 'منطقة العمل ووسيلة النقل' },
 });

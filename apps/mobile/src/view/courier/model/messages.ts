@@ -12,9 +12,9 @@ export const useApplicationMessages = defineMessages({
   pendingTitle: { en: 'We are reviewing your application', ar: 'طلبك قيد المراجعة' },
   pendingMessage: {
     en: 'You will get a notice as soon as it is decided.',
-    ar: 'سيصلك إشعار فور البتّ فيه.',
+    ar: 'سيصلك إشعار فور انتهاء المراجعة.',
   },
-  workArea: { en: 'Area and vehicle', ar: 'منطقة العمل والمركبة' },
+  workArea: { en: 'Area and vehicle', ar: 'منطقة العمل ووسيلة النقل' },
 });
 
 export const useMessages = defineMessages({

@@ -15,10 +15,10 @@ export const useMessages = defineMessages({
     en: 'Name, number, ID, photos, video, addresses and devices',
     ar: 'الاسم والرقم والهوية والصور والفيديو والعناوين والأجهزة',
   },
-  kept: { en: 'Amounts stay in our books', ar: 'تبقى المبالغ في دفاترنا' },
+  kept: { en: 'We keep a record of past payments', ar: 'نحتفظ بسجل العمليات السابقة' },
   keptHint: {
     en: 'The law requires it. They no longer carry your name',
-    ar: 'كما يلزم القانون، ودون اسمك',
+    ar: 'دون اسمك، لأن القانون يلزمنا بذلك',
   },
   reusable: { en: 'Your number is free again', ar: 'يمكنك العودة بالرقم نفسه' },
   reusableHint: {
@@ -44,7 +44,7 @@ export const useMessages = defineMessages({
     en: 'By itself, once nothing is left to settle',
     ar: 'تلقائياً بعد تسوية كل ما فيه',
   },
-  withdraw: { en: 'Keep my account', ar: 'تراجع واحتفظ بحسابي' },
+  withdraw: { en: 'Keep my account', ar: 'إلغاء طلب الحذف' },
   withdrawn: { en: 'The request is withdrawn', ar: 'أُلغي طلب الحذف' },
   rejected: { en: 'Your last request was declined', ar: 'رُفض طلبك السابق' },
 });

@@ -79,7 +79,7 @@ function OwnerScreen(): ReactNode {
   );
 
   return (
-    <Screen title={t('title')} onRefresh={status.refetch} footer={footer}>
+    <Screen title={t('title')} onRefresh={status.refetch} footer={status.data && footer}>
       <QueryView query={status}>{(data) => <DeletionStatus {...data} />}</QueryView>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import type { Wallet } from '@qamariya/contracts/ledger';
 import { type Currency, currencySchema } from '@qamariya/contracts/money';
 
 import { formatAmountParam } from '~/entity/wallet';
@@ -17,8 +18,10 @@ export function changeFromCurrency(draft: ExchangeDraft, fromCurrency: Currency)
   return { ...draft, fromCurrency, toCurrency };
 }
 
-export function createDraft(params: ExchangeParams): ExchangeDraft {
-  const fromCurrency = currencySchema.catch('SAR').parse(params.from);
+/** Without `params.from`, the source is a funded wallet, and a foreign one if possible. */
+export function createDraft(params: ExchangeParams, wallets: readonly Wallet[]): ExchangeDraft {
+  const fundedCurrency = wallets.findLast(({ balance }) => balance > 0)?.currency;
+  const fromCurrency = currencySchema.catch(fundedCurrency ?? 'SAR').parse(params.from);
   const defaultTarget = fromCurrency === 'YER' ? 'SAR' : 'YER';
   const requestedTarget = currencySchema.catch(defaultTarget).parse(params.to);
   return {

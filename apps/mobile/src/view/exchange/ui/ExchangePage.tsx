@@ -8,7 +8,7 @@ import { useEndpointMutation } from '~/shared/api';
 import { QueryView } from '~/shared/query';
 import { Screen } from '~/shared/ui';
 
-import { createDraft, type ExchangeParams } from '../model/draft';
+import { createDraft, type ExchangeDraft, type ExchangeParams } from '../model/draft';
 import { useMessages } from '../model/messages';
 import { AmountStep } from './AmountStep';
 import { QuoteStep, type TimedQuote } from './QuoteStep';
@@ -17,9 +17,9 @@ export function ExchangePage(): ReactNode {
   const t = useMessages();
   const params = useLocalSearchParams<ExchangeParams>();
   const rates = useRates();
-  // Prefetches for `AmountStep`.
-  useWallets();
-  const [draft, setDraft] = useState(() => createDraft(params));
+  const wallets = useWallets().data?.items ?? [];
+  const [editedDraft, setDraft] = useState<ExchangeDraft>();
+  const draft = editedDraft ?? createDraft(params, wallets);
   const [quote, setQuote] = useState<TimedQuote>();
   const quoteRequest = useEndpointMutation(exchangeEndpoints.createQuote, {
     onSuccess: (reply) => setQuote({ ...reply, deadlineMs: Date.now() + QUOTE_LIFETIME_MS }),

@@ -3,12 +3,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { RateStrip } from '~/entity/rate';
+import { WaitingList } from '~/entity/remittance';
 import { RoleAreaRow, useProfileRefresh } from '~/entity/user';
 import { BalanceCard, useWallets } from '~/entity/wallet';
 import { queryClient, useEndpointQuery } from '~/shared/api';
 import { OfflineBanner, QueryView } from '~/shared/query';
 import { useSessionUser } from '~/shared/session';
-import { Screen, Skeleton } from '~/shared/ui';
+import { Screen, SkeletonCard } from '~/shared/ui';
 
 import { AdCarousel } from './AdCarousel';
 import { HomeHeader } from './HomeHeader';
@@ -24,17 +25,18 @@ export function HomePage(): ReactNode {
   return (
     <Screen onRefresh={() => queryClient.invalidateQueries()}>
       <HomeHeader />
-      <OfflineBanner updatedAt={wallets.dataUpdatedAt} />
-      <QueryView query={wallets} skeleton={<Skeleton className="h-40 rounded-3xl" />}>
+      {wallets.data && <OfflineBanner updatedAt={wallets.dataUpdatedAt} />}
+      <QueryView query={wallets} skeleton={<SkeletonCard className="h-40 rounded-3xl" />}>
         {({ items }) => <BalanceCard wallets={items} onAddMoney={() => router.push('/cash')} />}
       </QueryView>
       <RateStrip />
       <ServiceTiles />
+      <WaitingList onSelect={(code) => router.push(`/receive?code=${code}`)} />
       {ads.length > 0 && <AdCarousel ads={ads} />}
       {workRoles?.map((role) => (
         <RoleAreaRow key={role} area={role} />
       ))}
-      <RecentActivity />
+      {(wallets.data !== undefined || wallets.isLoading) && <RecentActivity />}
     </Screen>
   );
 }

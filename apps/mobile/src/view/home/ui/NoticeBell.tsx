@@ -1,15 +1,16 @@
+import { noticeEndpoints } from '@qamariya/contracts/notices';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 
+import { useEndpointQuery } from '~/shared/api';
 import { IconButton } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
-import { useUnreadCount } from '../model/useUnreadCount';
 
 export function NoticeBell(): ReactNode {
   const t = useMessages();
-  const unreadCount = useUnreadCount();
+  const unreadCount = useEndpointQuery(noticeEndpoints.getUnreadCount, {}).data?.unreadCount;
   return (
     <IconButton
       icon={Bell}

@@ -72,8 +72,8 @@ export const useMessages = defineMessages({
 
   recoveryTitle: { en: 'Did you ask to recover this account?', ar: 'هل طلبت استعادة هذا الحساب؟' },
   recoveryMessage: {
-    en: 'A request to replace your PIN is being reviewed. Sent: {{time}}',
-    ar: 'هناك طلب قيد المراجعة لتغيير رمزك السري. وقت الطلب: {{time}}',
+    en: 'A request to replace your PIN is being reviewed. If it was not you, cancel it now. Sent: {{time}}',
+    ar: 'هناك طلب قيد المراجعة لتغيير رمزك السري. إن لم يكن منك فألغِه الآن. وقت الطلب: {{time}}',
   },
   cancelRecovery: { en: 'Cancel the request', ar: 'ألغِ الطلب' },
   recoveryCancelled: { en: 'The request is cancelled', ar: 'أُلغي طلب الاستعادة' },

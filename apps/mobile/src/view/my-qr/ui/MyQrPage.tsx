@@ -11,10 +11,10 @@ import { useSessionUser } from '~/shared/session';
 import { Button, Mark, Screen, Text } from '~/shared/ui';
 
 const useMessages = defineMessages({
-  title: { en: 'My QR', ar: 'رمز الاستلام الخاص بي' },
+  title: { en: 'My QR', ar: 'باركود محفظتي' },
   hint: {
     en: 'Any subscriber can scan this to transfer money to you.',
-    ar: 'يمسحه أي مشترك ليحوّل إليك المال.',
+    ar: 'اعرضه على أي مشترك ليمسحه بالكاميرا ويحوّل إليك.',
   },
   share: { en: 'Share', ar: 'مشاركة' },
 });

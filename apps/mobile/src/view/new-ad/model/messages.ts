@@ -5,7 +5,7 @@ export const useMessages = defineMessages({
   contentQuestion: { en: 'What will it show?', ar: 'عن ماذا تعلن؟' },
   contentHint: { en: 'This is how it will look on Home.', ar: 'هكذا سيظهر في الصفحة الرئيسية.' },
   titlePreview: { en: 'Your title goes here', ar: 'عنوان إعلانك هنا' },
-  adTitle: { en: 'Title', ar: 'العنوان' },
+  adTitle: { en: 'Title', ar: 'عنوان الإعلان' },
   image: { en: 'Picture', ar: 'الصورة' },
   imageHint: { en: 'A square picture looks best.', ar: 'الصورة المربعة هي الأنسب.' },
   targetSearch: { en: 'Search for a shop or product', ar: 'ابحث عن متجر أو منتج' },
@@ -21,7 +21,7 @@ export const useMessages = defineMessages({
   held: { en: 'Held now', ar: 'يُحجز الآن' },
   refundNote: {
     en: 'What is not spent returns to your wallet when the ad ends, is stopped or is rejected.',
-    ar: 'ما لم يُصرف يعود إلى محفظتك عند انتهاء الإعلان أو إيقافه أو رفضه.',
+    ar: 'يعود باقي الميزانية إلى محفظتك عند انتهاء الإعلان أو إيقافه أو رفضه.',
   },
   submit: { en: 'Send for review', ar: 'إرسال للمراجعة' },
   pinDescription: {

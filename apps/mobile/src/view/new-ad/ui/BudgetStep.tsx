@@ -51,6 +51,10 @@ export function BudgetStep({
   const budget = parseAmount(budgetText, 'YER').value ?? 0;
   const isBudgetValid = adInputSchema.shape.budget.safeParse(budget).success;
   const price = terms.data?.settings.adPricePerThousand;
+  const rangeText = t('budgetRange', {
+    min: formatAmount(MIN_AD_BUDGET, 'YER'),
+    max: formatMoney(MAX_AD_BUDGET),
+  });
 
   const payment = usePayment(adEndpoints.create, {
     onSuccess: (ad) =>
@@ -74,10 +78,7 @@ export function BudgetStep({
     <StepScreen
       position={position}
       question={t('budgetQuestion')}
-      hint={t('budgetRange', {
-        min: formatAmount(MIN_AD_BUDGET, 'YER'),
-        max: formatMoney(MAX_AD_BUDGET),
-      })}
+      hint={rangeText}
       footer={
         <SubmitFooter
           label={t('submit')}
@@ -86,7 +87,8 @@ export function BudgetStep({
           onPress={submitAd}
         />
       }>
-      <AmountEntry value={budgetText} onChange={onChange} currency="YER" />
+      <AmountEntry onEdit={payment.reset} value={budgetText} onChange={onChange} currency="YER" />
+      {budget > 0 && !isBudgetValid && <Banner tone="amber" message={rangeText} />}
       <QueryView query={terms} />
       {price !== undefined && (
         <Card tone="ink">

@@ -7,7 +7,7 @@ export const useMessages = defineMessages({
     ar: {
       zero: 'تم إرسال طلبك',
       one: 'تم إرسال طلبك',
-      two: 'تم إرسال طلبيك',
+      two: 'تم إرسال الطلبين',
       few: 'تم إرسال طلباتك',
       many: 'تم إرسال طلباتك',
       other: 'تم إرسال طلباتك',

@@ -14,6 +14,12 @@ import { Button, Icon, Screen, Text } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
 
+/** Going back from `path` must not show the emptied cart. */
+function openAboveStore(path: string): void {
+  router.dismissTo('/store');
+  router.push(path);
+}
+
 export function OrderPlacedPage(): ReactNode {
   const t = useMessages();
   const orderText = useOrderMessages();
@@ -34,7 +40,8 @@ export function OrderPlacedPage(): ReactNode {
     );
   const orders = checkout.data.items;
   const [firstOrder] = orders;
-  if (!firstOrder) return <Redirect href="/orders" />;
+  if (!firstOrder || orders.some((order) => order.status === 'cancelled'))
+    return <Redirect href="/orders" />;
 
   const total = formatMoney(sumBy(orders, (order) => order.total));
   return (
@@ -45,10 +52,10 @@ export function OrderPlacedPage(): ReactNode {
           {orders.length === 1 ? (
             <Button
               label={t('trackOrder')}
-              onPress={() => router.replace(`/orders/${firstOrder.id}`)}
+              onPress={() => openAboveStore(`/orders/${firstOrder.id}`)}
             />
           ) : (
-            <Button label={orderText('myOrders')} onPress={() => router.replace('/orders')} />
+            <Button label={orderText('myOrders')} onPress={() => openAboveStore('/orders')} />
           )}
           <Button
             label={t('continueShopping')}

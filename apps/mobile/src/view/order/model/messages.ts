@@ -48,7 +48,7 @@ export const useMessages = defineMessages({
   returnedToWallet: { en: '{{total}} is back in your wallet', ar: 'أعدنا {{total}} إلى محفظتك' },
   held: { en: 'Held from your wallet', ar: 'محجوز من محفظتك' },
   paidInCash: { en: 'Paid in cash', ar: 'مدفوع نقداً' },
-  note: { en: 'Note for the shop', ar: 'ملاحظة للمتجر' },
+  note: { en: 'Note for the shop and courier', ar: 'ملاحظة للمتجر والمندوب' },
   callBuyer: { en: 'Call the buyer', ar: 'الاتصال بالمشتري' },
   cancel: { en: 'Cancel order', ar: 'إلغاء الطلب' },
   cancelQuestion: { en: 'Cancel this order?', ar: 'هل تريد إلغاء الطلب؟' },
@@ -60,4 +60,5 @@ export const useMessages = defineMessages({
   review: { en: 'Write a review', ar: 'قيّم المنتجات' },
   requestRefund: { en: 'Something wrong? Ask for a refund', ar: 'في الطلب مشكلة؟ اطلب الاسترداد' },
   refundDeadline: { en: 'Possible until {{time}}', ar: 'متاح حتى {{time}}' },
+  awaitingConfirmation: { en: 'Delivery to be confirmed', ar: 'بانتظار تأكيد الاستلام' },
 });

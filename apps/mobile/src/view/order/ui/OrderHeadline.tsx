@@ -38,9 +38,11 @@ function HandoverCode({ code }: { code: string }): ReactNode {
 export function OrderHeadline({
   order,
   isReturning,
+  isAwaitingConfirmation,
 }: {
   order: Order;
   isReturning: boolean;
+  isAwaitingConfirmation: boolean;
 }): ReactNode {
   const t = useMessages();
   const buyerHeadline = useBuyerHeadlines();
@@ -49,7 +51,8 @@ export function OrderHeadline({
   const { formatMoney, formatDateTime } = useFormatters();
   const formatAddress = useAddressFormatter();
   const { status, viewer, address, handoverCode, expiresAt } = order;
-  const headline = viewer === 'buyer' ? buyerHeadline(status) : shopHeadline(status);
+  const statusHeadline = viewer === 'buyer' ? buyerHeadline(status) : shopHeadline(status);
+  const headline = isAwaitingConfirmation ? t('awaitingConfirmation') : statusHeadline;
 
   return (
     <>

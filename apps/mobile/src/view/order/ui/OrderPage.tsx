@@ -10,6 +10,7 @@ import { DeliveryPrompts, OrderDelivery, useTracking } from '~/widget/order-deli
 
 import { useMessages } from '../model/messages';
 import { CancelButton, ClosedOrderActions } from './BuyerActions';
+import { OperatorCancelButton } from './OperatorCancelButton';
 import { OrderContents } from './OrderContents';
 import { OrderHeadline } from './OrderHeadline';
 import { OrderRefunds, RefundLink } from './OrderRefunds';
@@ -17,6 +18,8 @@ import { OrderTimeline } from './OrderTimeline';
 
 function renderFooter(order: Order): ReactNode {
   if (order.viewer === 'trader') return order.actions.length > 0 && <TraderActions order={order} />;
+  if (order.viewer === 'operator')
+    return order.actions.includes('cancel') && <OperatorCancelButton order={order} />;
   return order.viewer === 'buyer' && !isOrderOpen(order) && <ClosedOrderActions order={order} />;
 }
 
@@ -28,7 +31,7 @@ export function OrderPage(): ReactNode {
   const order = orderQuery.data;
   // Until the status is known, both requests run together.
   const refunds = useOrderRefunds(id, { enabled: !order || order.status === 'delivered' });
-  const tracking = useTracking(id);
+  const tracking = useTracking(id, order?.status);
   const refundable = refunds.data?.refundable;
 
   if (!order)
@@ -53,6 +56,9 @@ export function OrderPage(): ReactNode {
       <OrderHeadline
         order={order}
         isReturning={order.status === 'picked_up' && tracking?.stage === 'returning'}
+        isAwaitingConfirmation={
+          order.status === 'picked_up' && tracking?.stage === 'awaiting_confirmation'
+        }
       />
       {tracking && <DeliveryPrompts order={order} tracking={tracking} />}
       {order.status === 'delivered' && order.viewer !== 'courier' && (

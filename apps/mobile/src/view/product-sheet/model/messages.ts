@@ -4,7 +4,7 @@ export const useMessages = defineMessages({
   sheetTitle: { en: 'Import and export', ar: 'الاستيراد والتصدير' },
   exportHint: {
     en: 'To change many prices or quantities, export your products, edit the file and import it. Sales made in between are kept.',
-    ar: 'لتعديل أسعار أو كميات كثيرة، صدّر منتجاتك وعدّل الملف ثم استورده. نحتسب ما يُباع في الأثناء.',
+    ar: 'لتعديل أسعار أو كميات كثيرة، صدّر منتجاتك وعدّل الملف ثم استورده. ما يُباع خلال ذلك يُخصم من الكمية تلقائياً.',
   },
   export: { en: 'Export my products', ar: 'تصدير منتجاتي' },
   optionRowsHint: {

@@ -10,7 +10,7 @@ export const useMessages = defineMessages({
   payment: { en: 'Pay by wallet or on delivery', ar: 'ادفع من المحفظة أو عند الاستلام' },
   paymentHint: {
     en: 'The trader is paid once you have it',
-    ar: 'لا يصل المبلغ إلى التاجر إلا بعد استلامك',
+    ar: 'لا يصل المبلغ إلى التاجر إلا بعد استلام طلبك',
   },
   moreFromShop: { en: 'More from this shop', ar: 'المزيد من هذا المتجر' },
   addToCart: { en: 'Add to cart', ar: 'أضف إلى السلة' },

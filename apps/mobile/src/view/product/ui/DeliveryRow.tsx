@@ -2,13 +2,13 @@ import { type Governorate, GOVERNORATE_NAMES } from '@qamariya/contracts/geograp
 import Truck from 'lucide-react-native/icons/truck';
 import { type ReactNode, useState } from 'react';
 
+import { chooseDestination, useDestination } from '~/entity/address';
 import { useCoverageMessages, useDeliveryRoutes } from '~/entity/coverage';
 import { OptionSheet, useGovernorateOptions } from '~/shared/form';
 import { useFormatters, useLanguage } from '~/shared/i18n';
 import { ListRow } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
-import { chooseDestination, useDestination } from '../model/useDestination';
 
 export function DeliveryRow({ origin }: { origin: Governorate }): ReactNode {
   const t = useMessages();

@@ -3,6 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CartButton } from '~/entity/cart';
 import { FavouriteButton, useProductMessages } from '~/entity/product';
@@ -10,33 +11,32 @@ import { shareLink } from '~/shared/device';
 import { goBack } from '~/shared/lib';
 import { IconButton, useCommonMessages } from '~/shared/ui';
 
-import { Gallery } from './Gallery';
-
-/** The full-width gallery with the screen's controls on top. */
+/** The screen's controls, fixed above the scrolling content. */
 export function ProductHeader({ product }: { product: Product }): ReactNode {
   const productText = useProductMessages();
   const common = useCommonMessages();
+  const insets = useSafeAreaInsets();
   return (
-    <View className="-mx-5">
-      <Gallery photos={product.photos} />
-      <View className="absolute end-5 start-5 top-3 flex-row justify-between">
+    <View
+      pointerEvents="box-none"
+      className="absolute z-10 w-full max-w-[480px] flex-row justify-between self-center px-5"
+      style={{ top: insets.top + 12 }}>
+      <IconButton
+        icon={ArrowLeft}
+        label={common('back')}
+        background="white"
+        mirrored
+        onPress={() => goBack('/store')}
+      />
+      <View className="flex-row gap-2">
         <IconButton
-          icon={ArrowLeft}
-          label={common('back')}
+          icon={Share}
+          label={productText('share')}
           background="white"
-          mirrored
-          onPress={() => goBack('/store')}
+          onPress={() => shareLink(product.title, `/products/${product.id}`)}
         />
-        <View className="flex-row gap-2">
-          <IconButton
-            icon={Share}
-            label={productText('share')}
-            background="white"
-            onPress={() => shareLink(product.title, `/products/${product.id}`)}
-          />
-          <FavouriteButton productId={product.id} />
-          <CartButton background="white" />
-        </View>
+        <FavouriteButton productId={product.id} />
+        <CartButton background="white" />
       </View>
     </View>
   );

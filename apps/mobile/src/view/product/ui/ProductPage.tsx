@@ -4,6 +4,7 @@ import { reviewEndpoints } from '@qamariya/contracts/reviews';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useDestination } from '~/entity/address';
 import { useDeliveryRoutes } from '~/entity/coverage';
 import { useFavouriteIds } from '~/entity/product';
 import { hasRefusalCode, queryClient, useEndpointQuery } from '~/shared/api';
@@ -11,7 +12,6 @@ import { QueryView } from '~/shared/query';
 import { EmptyState, Screen, SkeletonTiles } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
-import { useDestination } from '../model/useDestination';
 import { ProductScreen } from './ProductScreen';
 
 const LATEST_REVIEW_COUNT = 2;

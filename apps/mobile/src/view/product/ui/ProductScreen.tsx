@@ -25,6 +25,7 @@ import {
 
 import { useMessages } from '../model/messages';
 import { DeliveryRow } from './DeliveryRow';
+import { Gallery } from './Gallery';
 import { MoreFromShop } from './MoreFromShop';
 import { ProductHeader } from './ProductHeader';
 import { PurchaseBar } from './PurchaseBar';
@@ -60,62 +61,72 @@ export function ProductScreen({
   };
 
   return (
-    <Screen onRefresh={onRefresh} footer={<PurchaseBar product={product} option={option} />}>
+    <View className="flex-1">
       <ProductHeader product={product} />
-      <OfflineBanner updatedAt={updatedAt} />
-      <View>
-        <View className="flex-row items-center gap-3">
-          <Text role="heading" variant="heading" className="flex-1">
-            {isolateText(product.title, language)}
-          </Text>
-          {rating !== null && <StarRating rating={rating} count={product.ratingCount} />}
+      <Screen onRefresh={onRefresh} footer={<PurchaseBar product={product} option={option} />}>
+        <View className="-mx-5">
+          <Gallery photos={product.photos} />
         </View>
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          <Amount amount={price} variant="title" />
-          {/* The earlier price belongs to the cheapest option. */}
-          <View className="grow items-start">
-            {previousPrice !== null && price === product.price && (
-              <PreviousPrice price={previousPrice} />
-            )}
+        <OfflineBanner updatedAt={updatedAt} />
+        <View>
+          <View className="flex-row items-center gap-3">
+            <Text role="heading" variant="heading" className="flex-1">
+              {isolateText(product.title, language)}
+            </Text>
+            {rating !== null && <StarRating rating={rating} count={product.ratingCount} />}
           </View>
-          <StockBadge stock={stock} />
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Amount amount={price} variant="title" />
+            {/* The earlier price belongs to the cheapest option. */}
+            <View className="grow items-start">
+              {previousPrice !== null && price === product.price && (
+                <PreviousPrice price={previousPrice} />
+              )}
+            </View>
+            <StockBadge stock={stock} />
+          </View>
+          {option && (
+            <ChipGroup
+              label={t('options')}
+              options={options.map(({ id, name }) => ({
+                value: id,
+                label: isolateText(name, language),
+              }))}
+              value={option.id}
+              onChange={setChosenOptionId}
+            />
+          )}
         </View>
-        {option && (
-          <ChipGroup
-            label={t('options')}
-            options={options.map(({ id, name }) => ({
-              value: id,
-              label: isolateText(name, language),
-            }))}
-            value={option.id}
-            onChange={setChosenOptionId}
+        <Divider />
+        <View className="-my-2">
+          <ShopRow shop={product.shop} />
+          <DeliveryRow origin={product.shop.governorate} />
+          <ListRow
+            icon={ShieldCheck}
+            tone="brand"
+            title={t('payment')}
+            subtitle={t('paymentHint')}
           />
-        )}
-      </View>
-      <Divider />
-      <View className="-my-2">
-        <ShopRow shop={product.shop} />
-        <DeliveryRow origin={product.shop.governorate} />
-        <ListRow icon={ShieldCheck} tone="brand" title={t('payment')} subtitle={t('paymentHint')} />
-      </View>
-      <Divider />
-      {product.description !== '' && (
-        <Section title={t('description')}>
-          <Text tone="muted">{isolateText(product.description, language)}</Text>
-        </Section>
-      )}
-      <Section
-        title={reviewText('reviews')}
-        action={product.ratingCount > latestReviews.length ? allReviewsAction : undefined}>
-        <View className="gap-3">
-          {rating === null && <Text tone="muted">{reviewText('noReviews')}</Text>}
-          {latestReviews.map((review) => (
-            <ReviewCard key={review.id} review={review} />
-          ))}
         </View>
-      </Section>
-      <MoreFromShop product={product} />
-      <ReportButton target="product" targetId={product.id} />
-    </Screen>
+        <Divider />
+        {product.description !== '' && (
+          <Section title={t('description')}>
+            <Text tone="muted">{isolateText(product.description, language)}</Text>
+          </Section>
+        )}
+        <Section
+          title={reviewText('reviews')}
+          action={product.ratingCount > latestReviews.length ? allReviewsAction : undefined}>
+          <View className="gap-3">
+            {rating === null && <Text tone="muted">{reviewText('noReviews')}</Text>}
+            {latestReviews.map((review) => (
+              <ReviewCard key={review.id} review={review} />
+            ))}
+          </View>
+        </Section>
+        <MoreFromShop product={product} />
+        <ReportButton target="product" targetId={product.id} />
+      </Screen>
+    </View>
   );
 }

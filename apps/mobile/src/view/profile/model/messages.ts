@@ -2,7 +2,7 @@ import { defineMessages } from '~/shared/i18n';
 
 export const useMessages = defineMessages({
   title: { en: 'Profile', ar: 'حسابي' },
-  myQr: { en: 'My QR', ar: 'رمز الاستلام الخاص بي' },
+  myQr: { en: 'My QR', ar: 'باركود محفظتي' },
   account: { en: 'Account', ar: 'الحساب' },
   identity: { en: 'Identity', ar: 'توثيق الهوية' },
   changePin: { en: 'Change PIN', ar: 'تغيير الرمز السري' },
@@ -10,9 +10,11 @@ export const useMessages = defineMessages({
   notifications: { en: 'Notifications', ar: 'الإشعارات' },
   myData: { en: 'My data', ar: 'بياناتي' },
   myDataHint: {
-    en: 'Devices, consent, download and deletion',
-    ar: 'الأجهزة والموافقات والتنزيل والحذف',
+    en: 'Devices, consent and download',
+    ar: 'الأجهزة والموافقات والتنزيل',
   },
+  deleteData: { en: 'Delete my data', ar: 'حذف بياناتي' },
+  cash: { en: 'Deposit or withdraw cash', ar: 'الإيداع والسحب النقدي' },
   language: { en: 'Language', ar: 'اللغة' },
   help: { en: 'Help, fees and limits', ar: 'المساعدة والرسوم والسقوف' },
   work: { en: 'Work with Qamariya', ar: 'اعمل مع قمرية' },
@@ -29,9 +31,4 @@ export const useMessages = defineMessages({
     ar: 'سجّل شركتك لتعلن في قمرية',
   },
   signOut: { en: 'Sign out', ar: 'تسجيل الخروج' },
-  signOutQuestion: { en: 'Sign out of this device?', ar: 'تسجيل الخروج من هذا الجهاز؟' },
-  signOutMessage: {
-    en: 'You will need a new SMS code and your PIN to sign in again.',
-    ar: 'ستحتاج إلى رمز تحقق جديد ورمزك السري للدخول مرة أخرى.',
-  },
 });

@@ -1,16 +1,18 @@
 import { formatPhone } from '@qamariya/contracts/text';
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Banknote from 'lucide-react-native/icons/banknote';
 import Bell from 'lucide-react-native/icons/bell';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { KycBadge, LanguageChoice, signOut, useProfileRefresh } from '~/entity/user';
+import { KycBadge, LanguageChoice, useProfileRefresh, useSignOutConfirmation } from '~/entity/user';
 import { useSessionUser } from '~/shared/session';
 import {
   Button,
@@ -18,7 +20,6 @@ import {
   IconButton,
   ListRow,
   ReleaseNumber,
-  requestConfirmation,
   Screen,
   Section,
   Text,
@@ -30,18 +31,9 @@ import { RoleAreas } from './RoleAreas';
 export function ProfilePage(): ReactNode {
   const t = useMessages();
   const user = useSessionUser();
+  const confirmSignOut = useSignOutConfirmation();
   useProfileRefresh();
   if (!user) return null;
-
-  async function confirmSignOut(): Promise<void> {
-    const question = {
-      title: t('signOutQuestion'),
-      message: t('signOutMessage'),
-      confirmLabel: t('signOut'),
-      destructive: true,
-    };
-    if (await requestConfirmation(question)) signOut();
-  }
 
   return (
     <Screen title={t('title')} topLevel>
@@ -72,6 +64,7 @@ export function ProfilePage(): ReactNode {
           title={t('changePin')}
           onPress={() => router.push('/change-pin')}
         />
+        <ListRow icon={Banknote} title={t('cash')} onPress={() => router.push('/cash')} />
         <ListRow
           icon={FileSpreadsheet}
           title={t('statement')}
@@ -87,6 +80,11 @@ export function ProfilePage(): ReactNode {
           title={t('myData')}
           subtitle={t('myDataHint')}
           onPress={() => router.push('/my-data')}
+        />
+        <ListRow
+          icon={Trash}
+          title={t('deleteData')}
+          onPress={() => router.push('/delete-account')}
         />
         <ListRow icon={LifeBuoy} title={t('help')} onPress={() => router.push('/help')} />
       </Section>

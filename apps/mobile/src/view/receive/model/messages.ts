@@ -14,8 +14,6 @@ export const useMessages = defineMessages({
   cash: { en: 'Cash at a branch', ar: 'نقداً من الفرع' },
   collect: { en: 'Collect', ar: 'استلم الحوالة' },
   showVoucher: { en: 'Show the voucher', ar: 'اعرض قسيمة الصرف' },
-  waiting: { en: 'Waiting for you', ar: 'حوالات بانتظارك' },
-  from: { en: 'From {{name}}', ar: 'من {{name}}' },
   voucher: { en: 'Cash pickup voucher', ar: 'قسيمة صرف نقدي' },
   where: { en: 'Where', ar: 'مكان الصرف' },
   anyBranch: { en: 'Any Qamariya branch', ar: 'أي فرع من فروع قمرية' },

@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { usePayment } from '~/entity/payment';
-import { useRemittanceLabels } from '~/entity/remittance';
+import { useRemittanceLabels, WaitingList } from '~/entity/remittance';
 import { QrScannerSheet } from '~/shared/camera';
 import { FormTextField, useZodForm } from '~/shared/form';
 import { SubmitFooter } from '~/shared/query';
@@ -14,7 +14,6 @@ import { ChipGroup, FieldFrame, IconButton, Screen, Text } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
 import { VoucherScreen } from './VoucherScreen';
-import { WaitingList } from './WaitingList';
 
 const { receive } = remittanceEndpoints;
 const PAYOUTS = ['wallet', 'cash'] as const;
@@ -96,7 +95,7 @@ export function ReceivePage(): ReactNode {
           onChange={(newPayout) => form.setValue('payout', newPayout)}
         />
       </FieldFrame>
-      <WaitingList onSelect={fillCode} />
+      <WaitingList showsError onSelect={fillCode} />
       {isScanning && (
         <QrScannerSheet
           paths={['/receive']}

@@ -19,9 +19,13 @@ export const useMessages = defineMessages({
     en: 'The shop answers first. If it objects or does not answer, our staff decide. The delivery fee is not refunded.',
     ar: 'يصل طلبك إلى المتجر أولاً، فإن اعترض أو لم يردّ فصل فيه موظفونا. رسوم التوصيل لا تُسترد.',
   },
-  submit: { en: 'Send the request', ar: 'إرسال الطلب' },
-  sent: { en: 'Your request was sent to the shop', ar: 'أرسلنا طلبك إلى المتجر' },
+  submit: { en: 'Send the request', ar: 'إرسال طلب الاسترداد' },
+  sent: { en: 'Your request was sent to the shop', ar: 'أرسلنا طلب الاسترداد إلى المتجر' },
   unavailableTitle: { en: 'A refund cannot be requested now', ar: 'لا يمكن طلب الاسترداد الآن' },
   alreadySent: { en: 'We have your refund request', ar: 'وصلنا طلب الاسترداد' },
   viewOrder: { en: 'View the order', ar: 'عرض الطلب' },
+  unavailableHint: {
+    en: 'You can ask for a limited time after delivery, for items not yet refunded.',
+    ar: 'الاسترداد متاح لمدة محدودة بعد التسليم، للمنتجات التي لم تُسترد قيمتها.',
+  },
 });

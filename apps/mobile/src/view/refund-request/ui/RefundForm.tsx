@@ -92,6 +92,7 @@ export function RefundForm({ orderId, lines, onSent }: RefundFormProps): ReactNo
             label={t('photos')}
             hint={t('photosHint')}
             maxCount={MAX_REFUND_PHOTOS}
+            visibility="private"
             onPendingChange={setIsUploading}
           />
         )}

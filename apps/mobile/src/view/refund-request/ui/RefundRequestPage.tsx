@@ -25,6 +25,7 @@ export function RefundRequestPage(): ReactNode {
         {({ items }) => (
           <EmptyState
             title={items.some(isRefundOpen) ? t('alreadySent') : t('unavailableTitle')}
+            message={items.some(isRefundOpen) ? undefined : t('unavailableHint')}
             action={{ label: t('viewOrder'), onPress: returnToOrder }}
           />
         )}

@@ -2,7 +2,7 @@ import { type ItemValues, verificationEndpoints } from '@qamariya/contracts/veri
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { signOut } from '~/entity/user';
+import { useSignOutConfirmation } from '~/entity/user';
 import { IdentityStep } from '~/entity/verification';
 import { useEndpointMutation } from '~/shared/api';
 import { defineMessages } from '~/shared/i18n';
@@ -18,6 +18,7 @@ const useMessages = defineMessages({
 export function RegisterPage(): ReactNode {
   const t = useMessages();
   const user = useSessionUser();
+  const confirmSignOut = useSignOutConfirmation();
   const { next } = useLocalSearchParams<{ next?: string }>();
   const [step, setStep] = useState(1);
   const [identity, setIdentity] = useState<ItemValues['identity']>();
@@ -27,7 +28,8 @@ export function RegisterPage(): ReactNode {
       continueToNextPath(next);
     },
   });
-  const position = { title: t('title'), step, stepCount: 2 };
+  // The phone, the code and the PIN took the first four steps.
+  const position = { title: t('title'), step: 4 + step, stepCount: 6 };
 
   function submitIdentity(values: ItemValues['identity']): void {
     setIdentity(values);
@@ -38,7 +40,7 @@ export function RegisterPage(): ReactNode {
   if (step === 1 || !identity) {
     return (
       <IdentityStep
-        position={{ ...position, onBack: signOut }}
+        position={{ ...position, onBack: () => void confirmSignOut() }}
         initialValues={identity ?? { fullName: '' }}
         onSubmit={submitIdentity}
       />

@@ -5,7 +5,7 @@ import { defineMessages } from '~/shared/i18n';
 export const useSenderTitles = defineMessages<RemittanceStatus>({
   created: { en: 'We are sending it to {{name}}', ar: 'نجهّز حوالتك إلى {{name}}' },
   sent: { en: 'On its way to {{name}}', ar: 'في طريقها إلى {{name}}' },
-  available: { en: 'Ready for {{name}} to collect', ar: 'حوالة {{name}} جاهزة للاستلام' },
+  available: { en: 'Ready for {{name}} to collect', ar: 'حوالتك إلى {{name}} جاهزة للاستلام' },
   paid: { en: 'Remittance to {{name}} collected', ar: 'صُرفت حوالتك إلى {{name}}' },
   cancelled: { en: 'Remittance to {{name}} cancelled', ar: 'أُلغيت حوالتك إلى {{name}}' },
   failed: { en: 'It could not reach {{name}}', ar: 'تعذّر تسليم الحوالة إلى {{name}}' },

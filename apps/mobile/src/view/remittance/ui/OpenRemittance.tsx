@@ -52,7 +52,6 @@ export function OpenRemittance({
   const canCollect = !isSender && !remittance.isOutbound;
 
   function renderNotice(): ReactNode {
-    if (!isOnline) return <OfflineBanner updatedAt={updatedAt} />;
     if (!isSender) return null;
     if (remittance.cancelRequestedAt !== null)
       return <Banner tone="amber" title={t('cancelRequested')} message={cancellation.effect} />;
@@ -69,7 +68,12 @@ export function OpenRemittance({
       repeatPath={repeatPath}
       highlight={<TrackingCode code={trackingCode} />}
       highlightText={`${getLabel('trackingCode')}: ${trackingCode}`}
-      notice={renderNotice()}
+      notice={
+        <>
+          <OfflineBanner updatedAt={updatedAt} />
+          {renderNotice()}
+        </>
+      }
       mainAction={
         canCollect && (
           <Button

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { CopyCodeButton, RemittanceTimeline, useRemittanceLabels } from '~/entity/remittance';
 import { useFormatters } from '~/shared/i18n';
-import { Card, DetailRow, Text } from '~/shared/ui';
+import { Card, DetailRow, Divider, Text } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
 
@@ -33,6 +33,7 @@ export function TrackingCard({ remittance }: { remittance: Remittance }): ReactN
       {receiverPhone !== null && (
         <DetailRow label={getLabel('receiverPhone')}>{formatPhone(receiverPhone)}</DetailRow>
       )}
+      <Divider />
       <RemittanceTimeline remittance={remittance} />
       {expiresAt !== null && (
         <Text variant="caption" tone="muted">

@@ -16,6 +16,7 @@ import { ConfirmationSheet, DirectionView, ToastHost } from '~/shared/ui';
 
 import { useIsAppReady } from '../model/useIsAppReady';
 import { usePushMessages } from '../model/usePushMessages';
+import { NoticeWatcher } from './NoticeWatcher';
 
 void preventAutoHideAsync();
 startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
@@ -47,6 +48,7 @@ export function RootLayout(): ReactNode {
                 <Stack.Screen name="welcome" />
               </Stack.Protected>
             </Stack>
+            {!isSignedOut && <NoticeWatcher />}
             <PaymentRecoverySheet />
             <PinSheet />
             <ConfirmationSheet />

@@ -17,6 +17,6 @@ export const useMessages = defineMessages({
   startSelling: { en: 'Add products and start selling', ar: 'أضف منتجاتك وابدأ البيع' },
   pendingHint: {
     en: 'We will notify you as soon as it is decided.',
-    ar: 'سنرسل لك إشعاراً فور البتّ فيه.',
+    ar: 'سنرسل لك إشعاراً فور انتهاء المراجعة.',
   },
 });

@@ -10,5 +10,5 @@ export const useMessages = defineMessages({
   recover: { en: 'Lost your number or PIN?', ar: 'فقدت رقمك أو نسيت رمزك؟' },
   recoverHint: { en: 'Recover your account with a short video', ar: 'استعد حسابك بفيديو قصير' },
   notice: { en: 'Privacy notice', ar: 'إشعار الخصوصية' },
-  noticeHint: { en: 'You accept it by continuing', ar: 'بالمتابعة أنت توافق عليه' },
+  noticeHint: { en: 'You accept it by continuing', ar: 'متابعتك تعني موافقتك عليه' },
 });

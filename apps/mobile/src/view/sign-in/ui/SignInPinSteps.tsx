@@ -47,7 +47,7 @@ export function SignInPinSteps({
   if (!checkedCode.hasAccount) {
     return (
       <NewPinSteps
-        position={{ ...position, title: t('register'), stepCount: 4 }}
+        position={{ ...position, title: t('register'), stepCount: 6 }}
         action={verification}
         onSubmit={submitPin}
       />

@@ -13,7 +13,7 @@ import { useEndpointList, useEndpointQuery } from '~/shared/api';
 import { CurrencyChips } from '~/shared/form';
 import { useFormatters, useLanguage } from '~/shared/i18n';
 import { PagedList, QueryView } from '~/shared/query';
-import { EmptyState, Screen, Skeleton } from '~/shared/ui';
+import { EmptyState, Screen, SkeletonCard } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
 import { ExportButtons } from './ExportButtons';
@@ -34,7 +34,7 @@ export function StatementPage(): ReactNode {
 
   // Until one of the two queries has data, the list shows the state of both.
   const summaryCard = (summary.data ?? lines.data) && (
-    <QueryView query={summary} skeleton={<Skeleton className="h-48 rounded-2xl" />}>
+    <QueryView query={summary} skeleton={<SkeletonCard className="h-48 rounded-2xl" />}>
       {({ openingBalance, moneyIn, moneyOut, closingBalance }) => (
         <FiguresCard
           title={books('range', { from: formatDate(period.from), to: formatDate(period.to) })}

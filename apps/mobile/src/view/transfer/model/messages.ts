@@ -8,7 +8,7 @@ export const useMessages = defineMessages({
     ar: 'فوري ومجاني لأي مشترك في قمرية.',
   },
   scan: { en: 'Scan QR', ar: 'مسح رمز QR' },
-  myQr: { en: 'My QR', ar: 'رمزي' },
+  myQr: { en: 'My QR', ar: 'باركودي' },
   recent: { en: 'Recent recipients', ar: 'حوّلت إليهم مؤخراً' },
   amountQuestion: { en: 'How much?', ar: 'كم تريد أن تحوّل؟' },
   note: { en: 'Note (optional)', ar: 'ملاحظة (اختياري)' },

@@ -81,6 +81,7 @@ export function AmountStep({ position, recipient, draft, onChange }: AmountStepP
         />
       }>
       <AmountEntry
+        onEdit={payment.reset}
         value={draft.amountText}
         onChange={(amountText) => onChange({ ...draft, amountText })}
         currency={currency}

@@ -3,7 +3,7 @@ import { defineMessages } from '~/shared/i18n';
 export const useMessages = defineMessages({
   title: { en: 'Verify your identity', ar: 'توثيق الهوية' },
   incomplete: { en: 'Complete verification', ar: 'أكمل التوثيق' },
-  item_requested: { en: 'Redo this item', ar: 'أعد هذا البند' },
+  item_requested: { en: 'Redo this item', ar: 'أعد هذه الخطوة' },
   rejected: { en: 'Send my documents again', ar: 'أرسل وثائقي من جديد' },
   verified: { en: 'Update my name or ID', ar: 'تحديث الاسم أو الهوية' },
   resume: { en: 'Continue where you stopped', ar: 'تابع من حيث توقفت' },
@@ -44,7 +44,7 @@ export const useMessages = defineMessages({
   address: { en: 'Address', ar: 'العنوان' },
   addressHint: { en: 'City, neighbourhood and a nearby landmark', ar: 'المدينة والحي وأقرب معلم' },
   reviewQuestion: { en: 'Ready to send', ar: 'طلبك جاهز للإرسال' },
-  reviewHint: { en: 'Tap an item to change it.', ar: 'اضغط على أي بند لتعديله.' },
+  reviewHint: { en: 'Tap an item to change it.', ar: 'اضغط على ما تريد تعديله.' },
   uploaded: { en: 'Uploaded', ar: 'تم الرفع' },
   submit: { en: 'Send for review', ar: 'أرسل للمراجعة' },
 });

@@ -10,7 +10,7 @@ import { defineMessages } from '~/shared/i18n';
 import { Button, ListRow, Mark, Screen, Text, useCommonMessages } from '~/shared/ui';
 
 const useMessages = defineMessages({
-  tagline: { en: 'Your money, close to your family', ar: 'مالك قريب من أهلك' },
+  tagline: { en: 'Your money, close to your family', ar: 'أموالك أقرب إلى أهلك' },
   remittances: { en: 'Remittances in moments', ar: 'حوالات تصل في لحظات' },
   remittancesHint: { en: 'Inside Yemen and from abroad', ar: 'داخل اليمن ومن الخارج' },
   bills: { en: 'Bills and bundles', ar: 'فواتير وباقات' },

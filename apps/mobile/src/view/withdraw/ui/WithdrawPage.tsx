@@ -1,5 +1,6 @@
 import { cashEndpoints } from '@qamariya/contracts/cash-desk';
-import { type Currency, formatAmount, parseAmount } from '@qamariya/contracts/money';
+import { currencySchema, formatAmount, parseAmount } from '@qamariya/contracts/money';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { cacheReceipt } from '~/entity/cash-operation';
@@ -25,7 +26,8 @@ export function WithdrawPage(): ReactNode {
   const common = useCommonMessages();
   const { formatMoney } = useFormatters();
   const [amountText, setAmountText] = useState('');
-  const [currency, setCurrency] = useState<Currency>('YER');
+  const params = useLocalSearchParams<{ currency?: string }>();
+  const [currency, setCurrency] = useState(currencySchema.catch('YER').parse(params.currency));
   const balance = useBalance(currency) ?? 0;
   const amount = parseAmount(amountText, currency).value;
   const payment = usePayment(cashEndpoints.createWithdrawal, { onSuccess: cacheReceipt });
@@ -56,6 +58,7 @@ export function WithdrawPage(): ReactNode {
         {t('amountQuestion')}
       </Text>
       <AmountEntry
+        onEdit={payment.reset}
         value={amountText}
         onChange={setAmountText}
         currency={currency}

@@ -2,6 +2,7 @@ import { defineMessages } from '~/shared/i18n';
 
 export const useMessages = defineMessages({
   verifyTitle: { en: 'Verify your identity first', ar: 'وثّق هويتك أولاً' },
+  inReviewTitle: { en: 'We are reviewing your documents', ar: 'وثائقك قيد المراجعة' },
   verifyMessage: {
     en: 'This service is for verified accounts. Until then you can receive, pay bills and buy bundles.',
     ar: 'هذه الخدمة للحسابات الموثّقة. وإلى أن يكتمل التوثيق يمكنك استلام الحوالات وسداد الفواتير وشراء الباقات.',

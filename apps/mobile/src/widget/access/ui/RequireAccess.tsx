@@ -1,8 +1,10 @@
+import { verificationEndpoints } from '@qamariya/contracts/verification';
 import { Redirect, router, useSegments, useUnstableGlobalHref } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useProfileRefresh } from '~/entity/user';
+import { useEndpointQuery } from '~/shared/api';
 import { goHome } from '~/shared/lib';
 import { useSessionUser } from '~/shared/session';
 import { Button, EmptyState, Screen } from '~/shared/ui';
@@ -15,23 +17,31 @@ type AccessLevel = 'signedIn' | 'verified' | 'operator';
 function AccessPrompt({ level }: { level: AccessLevel }): ReactNode {
   const t = useMessages();
   useProfileRefresh();
-  const isStaffOnly = level === 'operator';
+  const verification = useEndpointQuery(
+    verificationEndpoints.getStatus,
+    {},
+    { enabled: level === 'verified' }
+  );
+  const canVerify = level === 'verified' && verification.data?.stage !== 'in_review';
 
   return (
     <Screen
       title=""
       footer={
-        isStaffOnly ? (
-          <Button label={t('goHome')} onPress={goHome} />
-        ) : (
+        canVerify ? (
           <Button label={t('verifyAction')} onPress={() => router.replace('/verification')} />
+        ) : (
+          <Button label={t('goHome')} onPress={goHome} />
         )
       }>
       <View className="grow justify-center">
-        {isStaffOnly ? (
+        {level === 'operator' ? (
           <EmptyState title={t('staffTitle')} />
         ) : (
-          <EmptyState title={t('verifyTitle')} message={t('verifyMessage')} />
+          <EmptyState
+            title={t(canVerify ? 'verifyTitle' : 'inReviewTitle')}
+            message={t('verifyMessage')}
+          />
         )}
       </View>
     </Screen>

@@ -4,7 +4,7 @@ export const useMessages = defineMessages({
   billsTitle: { en: 'Bills', ar: 'سداد الفواتير' },
   bundlesTitle: { en: 'Bundles', ar: 'الباقات' },
   billsQuestion: { en: 'Which number?', ar: 'أي رقم تريد سداده؟' },
-  bundlesQuestion: { en: 'For which number?', ar: 'لأي رقم الباقة؟' },
+  bundlesQuestion: { en: 'For which number?', ar: 'لأي رقم تريد الباقة؟' },
   billsUnavailable: { en: 'Bills are unavailable right now', ar: 'سداد الفواتير غير متاح حالياً' },
   bundlesUnavailable: { en: 'Bundles are unavailable right now', ar: 'الباقات غير متاحة حالياً' },
   unavailableHint: {
@@ -21,7 +21,7 @@ export const useMessages = defineMessages({
   savedNumbers: { en: 'Your numbers', ar: 'أرقامك' },
   myNumber: { en: 'My number', ar: 'رقمي' },
   saveNumber: { en: 'Save this number', ar: 'حفظ الرقم' },
-  editNumber: { en: 'Edit {{label}}', ar: 'تعديل {{label}}' },
+  editNumber: { en: 'Edit {{label}}', ar: 'تعديل رقم «{{label}}»' },
   numberName: { en: 'Name', ar: 'الاسم' },
   numberNameHint: { en: 'Such as Mother or Home internet', ar: 'مثل: الوالدة أو نت البيت' },
 

@@ -14,6 +14,6 @@ export const useMessages = defineMessages({
     ar: 'تغيّر السعر من {{oldPrice}} إلى {{newPrice}}',
   },
   removeLine: { en: 'Remove from the cart', ar: 'احذفه من السلة' },
-  acceptQuantity: { en: 'Take what is left', ar: 'آخذ المتوفر' },
+  acceptQuantity: { en: 'Take what is left', ar: 'أكتفي بالمتوفر' },
   acceptPrice: { en: 'Accept the new price', ar: 'أوافق على السعر الجديد' },
 });

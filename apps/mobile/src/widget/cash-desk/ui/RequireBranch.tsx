@@ -8,6 +8,7 @@ import {
   useBranchMessages,
   useTellerBranch,
 } from '~/entity/branch';
+import { QueryView } from '~/shared/query';
 import { AdminScreen, EmptyState } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
@@ -21,8 +22,15 @@ export function RequireBranch({
   const t = useMessages();
   const branchMessages = useBranchMessages();
   const branch = useTellerBranch();
-  const hasNoBranches = useBranches().data?.items.length === 0;
+  const branches = useBranches();
+  const hasNoBranches = branches.data?.items.length === 0;
   if (branch) return children(branch);
+  if (!branches.data)
+    return (
+      <AdminScreen title={t('title')}>
+        <QueryView query={branches} />
+      </AdminScreen>
+    );
 
   return (
     <AdminScreen title={t('title')}>

@@ -1,7 +1,7 @@
 import { defineMessages } from '~/shared/i18n';
 
 export const useMessages = defineMessages({
-  waitingToSend: { en: 'Waiting to send', ar: 'بانتظار الإرسال' },
+  waitingToSend: { en: 'Waiting to send', ar: 'بانتظار الإنترنت' },
 });
 
 export const useActionMessages = defineMessages({
@@ -41,7 +41,7 @@ export const useActionMessages = defineMessages({
   proofTitle: { en: 'Photograph the delivery', ar: 'صوّر التسليم' },
   proofHint: {
     en: 'The buyer or our staff will confirm it',
-    ar: 'يؤكدها المشتري أو موظفونا لإتمام التسليم',
+    ar: 'يكتمل التسليم بعد أن يؤكد المشتري أو موظفونا الصورة',
   },
   codeLocked: {
     en: 'No tries are left for the code. Send a photo instead.',

@@ -25,8 +25,8 @@ function ParcelSlip({ order }: { order: Order }): ReactNode {
   const language = useLanguage();
   const { formatList, formatMoney } = useFormatters();
   const recipient = formatList([
-    isolateText(getFirstName(order.buyerName), language),
-    order.address && isolateText(order.address.district, language),
+    isolateText(formatList([getFirstName(order.buyerName), order.address?.district]), language),
+
     GOVERNORATE_NAMES[order.destination][language],
   ]);
 

@@ -57,6 +57,7 @@ export function RecordEditor<Item>({
 
   return (
     <SplitView
+      hasItems={Boolean(query.data?.items.length)}
       placeholder={t('noSelection')}
       detail={
         selectedRecord || isAdding ? (
@@ -71,7 +72,7 @@ export function RecordEditor<Item>({
         onBack={() => void guardLeave(() => goBack('/admin/settings'))}
         actions={addAction && <IconButton icon={Plus} tone="brand" {...addAction} />}>
         <View className="gap-2 px-5">
-          {header}
+          {header ? <View className="pb-3">{header}</View> : null}
           <QueryView query={query} />
         </View>
         {query.data && (

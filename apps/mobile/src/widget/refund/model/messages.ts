@@ -1,9 +1,9 @@
 import { defineMessages } from '~/shared/i18n';
 
 export const useMessages = defineMessages({
-  title: { en: 'Refund of {{amount}}', ar: 'استرداد {{amount}}' },
+  title: { en: 'Refund of {{amount}}', ar: 'طلب استرداد {{amount}}' },
   requested: { en: 'Waiting for the shop', ar: 'بانتظار المتجر' },
-  disputed: { en: 'With our staff', ar: 'لدى موظفينا' },
+  disputed: { en: 'With our staff', ar: 'يراجعه موظفونا' },
   refunded: { en: 'Refunded', ar: 'تم الاسترداد' },
   rejected: { en: 'Rejected', ar: 'مرفوض' },
   withdrawn: { en: 'Withdrawn', ar: 'تم التراجع' },
@@ -18,8 +18,8 @@ export const useMessages = defineMessages({
   paidToBuyer: { en: 'The money is in your wallet.', ar: 'أُضيف المبلغ إلى محفظتك.' },
   traderShare: { en: 'The shop’s share, after commission', ar: 'ما يتحمله المتجر بعد ردّ العمولة' },
   debt: {
-    en: 'The shop’s share is taken from its next sales.',
-    ar: 'يُخصم ما يتحمله المتجر من مبيعاته التالية.',
+    en: 'The shop’s share was recorded as its debt.',
+    ar: 'سُجّل ما يتحمله المتجر ديناً عليه.',
   },
   agree: { en: 'Refund', ar: 'ردّ المبلغ' },
   pinDescription: {

@@ -1,31 +1,36 @@
+import { refundEndpoints } from '@qamariya/contracts/refunds';
+import ImageIcon from 'lucide-react-native/icons/image';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Photo } from '~/shared/photo';
-import { Sheet, Touchable } from '~/shared/ui';
+import { PrivatePhoto } from '~/shared/photo';
+import { Button, Sheet } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
 
-/** Thumbnails that open at full size. */
+/** A private photo is never cached, so each one is downloaded only when it is opened. */
 export function RefundPhotos({ photoIds }: { photoIds: readonly string[] }): ReactNode {
   const t = useMessages();
-  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  const [openId, setOpenId] = useState<string>();
   const getLabel = (index: number): string => t('photo', { number: index + 1 });
 
   return (
     <View className="flex-row flex-wrap gap-2">
       {photoIds.map((id, index) => (
-        <Touchable key={index} aria-label={getLabel(index)} onPress={() => setOpenIndex(index)}>
-          <Photo id={id} className="h-[72px] w-[72px] rounded-xl" />
-        </Touchable>
+        <Button
+          key={id}
+          label={getLabel(index)}
+          icon={ImageIcon}
+          variant="neutral"
+          compact
+          onPress={() => setOpenId(id)}
+        />
       ))}
-      {openIndex !== null && (
-        <Sheet title={getLabel(openIndex)} onClose={() => setOpenIndex(null)}>
-          <Photo
-            id={photoIds[openIndex]}
-            size="full"
-            fit="contain"
-            label={getLabel(openIndex)}
+      {openId && (
+        <Sheet title={getLabel(photoIds.indexOf(openId))} onClose={() => setOpenId(undefined)}>
+          <PrivatePhoto
+            id={openId}
+            endpoint={refundEndpoints.getPhoto}
             className="aspect-square w-full rounded-2xl"
           />
         </Sheet>

@@ -4,7 +4,7 @@ export const useMessages = defineMessages({
   open: { en: 'Waiting', ar: 'بانتظار القرار' },
   decided: { en: 'History', ar: 'السجل' },
   openCount: { en: 'Waiting · {{total}}', ar: 'بانتظار القرار · {{total}}' },
-  waitingFor: { en: 'Waiting {{duration}}', ar: 'ينتظر منذ {{duration}}' },
+  waitingFor: { en: 'Waiting {{duration}}', ar: 'في الانتظار منذ {{duration}}' },
   pending: { en: 'Pending', ar: 'قيد المراجعة' },
   approved: { en: 'Approved', ar: 'مقبول' },
   rejected: { en: 'Rejected', ar: 'مرفوض' },
@@ -17,6 +17,7 @@ export const useMessages = defineMessages({
     en: 'New cases appear here, oldest first.',
     ar: 'تظهر الطلبات الجديدة هنا، الأقدم أولاً.',
   },
+  searchHistory: { en: 'Search the history', ar: 'ابحث في السجل' },
   noHistory: { en: 'No decisions yet', ar: 'لا توجد قرارات بعد' },
   noSelection: { en: 'Choose a case from the list', ar: 'اختر طلباً من القائمة' },
   flags: {

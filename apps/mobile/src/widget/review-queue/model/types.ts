@@ -17,5 +17,6 @@ export interface CasePresentation<Details extends z.ZodType> {
     confirmRejection?: string;
     /** Makes approving ask for confirmation with this message. */
     approvalWarning?: string;
+    isApprovalDestructive?: boolean;
   };
 }

@@ -42,18 +42,18 @@ export function CaseScreen<Details extends z.ZodType>({
   const [isRejecting, setIsRejecting] = useState(false);
   const queue: QueueContract = props.queue;
   const params = { id };
+  const caseQuery = useEndpointQuery(queue.get, { params });
+  const reviewCase = caseQuery.data as DetailedCase<Details> | undefined;
 
   const callbacks = {
     onSuccess({ status }: { status: DetailedCase<Details>['status'] }): void {
       setIsRejecting(false);
-      showToast(t(status));
+      showToast(`${t(status)}: ${reviewCase?.title ?? ''}`);
       onDecided();
     },
   };
   const approval = useEndpointMutation(queue.approve, callbacks);
   const rejection = useEndpointMutation(queue.reject, callbacks);
-  const caseQuery = useEndpointQuery(queue.get, { params });
-  const reviewCase = caseQuery.data as DetailedCase<Details> | undefined;
   const version = reviewCase?.version;
   const actionLabels = (reviewCase && getActionLabels?.(reviewCase)) ?? {};
   const { approve = t('approve'), reject = t('rejectWithReason') } = actionLabels;
@@ -80,6 +80,7 @@ export function CaseScreen<Details extends z.ZodType>({
         {approve !== null && (
           <Button
             label={approve}
+            variant={actionLabels.isApprovalDestructive ? 'danger' : 'primary'}
             loading={approval.isPending}
             className="min-w-52"
             onPress={() => approveCase(approve)}
@@ -88,7 +89,7 @@ export function CaseScreen<Details extends z.ZodType>({
         {reject !== null && (
           <Button
             label={reject}
-            variant="danger"
+            variant={actionLabels.isApprovalDestructive ? 'neutral' : 'danger'}
             className="min-w-52"
             onPress={() => setIsRejecting(true)}
           />

@@ -45,8 +45,13 @@ export function ReviewQueue<Details extends z.ZodType>({
   const common = useCommonMessages();
   const language = useLanguage();
   const isWide = useIsWide();
-  const selectedId = useLocalSearchParams<{ case?: string }>().case;
-  const [state, setState] = useState<QueueQuery['state']>('open');
+  const { case: selectedId, state: initialState } = useLocalSearchParams<{
+    case?: string;
+    state?: string;
+  }>();
+  const [state, setState] = useState<QueueQuery['state']>(
+    initialState === 'decided' ? 'decided' : 'open'
+  );
   const [searchText, setSearchText] = useState('');
 
   const queue: QueueContract = presentation.queue;
@@ -60,7 +65,12 @@ export function ReviewQueue<Details extends z.ZodType>({
     selectCase(isWide ? cases.data?.find(({ id }) => id !== selectedId)?.id : undefined);
 
   function renderEmptyState(): ReactNode {
-    if (searchText) return <EmptyState title={common('noMatches')} />;
+    if (searchText) {
+      const action = { label: t('searchHistory'), onPress: () => setState('decided') };
+      return (
+        <EmptyState title={common('noMatches')} action={state === 'open' ? action : undefined} />
+      );
+    }
     return state === 'open' ? (
       <EmptyState title={t('emptyTitle')} message={t('emptyMessage')} />
     ) : (
@@ -70,6 +80,7 @@ export function ReviewQueue<Details extends z.ZodType>({
 
   return (
     <SplitView
+      hasItems={Boolean(cases.data?.length)}
       placeholder={t('noSelection')}
       detail={
         selectedId ? (

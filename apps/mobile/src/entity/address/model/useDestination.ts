@@ -8,7 +8,7 @@ import { useSessionUser } from '~/shared/session';
 
 const DEFAULT_DESTINATION: Governorate = 'YE-SA';
 
-const useDestinationStore = create<{ chosen?: Governorate }>(() => ({}));
+export const useDestinationStore = create<{ chosen?: Governorate }>(() => ({}));
 
 export function chooseDestination(chosen: Governorate): void {
   useDestinationStore.setState({ chosen });

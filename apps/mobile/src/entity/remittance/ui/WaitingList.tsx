@@ -4,17 +4,34 @@ import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import type { ReactNode } from 'react';
 
 import { useEndpointQuery } from '~/shared/api';
-import { useFormatters, useLanguage } from '~/shared/i18n';
+import { defineMessages, useFormatters, useLanguage } from '~/shared/i18n';
+import { QueryView } from '~/shared/query';
 import { Amount, ListRow, Section } from '~/shared/ui';
 
-import { useMessages } from '../model/messages';
+const useMessages = defineMessages({
+  waiting: { en: 'Waiting for you', ar: 'حوالات بانتظارك' },
+  from: { en: 'From {{name}}', ar: 'من {{name}}' },
+});
 
 /** The newest uncollected remittances sent to the user's phone. Renders nothing when there is none. */
-export function WaitingList({ onSelect }: { onSelect: (trackingCode: string) => void }): ReactNode {
+export function WaitingList({
+  showsError,
+  onSelect,
+}: {
+  showsError?: boolean;
+  onSelect: (trackingCode: string) => void;
+}): ReactNode {
   const t = useMessages();
   const language = useLanguage();
   const { formatRecent } = useFormatters();
-  const remittances = useEndpointQuery(remittanceEndpoints.listIncoming, {}).data?.items ?? [];
+  const incoming = useEndpointQuery(remittanceEndpoints.listIncoming, {});
+  const remittances = incoming.data?.items ?? [];
+  if (showsError && incoming.isLoadingError)
+    return (
+      <Section title={t('waiting')}>
+        <QueryView query={incoming} />
+      </Section>
+    );
   if (remittances.length === 0) return null;
 
   return (

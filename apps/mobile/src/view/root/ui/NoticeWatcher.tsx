@@ -5,14 +5,13 @@ import { queryClient, useEndpointQuery } from '~/shared/api';
 
 const POLL_INTERVAL_MS = 15_000;
 
-/** Polls the unread count. A new notice means that server data changed, so it invalidates the cache. */
-export function useUnreadCount(): number | undefined {
-  const { data } = useEndpointQuery(
+/** Polls for notices. A new one means that server data changed, so it invalidates the cache. */
+export function NoticeWatcher(): null {
+  const newestId = useEndpointQuery(
     noticeEndpoints.getUnreadCount,
     {},
     { getPollInterval: () => POLL_INTERVAL_MS }
-  );
-  const newestId = data?.newestId;
+  ).data?.newestId;
   const previousIdRef = useRef(newestId);
 
   useEffect(() => {
@@ -22,5 +21,5 @@ export function useUnreadCount(): number | undefined {
     if (!isFirstReply && newestId && newestId !== previousId) void queryClient.invalidateQueries();
   }, [newestId]);
 
-  return data?.unreadCount;
+  return null;
 }

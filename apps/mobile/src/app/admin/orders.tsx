@@ -1,0 +1,2 @@
+export { AdminOrdersPage as default } from '~/view/admin-orders';
+export { ErrorBoundary } from '~/widget/access';
