@@ -27,7 +27,6 @@ const SERVER_LAYERS = [
   ],
   ['settings'],
   ['audit'],
-  ['streaming'],
 ];
 
 const SLICE_INDEX = 'index.{ts,tsx}';

@@ -15,6 +15,7 @@ import { listAccessibilityViolations, listOverflows, listRawValues } from './che
 const OUTPUT_DIRECTORY = '.data/screens';
 const PHONE_WIDTHS = [390, 320];
 const WIDE_WIDTH = 1280;
+const QUERY_RETRY_DURATION_MS = 4000;
 
 const WORKER_FIXTURE = { scope: 'worker', timeout: 300_000 };
 
@@ -113,6 +114,7 @@ export function defineScreen(name, { as, path, prepare, state, wide }) {
         { account, path: route, language, beforeLoad },
         problems
       );
+      if (state === 'error') await page.waitForTimeout(QUERY_RETRY_DURATION_MS);
       await prepare?.({
         ...sample,
         account,

@@ -28,6 +28,7 @@ export { migrateDatabase } from './database/migrate';
 export { buildPage, buildSinglePage, decodeCursor, encodeCursor } from './database/paging';
 export { readSnapshot } from './database/snapshot';
 export { prepareStatement, requireRow } from './database/statements';
+export { getCreationKey, streamRows } from './database/stream-rows';
 export { buildTimeCursorFilter, buildTimePage, timeCursorSchema } from './database/time-paging';
 export {
   type Executor,

@@ -23,6 +23,7 @@ export interface ScreenProps extends Partial<ScreenHeaderProps> {
   footer?: ReactNode;
   /** Enables pull to refresh. */
   onRefresh?: () => unknown;
+  onScroll?: (offsetY: number) => void;
   children: ReactNode;
 }
 
@@ -34,6 +35,7 @@ export function Screen({
   tinted,
   footer,
   onRefresh,
+  onScroll,
   children,
   ...header
 }: ScreenProps): ReactNode {
@@ -59,6 +61,8 @@ export function Screen({
           onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
           onContentSizeChange={(_width, height) => setContentHeight(height)}
           keyboardShouldPersistTaps="handled"
+          onScroll={onScroll && ((event) => onScroll(event.nativeEvent.contentOffset.y))}
+          scrollEventThrottle={16}
           contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 12 : bottomPadding }}
           refreshControl={
             onRefresh && <RefreshControl refreshing={false} onRefresh={() => onRefresh()} />

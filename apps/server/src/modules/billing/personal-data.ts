@@ -1,7 +1,7 @@
 import { and, eq, not, or, type SQL } from 'drizzle-orm';
 
-import { getCreationKey, streamRows } from '#modules/streaming';
 import type { PersonalDataPolicy } from '#platform';
+import { getCreationKey, streamRows } from '#platform';
 import { billPayments, savedNumbers } from '#schema/billing';
 
 import { getReceiptPath, isPending } from './payments';

@@ -1,8 +1,8 @@
 import { CLOSED_ACCOUNT_NAME } from '@qamariya/contracts/identity';
 import { eq, inArray } from 'drizzle-orm';
 
-import { streamRows } from '#modules/streaming';
 import type { PersonalDataPolicy, Transaction } from '#platform';
+import { streamRows } from '#platform';
 import { favourites, products, productSearch, shops } from '#schema/catalog';
 
 import { ownProductColumns, selectShopId } from './columns';

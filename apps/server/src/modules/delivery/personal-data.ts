@@ -2,8 +2,8 @@ import { formatMoney } from '@qamariya/contracts/money';
 import { and, eq, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
 
 import { releaseFiles } from '#modules/media';
-import { getCreationKey, streamRows } from '#modules/streaming';
 import type { ClosureBlocker, PersonalDataPolicy, Transaction } from '#platform';
+import { getCreationKey, streamRows } from '#platform';
 import {
   courierCashMovements,
   couriers,

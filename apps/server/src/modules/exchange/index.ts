@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
-import { getCreationKey, streamRows } from '#modules/streaming';
 import type { Feature } from '#platform';
+import { getCreationKey, streamRows } from '#platform';
 import { exchanges } from '#schema/exchange';
 
 import { activitySources } from './activity';

@@ -2,8 +2,8 @@ import { ACCOUNTS } from '@qamariya/contracts/ledger';
 import { CURRENCIES, formatMoney } from '@qamariya/contracts/money';
 import { and, eq } from 'drizzle-orm';
 
-import { getCreationKey, streamRows } from '#modules/streaming';
 import type { PersonalDataPolicy } from '#platform';
+import { getCreationKey, streamRows } from '#platform';
 import { idempotencyRecords, ledgerEntries, wallets } from '#schema/ledger';
 
 import { listWallets } from './wallets';

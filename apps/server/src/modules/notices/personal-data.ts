@@ -1,7 +1,7 @@
 import { eq, or } from 'drizzle-orm';
 
-import { getCreationKey, streamRows } from '#modules/streaming';
 import type { PersonalDataPolicy } from '#platform';
+import { getCreationKey, streamRows } from '#platform';
 import { inboxStates, notices } from '#schema/notices';
 
 import { getInboxState } from './inbox-state';

@@ -1,8 +1,8 @@
 import { formatMoney } from '@qamariya/contracts/money';
 import { and, eq, isNotNull, or } from 'drizzle-orm';
 
-import { getCreationKey, streamRows } from '#modules/streaming';
 import type { ClosureBlocker, PersonalDataPolicy } from '#platform';
+import { getCreationKey, streamRows } from '#platform';
 import { addresses, debtPayments, orders, traderDebts } from '#schema/orders';
 
 import { listAddresses } from './addresses';

@@ -1,7 +1,7 @@
 import { and, eq, not, or, type SQL } from 'drizzle-orm';
 
-import { getCreationKey, streamRows } from '#modules/streaming';
 import type { ClosureBlocker, Executor, PersonalDataPolicy } from '#platform';
+import { getCreationKey, streamRows } from '#platform';
 import { buildActivityStatus, remittances } from '#schema/remittances';
 
 import { remittanceFilters } from './filters';

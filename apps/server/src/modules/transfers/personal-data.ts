@@ -1,7 +1,7 @@
 import { eq, or, type SQL } from 'drizzle-orm';
 
-import { getCreationKey, streamRows } from '#modules/streaming';
 import type { PersonalDataPolicy } from '#platform';
+import { getCreationKey, streamRows } from '#platform';
 import { transfers } from '#schema/transfers';
 
 function involvesUser(userId: string): SQL | undefined {

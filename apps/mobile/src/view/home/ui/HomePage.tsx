@@ -6,7 +6,7 @@ import { RateStrip } from '~/entity/rate';
 import { WaitingList } from '~/entity/remittance';
 import { RoleAreaRow, useProfileRefresh } from '~/entity/user';
 import { BalanceCard, useWallets } from '~/entity/wallet';
-import { queryClient, useEndpointQuery } from '~/shared/api';
+import { queryClient, useEndpointQuery, useIsOnline } from '~/shared/api';
 import { OfflineBanner, QueryView } from '~/shared/query';
 import { useSessionUser } from '~/shared/session';
 import { Screen, SkeletonCard } from '~/shared/ui';
@@ -20,6 +20,8 @@ export function HomePage(): ReactNode {
   const wallets = useWallets();
   const ads = useEndpointQuery(adEndpoints.listFeed, {}).data?.items ?? [];
   const workRoles = useSessionUser()?.roles.filter((role) => role !== 'subscriber');
+  const isOnline = useIsOnline();
+  const hasLoadFailed = !wallets.data && (wallets.isError || !isOnline);
   useProfileRefresh();
 
   return (
@@ -36,7 +38,7 @@ export function HomePage(): ReactNode {
       {workRoles?.map((role) => (
         <RoleAreaRow key={role} area={role} />
       ))}
-      {(wallets.data !== undefined || wallets.isLoading) && <RecentActivity />}
+      {!hasLoadFailed && <RecentActivity />}
     </Screen>
   );
 }

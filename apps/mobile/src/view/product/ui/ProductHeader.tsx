@@ -1,4 +1,5 @@
 import type { Product } from '@qamariya/contracts/catalog';
+import { clsx } from 'clsx';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
@@ -11,16 +12,25 @@ import { shareLink } from '~/shared/device';
 import { goBack } from '~/shared/lib';
 import { IconButton, useCommonMessages } from '~/shared/ui';
 
+interface ProductHeaderProps {
+  product: Product;
+  /** Set once text, rather than the gallery, scrolls below the controls. */
+  isOpaque: boolean;
+}
+
 /** The screen's controls, fixed above the scrolling content. */
-export function ProductHeader({ product }: { product: Product }): ReactNode {
+export function ProductHeader({ product, isOpaque }: ProductHeaderProps): ReactNode {
   const productText = useProductMessages();
   const common = useCommonMessages();
   const insets = useSafeAreaInsets();
   return (
     <View
-      pointerEvents="box-none"
-      className="absolute z-10 w-full max-w-[480px] flex-row justify-between self-center px-5"
-      style={{ top: insets.top + 12 }}>
+      pointerEvents={isOpaque ? 'auto' : 'box-none'}
+      className={clsx(
+        'absolute z-10 w-full max-w-[480px] flex-row justify-between self-center px-5 py-3',
+        isOpaque && 'border-b border-ink-100 bg-white'
+      )}
+      style={{ top: insets.top }}>
       <IconButton
         icon={ArrowLeft}
         label={common('back')}

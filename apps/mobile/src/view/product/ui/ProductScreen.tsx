@@ -30,6 +30,9 @@ import { MoreFromShop } from './MoreFromShop';
 import { ProductHeader } from './ProductHeader';
 import { PurchaseBar } from './PurchaseBar';
 
+/** Less than the height of the gallery below the header, on the narrowest phone. */
+const OPAQUE_HEADER_OFFSET = 220;
+
 interface ProductScreenProps {
   product: Product;
   latestReviews: readonly Review[];
@@ -49,6 +52,7 @@ export function ProductScreen({
   const common = useCommonMessages();
   const language = useLanguage();
   const [chosenOptionId, setChosenOptionId] = useState<string>();
+  const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
   const { options, previousPrice, rating } = product;
   const option =
     options.find(({ id }) => id === chosenOptionId) ??
@@ -62,8 +66,11 @@ export function ProductScreen({
 
   return (
     <View className="flex-1">
-      <ProductHeader product={product} />
-      <Screen onRefresh={onRefresh} footer={<PurchaseBar product={product} option={option} />}>
+      <ProductHeader product={product} isOpaque={isHeaderOpaque} />
+      <Screen
+        onRefresh={onRefresh}
+        onScroll={(offsetY) => setIsHeaderOpaque(offsetY > OPAQUE_HEADER_OFFSET)}
+        footer={<PurchaseBar product={product} option={option} />}>
         <View className="-mx-5">
           <Gallery photos={product.photos} />
         </View>
