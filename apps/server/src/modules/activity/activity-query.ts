@@ -39,8 +39,7 @@ function buildSourceSelect(source: ActivitySource, variant: ActivityVariant): SQ
   const condition = and(
     sql`${source.userId} = ${sql.placeholder('userId')}`,
     sql`(${createdAt}, ${id}) < (${sql.placeholder('beforeTime')}::timestamptz, ${sql.placeholder('beforeId')}::uuid)`,
-    // A literal lets a generic plan use the partial index on the status.
-    variant.status && sql`(${status}) = ${sql`${variant.status}`.inlineParams()}`,
+    variant.status && sql`(${status}) = ${variant.status}`,
     source.filter
   );
   return sql`(
@@ -56,10 +55,13 @@ export function prepareActivityQuery(
   sources: readonly ActivitySource[],
   variant: ActivityVariant
 ): ActivityQuery {
-  const union = sql.join(
-    sources.map((source) => buildSourceSelect(source, variant)),
-    sql` union all `
-  );
+  // The constants become literals, which lets a generic plan use the partial indexes on the status.
+  const union = sql
+    .join(
+      sources.map((source) => buildSourceSelect(source, variant)),
+      sql` union all `
+    )
+    .inlineParams();
   return prepareStatement((db) =>
     db
       .select({

@@ -5,7 +5,7 @@ import {
   type userSchema,
 } from '@qamariya/contracts/identity';
 import type { Language } from '@qamariya/contracts/language';
-import { foldName, getPhoneCountry, normalizeDigits } from '@qamariya/contracts/text';
+import { foldName, getPhoneCountry, normalizeDigits, parsePhone } from '@qamariya/contracts/text';
 import {
   and,
   arrayContains,
@@ -23,6 +23,9 @@ import { createId, type Executor, prepareStatement, requireRow, type Transaction
 import { users } from '#schema/identity';
 
 export type UserRow = z.output<typeof userSchema>;
+
+/** Fewer digits may be a valid fixed line, and also part of a mobile number. */
+const MOBILE_DIGIT_COUNT = 9;
 
 const profileColumns = {
   id: users.id,
@@ -163,7 +166,10 @@ export function selectUserName(userId: SQLWrapper, language: Language): SQL<stri
 export function buildUserSearch(searchText: string | undefined): SQL | undefined {
   if (!searchText) return undefined;
   const phoneDigits = /^\+?0*(\d+)$/.exec(normalizeDigits(searchText).replace(/[\s-]/g, ''))?.[1];
-  if (phoneDigits) return like(users.phone, `%${phoneDigits}%`);
+  if (phoneDigits) {
+    const phone = phoneDigits.length >= MOBILE_DIGIT_COUNT ? parsePhone(searchText) : undefined;
+    return phone ? matchesPhone(phone) : like(users.phone, `%${phoneDigits}%`);
+  }
 
   // Punctuation folds to an empty string, which every name contains.
   const foldedName = foldName(searchText);
