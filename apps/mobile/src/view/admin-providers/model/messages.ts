@@ -23,5 +23,4 @@ export const useMessages = defineMessages({
   },
   minAmount: { en: 'Smallest payment', ar: 'أصغر مبلغ للسداد' },
   maxAmount: { en: 'Largest payment', ar: 'أكبر مبلغ للسداد' },
-
 });
