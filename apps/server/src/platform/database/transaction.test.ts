@@ -62,14 +62,15 @@ describe('deferInsert', () => {
     await expect(insertion).rejects.toThrow('Duplicate id');
   });
 
-  it('leaves nothing for the next transaction when its own one throws', async () => {
+  it('is not sent by a query that follows the rollback', async () => {
+    let failedTransaction;
     const failure = runTransaction(server.context, (tx) => {
+      failedTransaction = tx;
       tx.deferInsert(parents, [{ id: 1 }]);
       throw new Error('Refused');
     });
     await expect(failure).rejects.toThrow('Refused');
 
-    await insertParents([{ id: 2 }]);
-    expect(await listParents()).toMatchObject([{ id: 2 }]);
+    expect(await failedTransaction.select().from(parents)).toEqual([]);
   });
 });

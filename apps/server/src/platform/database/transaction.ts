@@ -127,6 +127,8 @@ async function attemptTransaction<Result>(
     client.release();
     return result;
   } catch (error) {
+    // A late query of `body` must not send the unsent inserts after the rollback.
+    executor.beforeQuery = undefined;
     await Promise.all(pendingWrites);
     await client.query('rollback').then(
       () => client.release(),
