@@ -2,7 +2,13 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 
 import { createContext, createServer } from '@qamariya/server';
-import { type Context, createLogger, type Logger, type Secrets } from '@qamariya/server/platform';
+import {
+  closeDatabase,
+  type Context,
+  createLogger,
+  type Logger,
+  type Secrets,
+} from '@qamariya/server/platform';
 import cors from 'cors';
 import { Router } from 'express';
 import { Disk } from 'flydrive';
@@ -90,7 +96,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     async stop() {
       listener.close().closeAllConnections();
       await server.stop();
-      await context.db.$client.end();
+      await closeDatabase(context.db, context);
     },
   };
   devMiddleware.use('/dev', createDevRouter(devServer));

@@ -22,8 +22,8 @@ export const test = base.extend({
   async server({}, provide) {
     const server = await startTemporaryServer({ webDirectory: WEB_DIRECTORY });
     await provide(server);
-    const ledgerErrors = await listLedgerErrors(server);
-    await server.stop();
+    const ledgerErrors = await base.step('Verify the ledger', () => listLedgerErrors(server));
+    await base.step('Stop the server', () => server.stop());
     expect(ledgerErrors).toEqual([]);
   },
 

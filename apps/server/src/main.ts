@@ -1,3 +1,5 @@
+import { closeDatabase } from '#platform';
+
 import { createAdapters } from './production/adapters';
 import { COMMANDS } from './production/commands';
 import { readConfig } from './production/config';
@@ -15,10 +17,12 @@ async function runCommand([name = 'serve', ...commandArguments]: string[]): Prom
     adapters: await createAdapters(config),
   });
   await command(context, config, commandArguments);
-  await context.db.$client.end();
+  await closeDatabase(context.db, context);
 }
 
 await runCommand(process.argv.slice(2)).catch(({ message, code }: NodeJS.ErrnoException) => {
   console.error(message || code);
   process.exit(1);
 });
+// A job that outlived the shutdown timeout would otherwise keep the process alive.
+process.exit();

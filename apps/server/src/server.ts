@@ -13,6 +13,7 @@ import {
   type Secrets,
   startJobWorker,
   startSweeps,
+  waitForShutdownStep,
 } from '#platform';
 
 import { features } from './features';
@@ -30,11 +31,11 @@ interface ServerOptions {
 
 interface Server {
   app: Express;
-  /** Stops background work and waits for the jobs and sweeps that are running. */
+  /** Stops background work and waits, up to a timeout, for the running jobs and sweeps. */
   stop(): Promise<void>;
 }
 
-/** Connects to the database and migrates it. The caller ends `context.db.$client`. */
+/** Connects to the database and migrates it. The caller closes it with `closeDatabase`. */
 export async function createContext(options: {
   databaseUrl: string;
   secrets: Secrets;
@@ -61,7 +62,10 @@ export function createServer(context: Context, options: ServerOptions): Server {
   return {
     app: createHttpApp({ ...options, context, routes, findSession }),
     async stop() {
-      await Promise.all([sweeper.stop(), jobWorker.stop()]);
+      await Promise.all([
+        waitForShutdownStep('sweeps', sweeper.stop(), context),
+        waitForShutdownStep('jobs', jobWorker.stop(), context),
+      ]);
     },
   };
 }

@@ -20,7 +20,7 @@ export {
 } from './crypto';
 export { defineBatchLoader } from './database/batch-loader';
 export { defineCachedQuery } from './database/cached-query';
-export { connectDatabase, type Database } from './database/connection';
+export { closeDatabase, connectDatabase, type Database } from './database/connection';
 export { buildDateFilter } from './database/date-filter';
 export { getViolatedConstraint } from './database/errors';
 export { buildContainsPattern } from './database/like-pattern';
@@ -64,4 +64,5 @@ export {
   rateLimitSweep,
   recordFailedAttempt,
 } from './rate-limit';
+export { waitForShutdownStep } from './shutdown';
 export { processDueRows, startSweeps, type Sweep } from './sweeps';

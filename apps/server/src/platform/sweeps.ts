@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 
 import type { Context } from './context';
@@ -42,9 +43,8 @@ async function repeatSweep(context: Context, sweep: Sweep, signal: AbortSignal):
 
 export function startSweeps(context: Context, sweeps: readonly Sweep[]): { stop(): Promise<void> } {
   const controller = new AbortController();
-  const loops = sweeps.map((sweep) =>
-    repeatSweep(context, sweep, AbortSignal.any([controller.signal]))
-  );
+  setMaxListeners(sweeps.length, controller.signal);
+  const loops = sweeps.map((sweep) => repeatSweep(context, sweep, controller.signal));
   return {
     async stop() {
       controller.abort();

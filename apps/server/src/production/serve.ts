@@ -12,7 +12,7 @@ import { fileURLToPath } from 'node:url';
 
 import type { Express } from 'express';
 
-import type { Context } from '#platform';
+import { type Context, waitForShutdownStep } from '#platform';
 
 import { createServer } from '../server';
 import type { Config } from './config';
@@ -23,7 +23,6 @@ import { createSecurityMiddleware } from './security';
 const WEB_DIRECTORY = fileURLToPath(new URL('../web', import.meta.url));
 /** Longer than a proxy's usual idle timeout, and it saves phones a TLS handshake. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
-const SHUTDOWN_TIMEOUT_MS = 25_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
 /**
@@ -51,15 +50,14 @@ async function createListener(
 }
 
 /** Stops accepting connections and waits for the requests in progress. */
-async function drainListener(listener: Server): Promise<void> {
+async function drainListener(context: Context, listener: Server): Promise<void> {
   listener.prependListener('request', (_request, response) =>
     response.setHeader('Connection', 'close')
   );
   const idleTimer = setInterval(() => listener.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
-  const deadline = setTimeout(() => listener.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-  await once(listener.close(), 'close');
+  await waitForShutdownStep('requests', once(listener.close(), 'close'), context);
   clearInterval(idleTimer);
-  clearTimeout(deadline);
+  listener.closeAllConnections();
 }
 
 /** Serves the API and the web app until SIGTERM or SIGINT. */
@@ -79,6 +77,6 @@ export async function serveUntilSignal(context: Context, config: Config): Promis
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   logger.info('Shutting down');
-  await Promise.all(listeners.map(drainListener));
+  await Promise.all(listeners.map((listener) => drainListener(context, listener)));
   await server.stop();
 }

@@ -2,6 +2,7 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
 import type { Logger } from '../logger';
+import { type ShutdownOptions, waitForShutdownStep } from '../shutdown';
 import { CoalescingSocket } from './coalescing-socket';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -10,6 +11,8 @@ const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 15_000;
 const KEEP_ALIVE_DELAY_MS = 60_000;
 
+const openSocketsByPool = new WeakMap<pg.Pool, Set<CoalescingSocket>>();
+
 export function wrapClient<Client extends pg.Pool | pg.PoolClient>(
   client: Client
 ): NodePgDatabase & { $client: Client } {
@@ -17,6 +20,14 @@ export function wrapClient<Client extends pg.Pool | pg.PoolClient>(
 }
 
 export function connectDatabase(databaseUrl: string, logger: Logger): Database {
+  const openSockets = new Set<CoalescingSocket>();
+
+  function createSocket(): CoalescingSocket {
+    const socket = new CoalescingSocket();
+    openSockets.add(socket);
+    return socket.once('close', () => openSockets.delete(socket));
+  }
+
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
@@ -26,8 +37,9 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     pipeline: true,
-    stream: () => new CoalescingSocket(),
+    stream: createSocket,
   });
+  openSocketsByPool.set(pool, openSockets);
 
   // An `error` event without a listener terminates the process when PostgreSQL restarts.
   const logError = (error: Error): void => logger.warn({ err: error }, 'Database connection lost');
@@ -35,4 +47,13 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   pool.on('connect', (client) => client.on('error', logError));
 
   return wrapClient(pool);
+}
+
+/** Connections that are still in use after the timeout are destroyed, which rolls them back. */
+export async function closeDatabase(
+  { $client: pool }: Database,
+  options: ShutdownOptions
+): Promise<void> {
+  if (await waitForShutdownStep('database pool', pool.end(), options)) return;
+  openSocketsByPool.get(pool)?.forEach((socket) => socket.destroy());
 }
