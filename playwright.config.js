@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions } from './dev/browser/chromium.ts';
@@ -5,6 +7,8 @@ import { getLaunchOptions } from './dev/browser/chromium.ts';
 export default defineConfig({
   globalSetup: './test/harness/template-database.ts',
   fullyParallel: true,
+  // On two cores, the default is a single worker.
+  workers: Math.max(Math.floor(availableParallelism() / 2), 2),
   forbidOnly: true,
   reporter: 'list',
   timeout: 180_000,

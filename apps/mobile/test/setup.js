@@ -13,8 +13,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default
 );
 
-// These two are slow to compile, and only the mocked keyboard library animates with them.
+// These are slow to compile, and only the mocked keyboard library animates with them.
 jest.mock('react-native-reanimated', () => ({}));
+jest.mock('react-native-reanimated/mock', () => ({ default: {} }));
 jest.mock('react-native-gesture-handler', () => ({ GestureHandlerRootView: 'View' }));
 
 jest.mock('expo-font', () => ({
