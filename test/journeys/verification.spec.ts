@@ -87,6 +87,21 @@ test('a user verifies with the camera across a restart, and an operator approves
   await expect(getText(page, 'National ID, valid until March 2034')).toBeVisible();
 });
 
+test('going back opens the previous step, whose saved photo can be kept', async ({
+  server,
+  openApp,
+}) => {
+  const account = await createAccount(server, { verified: false });
+  const page = await openApp({ account, path: '/verification' });
+  await enterDetails(page, 'National ID');
+  await expect(getText(page, 'The back of your ID')).toBeVisible();
+
+  await pressButton(page, 'Back');
+  await expect(getText(page, 'The front of your ID')).toBeVisible();
+  await pressButton(page, 'Keep as it is');
+  await expect(getText(page, 'The back of your ID')).toBeVisible();
+});
+
 test('with the camera denied, a user verifies from the gallery and gets advice', async ({
   server,
   openApp,

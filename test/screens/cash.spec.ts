@@ -42,6 +42,7 @@ async function createWealthyAccount({ server }) {
   return account;
 }
 
+defineScreen('cash-from-abroad', { as: 'abroad', path: '/cash' });
 defineScreen('cash-withdraw', {
   as: 'regular',
   path: '/cash/withdraw',

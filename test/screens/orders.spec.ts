@@ -1,9 +1,10 @@
 import { productEndpoints } from '@qamariya/contracts/catalog';
+import { mediaEndpoints } from '@qamariya/contracts/media';
 import { orderEndpoints } from '@qamariya/contracts/orders';
 import { refundEndpoints, refundQueue } from '@qamariya/contracts/refunds';
 
 import { createSampleOrder } from '../../dev/server/sample-data/order-steps';
-import { createAccount, getText, pressButton } from '../browser';
+import { createAccount, drawPicture, getText, pressButton } from '../browser';
 import { buildCartLine, restoreCart } from '../browser/cart';
 import { requestRefund } from '../harness/orders';
 import { defineScreen } from './capture';
@@ -80,6 +81,22 @@ defineScreen('order-declined', {
 defineScreen('order-new-for-trader', {
   as: 'trader',
   path: getOrderPath(({ status }) => status === 'placed'),
+});
+defineScreen('order-for-operator', {
+  as: 'operator',
+  path: getOrderPath(({ status }) => status === 'placed'),
+});
+defineScreen('order-refund-photo', {
+  as: 'regular',
+  async path(sample) {
+    const order = await createDeliveredOrder(sample);
+    const photo = await sample.account.call(mediaEndpoints.uploadDocument, {
+      file: await drawPicture('package', { background: '#F3E9DA' }),
+    });
+    await requestRefund(sample.account, order, { photos: [photo.id] });
+    return `/orders/${order.id}`;
+  },
+  prepare: ({ page, selectText }) => pressButton(page, selectText('Photo 1', /الصورة/)),
 });
 defineScreen('order-refund-disputed', { as: 'regular', path: getRefundPath('disputed') });
 defineScreen('order-refund-for-trader', { as: 'trader', path: getRefundPath('requested') });

@@ -70,6 +70,16 @@ defineScreen('verification-photo', {
   path,
   prepare: previewPhoto,
 });
+defineScreen('verification-previous-step', {
+  as: ({ server }) => createAccount(server, { verified: false }),
+  path,
+  async prepare({ page, selectText }) {
+    await pressButton(page, selectText('Complete verification', 'أكمل التوثيق'));
+    await page.getByRole('img', { name: /^(Step|الخطوة) 2/ }).waitFor();
+    await pressButton(page, selectText('Back', 'رجوع'));
+  },
+});
+defineScreen('transfer-in-review', { as: createApplicant, path: '/transfer' });
 defineScreen('verification-review', {
   as: createApplicantToRedo('document'),
   path,

@@ -55,7 +55,7 @@ export {
   type Session,
 } from './http/route';
 export { WEB_APP_PATH } from './http/web-app';
-export { defineJob, enqueueJob, startJobWorker } from './jobs';
+export { abandonedJobSweep, defineJob, enqueueJob, startJobWorker } from './jobs';
 export { createLogger, type Logger } from './logger';
 export {
   consumeRateLimit,

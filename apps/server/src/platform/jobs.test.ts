@@ -1,6 +1,12 @@
 import { expect, it, onTestFinished } from 'vitest';
 
-import { createLogger, enqueueJob, runTransaction, startJobWorker } from '#platform';
+import {
+  abandonedJobSweep,
+  createLogger,
+  enqueueJob,
+  runTransaction,
+  startJobWorker,
+} from '#platform';
 import { setUpTestServer } from '#test';
 
 const server = setUpTestServer({ logger: createLogger('silent') });
@@ -32,3 +38,26 @@ it('keeps running jobs after the connection is lost while recording a result', a
     await expect.poll(() => payloads, { timeout: 30_000 }).toContainEqual({ index });
   }
 });
+
+it.each([
+  { lockAge: '16 minutes', expectedOwner: null },
+  { lockAge: '14 minutes', expectedOwner: 'killed-server' },
+])(
+  'leaves a job locked for $lockAge with owner $expectedOwner',
+  async ({ lockAge, expectedOwner }) => {
+    const pool = server.context.db.$client;
+    await pool.query(`select graphile_worker.add_job('unknown-job', job_key => $1)`, [lockAge]);
+    await pool.query(
+      `update graphile_worker._private_jobs
+      set locked_by = 'killed-server', locked_at = now() - key::interval where key = $1`,
+      [lockAge]
+    );
+
+    await abandonedJobSweep.run(server.context);
+
+    const { rows } = await pool.query('select locked_by from graphile_worker.jobs where key = $1', [
+      lockAge,
+    ]);
+    expect(rows).toEqual([{ locked_by: expectedOwner }]);
+  }
+);

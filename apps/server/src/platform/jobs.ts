@@ -1,6 +1,7 @@
 import { addAbortListener } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 
+import { MINUTE_MS } from '@qamariya/contracts/time';
 import { sql } from 'drizzle-orm';
 import { Logger as WorkerLogger, run, type Task } from 'graphile-worker';
 
@@ -8,9 +9,11 @@ import type { Context } from './context';
 import { prepareStatement } from './database/statements';
 import type { Transaction } from './database/transaction';
 import type { Logger } from './logger';
+import type { Sweep } from './sweeps';
 
 const WORKER_CONCURRENCY = 8;
 const RESTART_DELAY_MS = 1000;
+const LOCK_TIMEOUT = sql`interval '15 minutes'`;
 
 /** A call to an external system. It runs at least once and is retried with backoff if it throws. */
 export interface Job<Payload = never> {
@@ -97,3 +100,14 @@ export function startJobWorker(context: Context, jobs: readonly Job[]): { stop()
     },
   };
 }
+
+/** Releases the jobs of a server that was killed. The worker itself does so only after four hours. */
+export const abandonedJobSweep: Sweep = {
+  name: 'release-abandoned-jobs',
+  intervalMs: MINUTE_MS,
+  run: ({ db }) =>
+    db.execute(
+      sql`select graphile_worker.force_unlock_workers(array[locked_by]) from graphile_worker.jobs
+        where locked_at < now() - ${LOCK_TIMEOUT}`
+    ),
+};

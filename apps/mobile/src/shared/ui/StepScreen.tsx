@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useIsRtl } from '~/shared/i18n';
 
+import { Button } from './Button';
 import { Entrance } from './Entrance';
 import { useControlMessages } from './messages';
 import { Screen, type ScreenProps } from './Screen';
@@ -16,6 +17,8 @@ export interface StepPosition {
   step: number;
   stepCount: number;
   onBack?: () => void;
+  /** Moves on from a step that is already complete, without changing it. */
+  onNext?: () => void;
 }
 
 interface StepScreenProps extends Pick<
@@ -37,10 +40,13 @@ export function StepScreen({
 }: StepScreenProps): ReactNode {
   const t = useControlMessages();
   const offsetX = useIsRtl() ? -16 : 16;
-  const { title, step, stepCount, onBack } = position;
+  const { title, step, stepCount, onBack, onNext } = position;
+  const nextButton = onNext && (
+    <Button label={t('nextStep')} variant="text" compact onPress={onNext} />
+  );
 
   return (
-    <Screen title={title} onBack={onBack} {...screen}>
+    <Screen title={title} onBack={onBack} actions={nextButton} {...screen}>
       <View
         accessible
         role="img"

@@ -1,6 +1,6 @@
 import { systemEndpoints } from '@qamariya/contracts/system';
 
-import { defineRoute, type Feature, rateLimitSweep } from '#platform';
+import { abandonedJobSweep, defineRoute, type Feature, rateLimitSweep } from '#platform';
 
 import { buildOpenApiDocument } from './openapi';
 
@@ -23,6 +23,6 @@ export function createSystemFeature(features: readonly Feature[]): Feature {
         () => (openApiDocument ??= buildOpenApiDocument(endpoints))
       ),
     ],
-    sweeps: [rateLimitSweep],
+    sweeps: [abandonedJobSweep, rateLimitSweep],
   };
 }

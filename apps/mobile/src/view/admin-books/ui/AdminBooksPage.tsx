@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { queryClient } from '~/shared/api';
-import { OfflineBanner } from '~/shared/query';
 import { AdminScreen, ChipGroup } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
@@ -31,7 +30,6 @@ export function AdminBooksPage(): ReactNode {
         value={selected.name}
         onChange={(report) => router.setParams({ report })}
       />
-      <OfflineBanner />
       <selected.Report />
     </AdminScreen>
   );

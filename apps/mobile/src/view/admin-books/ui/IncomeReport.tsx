@@ -14,7 +14,7 @@ import {
 import { useEndpointQuery } from '~/shared/api';
 import { CurrencyChips } from '~/shared/form';
 import { useFormatters, useLanguage } from '~/shared/i18n';
-import { QueryView } from '~/shared/query';
+import { OfflineBanner, QueryView } from '~/shared/query';
 import { Amount, Card, DetailRow, EmptyState, Text } from '~/shared/ui';
 
 import { sortFigures, sumFigures } from '../model/figures';
@@ -62,6 +62,7 @@ export function IncomeReport(): ReactNode {
     <View className="max-w-md gap-3">
       <PeriodField value={period} onChange={setPeriod} />
       <CurrencyChips value={currency} onChange={setCurrency} />
+      {query.data && <OfflineBanner updatedAt={query.dataUpdatedAt} />}
       <QueryView query={query}>
         {(report) => <IncomeCard title={title} report={report} currency={currency} />}
       </QueryView>

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { PartnerBalances } from '~/entity/books';
 import { useEndpointQuery } from '~/shared/api';
-import { QueryView } from '~/shared/query';
+import { OfflineBanner, QueryView } from '~/shared/query';
 import { Card, ListRow } from '~/shared/ui';
 
 export function PartnerPositions(): ReactNode {
@@ -15,18 +15,21 @@ export function PartnerPositions(): ReactNode {
   if (!query.data) return <QueryView query={query} />;
 
   return (
-    <View className="flex-row flex-wrap gap-4">
-      {query.data.items.map(({ account, id, name, balances }) => (
-        <Card key={id ?? account} className="w-full max-w-md pt-2">
-          <ListRow
-            icon={account === 'billers' ? Wifi : Globe}
-            tone="sky"
-            title={name}
-            onPress={() => router.push(`/admin/books/partners/${id ?? account}`)}
-          />
-          <PartnerBalances balances={balances} />
-        </Card>
-      ))}
-    </View>
+    <>
+      <OfflineBanner updatedAt={query.dataUpdatedAt} />
+      <View className="flex-row flex-wrap gap-4">
+        {query.data.items.map(({ account, id, name, balances }) => (
+          <Card key={id ?? account} className="w-full max-w-md pt-2">
+            <ListRow
+              icon={account === 'billers' ? Wifi : Globe}
+              tone="sky"
+              title={name}
+              onPress={() => router.push(`/admin/books/partners/${id ?? account}`)}
+            />
+            <PartnerBalances balances={balances} />
+          </Card>
+        ))}
+      </View>
+    </>
   );
 }

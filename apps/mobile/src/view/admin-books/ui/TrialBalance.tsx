@@ -8,7 +8,7 @@ import { type Figure, FiguresCard, ReportDateField, useToday } from '~/entity/bo
 import { useEndpointQuery } from '~/shared/api';
 import { CurrencyChips } from '~/shared/form';
 import { useLanguage } from '~/shared/i18n';
-import { QueryView } from '~/shared/query';
+import { OfflineBanner, QueryView } from '~/shared/query';
 import { Banner, EmptyState, useCommonMessages } from '~/shared/ui';
 
 import { sortFigures, sumFigures } from '../model/figures';
@@ -72,6 +72,7 @@ export function TrialBalance(): ReactNode {
         <ReportDateField label={t('asOf')} value={date} onChange={setDate} />
         <CurrencyChips value={currency} onChange={setCurrency} />
       </View>
+      {query.data && <OfflineBanner updatedAt={query.dataUpdatedAt} />}
       <QueryView query={query}>
         {({ items }) => (
           <BalanceSides

@@ -9,11 +9,7 @@ export const useApplicationMessages = defineMessages({
   },
   apply: { en: 'Send application', ar: 'أرسل الطلب' },
   rejected: { en: 'Your last application was not accepted', ar: 'لم يُقبل طلبك السابق' },
-  pendingTitle: { en: 'We are reviewing your application', ar: 'طلبك قيد المراجعة' },
-  pendingMessage: {
-    en: 'You will get a notice as soon as it is decided.',
-    ar: 'سيصلك إشعار فور انتهاء المراجعة.',
-  },
+  startDelivering: { en: 'Go on duty and start delivering', ar: 'فعّل حالة «متاح» وابدأ التوصيل' },
   workArea: { en: 'Area and vehicle', ar: 'منطقة العمل ووسيلة النقل' },
 });
 

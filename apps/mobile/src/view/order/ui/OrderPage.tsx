@@ -64,6 +64,7 @@ export function OrderPage(): ReactNode {
       {order.status === 'delivered' && order.viewer !== 'courier' && (
         <OrderRefunds query={refunds} />
       )}
+      {refundable && <RefundLink orderId={id} until={refundable.until} />}
       {order.viewer === 'trader' && order.actions.length > 0 ? (
         <>
           <OrderContents order={order} />
@@ -75,7 +76,6 @@ export function OrderPage(): ReactNode {
           <OrderContents order={order} />
         </>
       )}
-      {refundable && <RefundLink orderId={id} until={refundable.until} />}
       {order.viewer === 'buyer' && order.actions.includes('cancel') && (
         <CancelButton order={order} />
       )}

@@ -11,12 +11,5 @@ export const useMessages = defineMessages({
   pickupHint: { en: 'Buyers see only the governorate.', ar: 'لا يرى المشترون إلا المحافظة.' },
   apply: { en: 'Send application', ar: 'إرسال الطلب' },
   rejected: { en: 'Your application was not approved', ar: 'لم تتم الموافقة على طلبك' },
-  pending: { en: 'We are reviewing your application', ar: 'طلبك قيد المراجعة' },
-  applied: { en: 'Application sent', ar: 'أُرسل الطلب' },
-  inReview: { en: 'Our staff check the details', ar: 'يراجع موظفونا البيانات' },
   startSelling: { en: 'Add products and start selling', ar: 'أضف منتجاتك وابدأ البيع' },
-  pendingHint: {
-    en: 'We will notify you as soon as it is decided.',
-    ar: 'سنرسل لك إشعاراً فور انتهاء المراجعة.',
-  },
 });

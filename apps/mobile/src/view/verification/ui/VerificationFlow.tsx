@@ -9,9 +9,11 @@ import { type ReactNode, useState } from 'react';
 
 import { IdentityStep } from '~/entity/verification';
 import { callEndpoint, useEndpointMutation } from '~/shared/api';
+import { useLeaveGuard } from '~/shared/ui';
 import { PhotoCaptureStep, VideoCaptureStep } from '~/widget/capture';
 
 import { useMessages } from '../model/messages';
+import { getStepNavigation } from '../model/stepNavigation';
 import { DocumentStep } from './DocumentStep';
 import { ResidenceStep } from './ResidenceStep';
 import { ReviewStep } from './ReviewStep';
@@ -19,6 +21,7 @@ import { ReviewStep } from './ReviewStep';
 /** Asks for each missing item in turn. The server keeps every saved item, so leaving loses none. */
 export function VerificationFlow({ initialDraft }: { initialDraft: VerificationDraft }): ReactNode {
   const t = useMessages();
+  const guardLeave = useLeaveGuard();
   const [draft, setDraft] = useState(initialDraft);
   const [editedItem, setEditedItem] = useState<VerificationItem>();
   const save = useEndpointMutation(verificationEndpoints.saveItems, {
@@ -28,13 +31,20 @@ export function VerificationFlow({ initialDraft }: { initialDraft: VerificationD
     },
   });
 
+  function openItem(targetItem: VerificationItem | undefined): void {
+    void guardLeave(() => {
+      save.reset();
+      setEditedItem(targetItem);
+    });
+  }
+
   const item = editedItem ?? draft.missingItems[0];
   const stepCount = draft.items.length + 1;
   const position = {
     title: t('title'),
     step: item ? draft.items.indexOf(item) + 1 : stepCount,
     stepCount,
-    onBack: editedItem ? () => setEditedItem(undefined) : undefined,
+    ...getStepNavigation(draft, item, openItem),
   };
   const step = { position, action: save };
   const saveItem = (body: Partial<ItemValues>): void => save.mutate({ body });

@@ -1,0 +1,1 @@
+export { PendingApplicationScreen } from './ui/PendingApplicationScreen';
