@@ -38,7 +38,7 @@ export const useControlMessages = defineMessages({
   loading: { en: 'Loading', ar: 'جارٍ التحميل' },
   open: { en: 'Open', ar: 'فتح' },
   step: { en: 'Step {{step}} of {{total}}', ar: 'الخطوة {{step}} من {{total}}' },
-  nextStep: { en: 'Keep as it is', ar: 'إبقاء دون تغيير' },
+  nextStep: { en: 'Next', ar: 'التالي' },
   deleteDigit: { en: 'Delete last digit', ar: 'حذف آخر رقم' },
   digitsEntered: { en: 'Digits entered: {{length}}', ar: 'عدد الأرقام المدخلة: {{length}}' },
   rating: { en: '{{rating}} out of 5', ar: '{{rating}} من 5' },
