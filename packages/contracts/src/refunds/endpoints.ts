@@ -32,7 +32,14 @@ export const refundEndpoints = {
     params: idParamsSchema,
     response: createPageSchema(refundSchema).extend({
       /** Null unless the caller can request a refund now. */
-      refundable: z.object({ items: z.array(orderLineSchema), until: timestampSchema }).nullable(),
+      refundable: z
+        .object({
+          items: z.array(orderLineSchema),
+          /** Less than the price of `items` when the buyer paid less in cash. */
+          maxAmount: z.int(),
+          until: timestampSchema,
+        })
+        .nullable(),
     }),
   }),
   create: defineEndpoint({
@@ -116,14 +123,10 @@ export const refundRefusals = {
     en: 'This is more than what is left to refund in the order',
     ar: 'الكمية أكبر من المتبقي القابل للاسترداد في الطلب',
   }),
-  exceedsCash: defineRefusal(
-    'refund_exceeds_cash',
-    422,
-    ({ remaining }: { remaining: number }) => ({
-      en: `A refund cannot exceed the cash that you paid. ${formatMoney(remaining, 'YER', 'en')} of it remains`,
-      ar: `لا يمكن استرداد أكثر مما دفعته نقداً. المتبقي منه ${formatMoney(remaining, 'YER', 'ar')}`,
-    })
-  ),
+  exceedsCash: defineRefusal('refund_exceeds_cash', 422, {
+    en: 'A refund cannot exceed the cash that you paid, and none of it remains',
+    ar: 'لا يمكن استرداد أكثر مما دفعته نقداً، ولم يتبقَّ منه شيء',
+  }),
   orderUnsettled: defineRefusal('order_unsettled', 409, {
     en: 'This order’s cash must be settled before it can be refunded',
     ar: 'يجب استكمال مبلغ هذا الطلب قبل ردّه',

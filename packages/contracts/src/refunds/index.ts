@@ -1,5 +1,6 @@
 export { refundEndpoints, refundQueue, refundRefusals, refundRequestSchema } from './endpoints';
 export {
+  calculateRefundAmount,
   isRefundOpen,
   MAX_REFUND_PHOTOS,
   type Refund,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, type Wire } from '../http';
-import { orderLineSchema } from '../orders';
+import { type OrderLine, orderLineSchema, sumLines } from '../orders';
 import type { Transition } from '../state-machine';
 import { timestampSchema } from '../time';
 
@@ -34,6 +34,10 @@ export const REFUND_TRANSITIONS: readonly Transition<RefundStatus, RefundAction,
 
 export function isRefundOpen({ status }: { status: RefundStatus }): boolean {
   return status === 'requested' || status === 'disputed';
+}
+
+export function calculateRefundAmount(items: readonly OrderLine[], maxAmount: number): number {
+  return Math.min(sumLines(items), maxAmount);
 }
 
 /** All amounts are in YER. */

@@ -6,6 +6,9 @@ import { personalData } from './personal-data';
 import { queue } from './queue';
 import { routes } from './routes';
 
+export { hasRefundableSales } from './eligibility';
+export { repriceOpenRefund } from './request-refund';
+
 export const refundsFeature: Feature = {
   routes,
   queues: [queue],

@@ -3,7 +3,6 @@ import type { refundEndpoints } from '@qamariya/contracts/refunds';
 import { and, eq, gt, isNull } from 'drizzle-orm';
 
 import { getOrderViewer } from '#modules/orders';
-import { getSettings } from '#modules/settings';
 import {
   buildPage,
   buildSinglePage,
@@ -25,19 +24,15 @@ export async function listOrderRefunds({
   params,
 }: RouteRequest<ListForOrder>): Promise<RouteReply<ListForOrder>> {
   const { db, clock } = context;
-  const [orderRows, refundRows, { refundWindowDays }] = await Promise.all([
+  const [orderRows, refundRows] = await Promise.all([
     db.select().from(orders).where(eq(orders.id, params.id)),
     selectOrderRefunds(db, params.id),
-    getSettings(db),
   ]);
   const order = requireRow(orderRows);
   const viewer = getOrderViewer(order, session);
   if (viewer === 'courier') throw commonRefusals.notFound();
 
-  const { refundable } = checkEligibility(order, refundRows, {
-    now: clock.now(),
-    refundWindowDays,
-  });
+  const { refundable } = await checkEligibility(db, order, refundRows, clock.now());
   return {
     ...buildSinglePage(refundRows.map((refund) => presentRefund(refund, viewer))),
     refundable: viewer === 'buyer' ? refundable : null,

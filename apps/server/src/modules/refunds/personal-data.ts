@@ -1,11 +1,9 @@
-import { addMilliseconds, DAY_MS } from '@qamariya/contracts/time';
-import { and, eq, gt, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
 
-import { getSettings } from '#modules/settings';
 import type { ClosureBlocker, PersonalDataPolicy } from '#platform';
-import { orders } from '#schema/orders';
 import { refunds } from '#schema/refunds';
 
+import { hasRefundableSales } from './eligibility';
 import { presentRefund } from './refund-rows';
 
 const REFUNDABLE_SALES: ClosureBlocker = {
@@ -33,15 +31,10 @@ export const personalData: PersonalDataPolicy = {
   },
 
   async listClosureBlockers(tx, user) {
-    const { refundWindowDays } = await getSettings(tx);
-    const windowStart = addMilliseconds(tx.now, -refundWindowDays * DAY_MS);
-    const [openRefunds, refundableSaleCount] = await Promise.all([
-      tx
-        .select()
-        .from(refunds)
-        .where(and(involvesUser(user.id), isNull(refunds.closedAt))),
-      tx.$count(orders, and(eq(orders.traderId, user.id), gt(orders.deliveredAt, windowStart))),
-    ]);
+    const openRefunds = await tx
+      .select()
+      .from(refunds)
+      .where(and(involvesUser(user.id), isNull(refunds.closedAt)));
     const blockers = openRefunds.map(({ orderId, orderNumber }) => ({
       code: 'open_refund',
       text: {
@@ -50,7 +43,7 @@ export const personalData: PersonalDataPolicy = {
       },
       path: `/orders/${orderId}`,
     }));
-    return refundableSaleCount > 0 ? [...blockers, REFUNDABLE_SALES] : blockers;
+    return (await hasRefundableSales(tx, user.id)) ? [...blockers, REFUNDABLE_SALES] : blockers;
   },
 
   listSharedRecords: (tx, user) =>

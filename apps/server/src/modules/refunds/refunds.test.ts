@@ -1,9 +1,11 @@
 import { activityEndpoints } from '@qamariya/contracts/activity';
 import { mediaEndpoints } from '@qamariya/contracts/media';
 import { orderEndpoints } from '@qamariya/contracts/orders';
+import { deletionEndpoints, deletionQueue } from '@qamariya/contracts/privacy';
 import { refundEndpoints, refundQueue } from '@qamariya/contracts/refunds';
+import { settingsEndpoints } from '@qamariya/contracts/settings';
 import { eq, sum } from 'drizzle-orm';
-import { afterEach, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterEach, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 
 import { ordersFeature } from '#modules/orders';
 import { ledgerEntries } from '#schema/ledger';
@@ -20,7 +22,10 @@ import {
   getOperator,
   placeOrder,
   requestRefund,
+  resolveException,
   runConcurrently,
+  sendTransfer,
+  setOrderStatus,
   setUpTestServer,
 } from '#test';
 
@@ -77,6 +82,8 @@ const requestUnits = (qty) =>
 const agreeToRefund = (refund, pinDigest = trader.pinDigest) =>
   callWithId(trader, refundEndpoints.agree, refund, { pinDigest });
 const approveRefund = (refund) => callWithId(operator, refundQueue.approve, refund);
+const setRefundWindow = (refundWindowDays) =>
+  operator.call(settingsEndpoints.update, { body: { refundWindowDays } });
 const getBalances = () => Promise.all([getBalance(buyer), getBalance(trader)]);
 const getDebt = async () => (await trader.call(orderEndpoints.getDashboard)).debt;
 const listCases = async () =>
@@ -100,9 +107,11 @@ describe('a refund request', () => {
     await expect(requestUnits(2)).rejects.toMatchObject({ code: 'refund_exceeds_order' });
   });
 
-  it('is refused for more than the cash that was collected', async () => {
-    order = await sellUnits(2, { codCollected: 200 });
-    await expect(requestUnits(2)).rejects.toMatchObject({ code: 'refund_exceeds_cash' });
+  it('is refused when none of the collected cash remains', async () => {
+    order = await sellUnits(2, { codCollected: 150 });
+    await resolveException(operator, order, 'charge_company');
+    await agreeToRefund(await requestUnits(1));
+    await expect(requestUnits(1)).rejects.toMatchObject({ code: 'refund_exceeds_cash' });
   });
 
   it('is refused with another user’s photo', async () => {
@@ -150,6 +159,18 @@ describe('a refund request', () => {
     await expect(requestUnits(1)).rejects.toMatchObject({ code: 'refund_window_closed' });
   });
 
+  it('is refused for a closed trader after the window is raised', async () => {
+    await sendTransfer(trader, buyer, { amount: 436 });
+    await advanceClock(server, 3 * DAY_SECONDS);
+    const body = { pinDigest: trader.pinDigest };
+    const deletion = await trader.call(deletionEndpoints.create, { body });
+    await callWithId(operator, deletionQueue.approve, deletion);
+
+    await setRefundWindow(30);
+    onTestFinished(() => setRefundWindow(3));
+    await expect(requestUnits(1)).rejects.toMatchObject({ code: 'refund_window_closed' });
+  });
+
   it('cannot be read or answered by anyone but its parties', async () => {
     const refund = await requestUnits(1);
     const otherTrader = await createAccount(server, { roles: ['trader'] });
@@ -161,6 +182,32 @@ describe('a refund request', () => {
       callWithId(trader, refundEndpoints.withdraw, refund),
     ];
     expect(await countOutcomes(attempts)).toEqual({ not_found: attempts.length });
+  });
+});
+
+describe('a refund of an order with short cash', () => {
+  beforeEach(async () => {
+    order = await sellUnits(3, { codCollected: 400 });
+  });
+
+  it('is offered and requested up to the collected cash', async () => {
+    const { refundable } = await callWithId(buyer, refundEndpoints.listForOrder, order);
+    expect(refundable.maxAmount).toBe(400);
+    expect(await requestUnits(3)).toMatchObject({ amount: 400 });
+  });
+
+  it('adds up to the cash and its share of the commission when it is made in parts', async () => {
+    await resolveException(operator, order, 'charge_company');
+    const feesBefore = await sumEntries('fees');
+    for (let part = 0; part < 3; part += 1) await agreeToRefund(await requestUnits(1));
+    expect([await getBalance(buyer), await sumEntries('fees')]).toEqual([400, feesBefore - 12]);
+  });
+
+  it('rises when the buyer pays the rest', async () => {
+    const refund = await requestUnits(3);
+    await setOrderStatus(courier, order, 'delivered', { codCollected: 450 });
+    await agreeToRefund(refund);
+    expect(await getBalances()).toEqual([450, 436]);
   });
 });
 

@@ -1,16 +1,24 @@
 import { commonRefusals } from '@qamariya/contracts/http';
-import { getLineKey, type OrderLine, sumLines } from '@qamariya/contracts/orders';
-import { type refundEndpoints, refundRefusals } from '@qamariya/contracts/refunds';
+import { getLineKey, type OrderLine } from '@qamariya/contracts/orders';
+import { isRefundOpen, type refundEndpoints, refundRefusals } from '@qamariya/contracts/refunds';
 import { addMilliseconds, HOUR_MS } from '@qamariya/contracts/time';
+import { eq } from 'drizzle-orm';
 
+import { lockUser } from '#modules/identity';
 import { attachFiles } from '#modules/media';
-import { lockOrder } from '#modules/orders';
+import { lockOrder, type OrderRow } from '#modules/orders';
 import { getSettings } from '#modules/settings';
-import { createId, requireRow, type RouteRequest, runTransaction } from '#platform';
+import {
+  createId,
+  requireRow,
+  type RouteRequest,
+  runTransaction,
+  type Transaction,
+} from '#platform';
 import { refunds } from '#schema/refunds';
 
 import { checkEligibility } from './eligibility';
-import { calculateCommissionReversal } from './refund-amounts';
+import { priceRefund } from './refund-amounts';
 import { notifyRefundStatus } from './refund-notices';
 import { presentRefund, type RefundReply, selectOrderRefunds } from './refund-rows';
 
@@ -38,22 +46,14 @@ export function requestRefund({
     const order = await lockOrder(tx, params.id);
     if (order.buyerId !== session.userId) throw commonRefusals.notFound();
 
-    const { refundWindowDays, refundResponseHours } = await getSettings(tx);
     const previousRefunds = await selectOrderRefunds(tx, order.id);
-    const { refundable, refusal } = checkEligibility(order, previousRefunds, {
-      now: tx.now,
-      refundWindowDays,
-    });
+    const { refundable, refusal } = await checkEligibility(tx, order, previousRefunds, tx.now);
     if (refusal) throw refusal;
+    // The trader's account cannot close between the check and the insert.
+    await lockUser(tx, order.traderId);
 
     const items = selectRequestedLines(refundable.items, body.items);
-    const amount = sumLines(items);
-    const previousAmount = sumLines(order.items) - sumLines(refundable.items);
-    if (order.codCollected !== null && previousAmount + amount > order.codCollected)
-      throw refundRefusals.exceedsCash({ remaining: order.codCollected - previousAmount });
-    // An order has one open request at most, so the share cannot change before it is paid.
-    const traderShare = amount - calculateCommissionReversal(order, previousAmount, amount);
-
+    const { refundResponseHours } = await getSettings(tx);
     await attachFiles(tx, { ownerId: order.buyerId, visibility: 'private' }, body.photos);
     const refund = requireRow(
       await tx
@@ -66,8 +66,7 @@ export function requestRefund({
           traderId: order.traderId,
           status: 'requested',
           items,
-          amount,
-          traderShare,
+          ...priceRefund(order, previousRefunds, items),
           reason: body.reason,
           photos: body.photos,
           escalatesAt: addMilliseconds(tx.now, refundResponseHours * HOUR_MS),
@@ -78,4 +77,13 @@ export function requestRefund({
     notifyRefundStatus(tx, refund, 'buyer');
     return presentRefund(refund, 'buyer');
   });
+}
+
+/** Raises an open request that was capped by an earlier, lower `codCollected` of `order`. */
+export async function repriceOpenRefund(tx: Transaction, order: OrderRow): Promise<void> {
+  const orderRefunds = await selectOrderRefunds(tx, order.id);
+  const refund = orderRefunds.find(isRefundOpen);
+  if (!refund) return;
+  const amounts = priceRefund(order, orderRefunds, refund.items);
+  tx.defer(tx.update(refunds).set(amounts).where(eq(refunds.id, refund.id)));
 }

@@ -15,6 +15,10 @@ export const useMessages = defineMessages({
     ar: 'الصورة الواضحة تسرّع رد المتجر',
   },
   amount: { en: 'To your wallet, if agreed', ar: 'يعود إلى محفظتك عند الموافقة' },
+  cashLimit: {
+    en: 'A refund cannot exceed the cash that you paid. You can get back up to {{amount}}',
+    ar: 'لا يتجاوز الاسترداد ما دفعته نقداً. يمكنك استرداد {{amount}} كحد أقصى',
+  },
   process: {
     en: 'The shop answers first. If it objects or does not answer, our staff decide. The delivery fee is not refunded.',
     ar: 'يصل طلبك إلى المتجر أولاً، فإن اعترض أو لم يردّ فصل فيه موظفونا. رسوم التوصيل لا تُسترد.',
@@ -25,7 +29,7 @@ export const useMessages = defineMessages({
   alreadySent: { en: 'We have your refund request', ar: 'وصلنا طلب الاسترداد' },
   viewOrder: { en: 'View the order', ar: 'عرض الطلب' },
   unavailableHint: {
-    en: 'You can ask for a limited time after delivery, for items not yet refunded.',
-    ar: 'الاسترداد متاح لمدة محدودة بعد التسليم، للمنتجات التي لم تُسترد قيمتها.',
+    en: 'You can ask for a limited time after delivery, for items not yet refunded, up to the amount that you paid.',
+    ar: 'الاسترداد متاح لمدة محدودة بعد التسليم، للمنتجات التي لم تُسترد قيمتها، وفي حدود ما دفعته.',
   },
 });

@@ -1,5 +1,6 @@
 import { getLineKey, type OrderLine, sumLines } from '@qamariya/contracts/orders';
 import {
+  calculateRefundAmount,
   MAX_REFUND_PHOTOS,
   refundEndpoints,
   refundRequestSchema,
@@ -10,6 +11,7 @@ import { QuantityStepper } from '~/entity/cart';
 import { OrderLineRow } from '~/entity/order';
 import { useEndpointMutation } from '~/shared/api';
 import { FormField, FormTextField, useZodForm } from '~/shared/form';
+import { useFormatters } from '~/shared/i18n';
 import { PhotoListField } from '~/shared/photo';
 import { SubmitFooter } from '~/shared/query';
 import { Amount, Banner, Card, DetailRow, Screen, showToast, Text } from '~/shared/ui';
@@ -22,11 +24,13 @@ interface RefundFormProps {
   orderId: string;
   /** The lines that can be refunded, each with its largest quantity. */
   lines: OrderLine[];
+  maxAmount: number;
   onSent: () => void;
 }
 
-export function RefundForm({ orderId, lines, onSent }: RefundFormProps): ReactNode {
+export function RefundForm({ orderId, lines, maxAmount, onSent }: RefundFormProps): ReactNode {
   const t = useMessages();
+  const { formatMoney } = useFormatters();
   const { control, formState, handleSubmit } = useZodForm(formSchema, { reason: '', photos: [] });
   const [quantities, setQuantities] = useState<Record<string, number>>({});
   const [isUploading, setIsUploading] = useState(false);
@@ -53,7 +57,7 @@ export function RefundForm({ orderId, lines, onSent }: RefundFormProps): ReactNo
       footer={
         <>
           <DetailRow label={t('amount')}>
-            <Amount amount={sumLines(items)} variant="heading" />
+            <Amount amount={calculateRefundAmount(items, maxAmount)} variant="heading" />
           </DetailRow>
           {formState.isSubmitted && items.length === 0 && (
             <Banner tone="ruby" message={t('chooseItem')} />
@@ -83,6 +87,9 @@ export function RefundForm({ orderId, lines, onSent }: RefundFormProps): ReactNo
           </DetailRow>
         </Card>
       ))}
+      {maxAmount < sumLines(lines) && (
+        <Banner tone="amber" message={t('cashLimit', { amount: formatMoney(maxAmount) })} />
+      )}
       <FormTextField control={control} name="reason" label={t('reason')} multiline />
       <FormField control={control} name="photos">
         {({ value = [], ...field }) => (

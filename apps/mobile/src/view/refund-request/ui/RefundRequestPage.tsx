@@ -18,7 +18,14 @@ export function RefundRequestPage(): ReactNode {
   const returnToOrder = (): void => goBack(`/orders/${orderId}`);
 
   if (refundable)
-    return <RefundForm orderId={orderId} lines={refundable.items} onSent={returnToOrder} />;
+    return (
+      <RefundForm
+        orderId={orderId}
+        lines={refundable.items}
+        maxAmount={refundable.maxAmount}
+        onSent={returnToOrder}
+      />
+    );
   return (
     <Screen title={t('title')}>
       <QueryView query={refunds}>
