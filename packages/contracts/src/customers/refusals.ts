@@ -24,12 +24,12 @@ const OBLIGATIONS: Record<GrantableRole, LocalizedText> = {
     ar: 'هذا آخر موظف. عيّن موظفاً آخر أولاً',
   },
   trader: {
-    en: 'Suspend the shop and let its open orders finish first',
-    ar: 'أوقف المتجر وانتظر اكتمال طلباته المفتوحة أولاً',
+    en: 'Suspend the shop first, and wait until its orders, refunds and debt are settled and its refund period ends',
+    ar: 'أوقف المتجر أولاً، وانتظر تسوية طلباته واسترداداته وديونه وانتهاء مهلة الاسترداد',
   },
   courier: {
-    en: 'Suspend the courier and settle their jobs and cash first',
-    ar: 'أوقف المندوب وصفِّ مهامه وعهدته أولاً',
+    en: 'Suspend the courier and settle their jobs, cash and delivery problems first',
+    ar: 'أوقف المندوب وصفِّ مهامه وعهدته ومشكلات التوصيل المعلّقة أولاً',
   },
   advertiser: {
     en: 'Reject or take down the open ads first',

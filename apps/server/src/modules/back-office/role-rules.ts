@@ -1,15 +1,18 @@
 import type { GrantableRole } from '@qamariya/contracts/customers';
-import { and, eq, gt, inArray, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, or, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
 import { isAdOpen } from '#modules/ads';
 import { isLastOperator } from '#modules/identity';
+import { getTraderDebt, IS_UNSETTLED } from '#modules/orders';
+import { hasRefundableSales } from '#modules/refunds';
 import type { Transaction } from '#platform';
 import { ads, advertisers } from '#schema/ads';
 import { shops } from '#schema/catalog';
-import { couriers } from '#schema/delivery';
+import { couriers, deliveryExceptions as exceptions } from '#schema/delivery';
 import { users } from '#schema/identity';
 import { orders } from '#schema/orders';
+import { refunds } from '#schema/refunds';
 
 interface RoleRule {
   /** Whether the user has the record that the role's screens and endpoints work on. */
@@ -42,12 +45,10 @@ export const ROLE_RULES: Record<GrantableRole, RoleRule> = {
       ),
     isInUse: async (tx, userId) =>
       (await hasRow(tx, shops, eq(shops.ownerId, userId), eq(shops.status, 'approved'))) ||
-      hasRow(
-        tx,
-        orders,
-        eq(orders.traderId, userId),
-        inArray(orders.status, ['placed', 'accepted', 'ready', 'picked_up'])
-      ),
+      (await hasRow(tx, orders, eq(orders.traderId, userId), IS_UNSETTLED)) ||
+      (await hasRefundableSales(tx, userId)) ||
+      (await hasRow(tx, refunds, eq(refunds.traderId, userId), isNull(refunds.closedAt))) ||
+      (await getTraderDebt(tx, userId)) > 0,
   },
   courier: {
     isEligible: (tx, userId) =>
@@ -63,6 +64,12 @@ export const ROLE_RULES: Record<GrantableRole, RoleRule> = {
         couriers,
         eq(couriers.id, userId),
         or(eq(couriers.status, 'approved'), gt(couriers.cashInHand, 0))
+      )) ||
+      (await hasRow(
+        tx,
+        exceptions,
+        eq(exceptions.courierId, userId),
+        eq(exceptions.status, 'pending')
       )) ||
       hasRow(
         tx,

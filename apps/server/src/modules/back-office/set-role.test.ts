@@ -4,9 +4,22 @@ import { customerEndpoints, GRANTABLE_ROLES } from '@qamariya/contracts/customer
 import { courierEndpoints } from '@qamariya/contracts/delivery';
 import { identityEndpoints } from '@qamariya/contracts/identity';
 import { deletionEndpoints } from '@qamariya/contracts/privacy';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { refundQueue } from '@qamariya/contracts/refunds';
+import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
-import { countOutcomes, createAccount, getOperator, setUpTestServer, submitAd } from '#test';
+import {
+  advanceClock,
+  callWithId,
+  countOutcomes,
+  createAccount,
+  createDeliveryFixture,
+  getOperator,
+  requestRefund,
+  setUpTestServer,
+  submitAd,
+} from '#test';
+
+const REFUND_WINDOW_SECONDS = 3 * 86_400;
 
 function setRole(actor, { id }, role, granted) {
   return actor.call(customerEndpoints.setRole, { params: { id }, body: { role, granted } });
@@ -92,6 +105,55 @@ describe('PATCH /admin/customers/:id/roles', () => {
     await setRole(operator, account, 'courier', false);
     await operator.call(courierEndpoints.reinstate, { params });
     expect(await listRoles(account)).toContain('courier');
+  });
+
+  describe('after a delivery and a suspension', () => {
+    let fixture;
+
+    beforeEach(async () => {
+      fixture = await createDeliveryFixture(server);
+    });
+
+    async function expectRoleInUse(role) {
+      await expect(setRole(operator, fixture[role], role, false)).rejects.toMatchObject({
+        code: 'role_in_use',
+      });
+    }
+
+    async function deliverAndSuspend(codCollected) {
+      const order = await fixture.createDeliveredCashOrder(codCollected);
+      const body = { reason: 'Complaints' };
+      await callWithId(operator, shopEndpoints.suspend, { id: order.shopId }, body);
+      await callWithId(operator, courierEndpoints.suspend, fixture.courier, body);
+      return order;
+    }
+
+    it.each(['trader', 'courier'])('keeps the role of a %s while cash is short', async (role) => {
+      await deliverAndSuspend(0);
+      await advanceClock(server, REFUND_WINDOW_SECONDS);
+      await expectRoleInUse(role);
+    });
+
+    it('keeps the role of a trader until the refund window ends', async () => {
+      await deliverAndSuspend();
+      await expectRoleInUse('trader');
+      await advanceClock(server, REFUND_WINDOW_SECONDS);
+      await setRole(operator, fixture.trader, 'trader', false);
+      expect(await listRoles(fixture.trader)).toEqual(['subscriber']);
+    });
+
+    it('keeps the role of a trader with an open refund', async () => {
+      await requestRefund(fixture.buyer, await deliverAndSuspend());
+      await advanceClock(server, REFUND_WINDOW_SECONDS);
+      await expectRoleInUse('trader');
+    });
+
+    it('keeps the role of a trader with a debt', async () => {
+      const refund = await requestRefund(fixture.buyer, await deliverAndSuspend());
+      await callWithId(operator, refundQueue.approve, refund);
+      await advanceClock(server, REFUND_WINDOW_SECONDS);
+      await expectRoleInUse('trader');
+    });
   });
 });
 

@@ -1,12 +1,21 @@
 import { deliveryRefusals } from '@qamariya/contracts/delivery';
 import { commonRefusals } from '@qamariya/contracts/http';
 import { formatMoney } from '@qamariya/contracts/money';
+import { and, eq } from 'drizzle-orm';
 
 import { fundEscrow, type OrderRow } from '#modules/orders';
+import { repriceOpenRefund } from '#modules/refunds';
 import type { Transaction } from '#platform';
+import { deliveryExceptions as exceptions } from '#schema/delivery';
 
-import { recordCashMovement } from './cash-movements';
-import { closeExceptions, matchOpenException, saveException } from './exception-rows';
+import { recordCashMovement, reverseReportedCash } from './cash-movements';
+import {
+  closeExceptions,
+  IS_PENDING,
+  matchOpenException,
+  matchReportedDelivery,
+  saveException,
+} from './exception-rows';
 import { getCourierId, notifyOrderParties } from './job-rows';
 import { completeDelivery } from './job-steps';
 
@@ -41,13 +50,26 @@ async function bookCollectedCash(
   else closeExceptions(tx, matchOpenException(orderId, 'short_cash'), 'cash_recorded');
 }
 
+/**
+ * Replaces the courier's pending conflict for the same delivery, so that its cash is booked once.
+ * `reportedAmount` cannot lower the conflict's amount: only an operator can dismiss booked cash.
+ */
 export async function deliverForCash(
   tx: Transaction,
   order: OrderRow,
-  codCollected: number
+  reportedAmount: number
 ): Promise<void> {
-  assertValidCash(order, codCollected);
+  assertValidCash(order, reportedAmount);
+  const [conflict] = await tx
+    .select()
+    .from(exceptions)
+    .where(and(matchReportedDelivery(order.id, getCourierId(order)), IS_PENDING));
+  const codCollected = Math.max(reportedAmount, conflict?.amount ?? 0);
   await bookCollectedCash(tx, await completeDelivery(tx, order), codCollected);
+  if (conflict) {
+    closeExceptions(tx, eq(exceptions.id, conflict.id), 'apply_report');
+    await reverseReportedCash(tx, conflict);
+  }
 
   const shortfall = order.total - codCollected;
   if (shortfall === 0) return;
@@ -66,5 +88,7 @@ export async function recordRemainingCash(
 ): Promise<void> {
   assertValidCash(order, codCollected);
   if (codCollected <= (order.codCollected ?? 0)) throw commonRefusals.invalidTransition();
+  // A refund is locked before the trader's debt and wallet, as when it is paid.
+  await repriceOpenRefund(tx, { ...order, codCollected });
   await bookCollectedCash(tx, order, codCollected);
 }

@@ -1,9 +1,11 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
+import { postEntries } from '#modules/ledger';
 import { createId, type Transaction } from '#platform';
-import { courierCashMovements, couriers } from '#schema/delivery';
+import { courierCashMovements, couriers, deliveryExceptions as exceptions } from '#schema/delivery';
 
-import { updateCourier } from './courier-rows';
+import { lockCourier, updateCourier } from './courier-rows';
+import { type ExceptionRow, updateExceptions } from './exception-rows';
 
 type NewMovement = Omit<
   typeof courierCashMovements.$inferInsert,
@@ -23,4 +25,28 @@ export function recordCashMovement(tx: Transaction, movement: NewMovement): stri
     tx.insert(courierCashMovements).values({ ...movement, id, cashInHand, createdAt: tx.now })
   );
   return id;
+}
+
+/** Takes the reported cash off the courier's debt. What they have handed in returns to their wallet. */
+export async function reverseReportedCash(
+  tx: Transaction,
+  { id, courierId, orderId, amount }: ExceptionRow
+): Promise<void> {
+  const { cashInHand } = await lockCourier(tx, courierId);
+  const reversedAmount = Math.min(amount, cashInHand);
+  const paidAmount = amount - reversedAmount;
+  if (reversedAmount > 0)
+    recordCashMovement(tx, { kind: 'reversal', courierId, orderId, amount: -reversedAmount });
+  if (paidAmount > 0)
+    updateExceptions(tx, eq(exceptions.id, id), { payeeId: courierId, paidAmount });
+  postEntries(tx, {
+    kind: 'reversal',
+    refId: orderId,
+    currency: 'YER',
+    entries: [
+      { account: 'unmatched_cash', amount: -amount },
+      { account: 'courier_cash', ownerId: courierId, amount: reversedAmount },
+      { account: 'wallet', ownerId: courierId, amount: paidAmount },
+    ],
+  });
 }

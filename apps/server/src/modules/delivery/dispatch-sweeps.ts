@@ -97,7 +97,7 @@ async function reassignOverdueBatch(tx: Transaction): Promise<number> {
     if (getJobStage(job) !== 'assigned') updateDelivery(tx, job, { reassignAt: null });
     else if (onDutyCouriers.some(({ id }) => id === job.order.courierId))
       overdueJobs.push(updateDelivery(tx, job, { reassignAt: retryAt }));
-    else overdueJobs.push(unassignJob(tx, job));
+    else overdueJobs.push(unassignJob(tx, job, { canReturn: true }));
   }
   await dispatchJobs(tx, overdueJobs);
   return dueJobs.length;

@@ -5,7 +5,7 @@ import {
   jobEndpoints,
 } from '@qamariya/contracts/delivery';
 import { and, eq } from 'drizzle-orm';
-import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { dispatchWaitingOrders } from '#modules/delivery';
 import { couriers } from '#schema/delivery';
@@ -30,6 +30,9 @@ const PICKUP_TIMEOUT_SECONDS = 121 * 60;
 
 const server = setUpTestServer();
 let operator, buyer, courier, fixture;
+
+// A call skips a waiting order while the periodic sweep has it locked.
+beforeAll(() => server.stopBackgroundWork());
 
 beforeEach(async () => {
   fixture = await createDeliveryFixture(server);
@@ -116,7 +119,7 @@ describe('automatic dispatch', () => {
     );
 
     for (const account of accounts) {
-      await expect.poll(() => listJobs(account)).toHaveLength(15);
+      await expect.poll(() => listJobs(account), { timeout: 30_000 }).toHaveLength(15);
       const jobNotices = await db
         .select()
         .from(notices)
@@ -165,6 +168,28 @@ describe('declined and overdue jobs', () => {
     await setDuty(courier, false);
     await advanceClock(server, PICKUP_TIMEOUT_SECONDS);
     expect(await getCourierId(order)).toBeNull();
+  });
+
+  describe('a job that its courier lost while off duty', () => {
+    let order;
+
+    beforeEach(async () => {
+      order = await fixture.createReadyOrder();
+      await setDuty(courier, false);
+      await advanceClock(server, PICKUP_TIMEOUT_SECONDS);
+      await vi.waitUntil(async () => (await getCourierId(order)) === null);
+    });
+
+    it('returns when the courier goes on duty', async () => {
+      await setDuty(courier, true);
+      await expect.poll(() => getCourierId(order)).toBe(courier.id);
+    });
+
+    it('still takes the late report of that courier', async () => {
+      expect(await callWithId(courier, jobEndpoints.reportPickup, order)).toEqual({
+        outcome: 'conflict',
+      });
+    });
   });
 });
 

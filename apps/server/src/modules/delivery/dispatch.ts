@@ -36,12 +36,20 @@ export function listOnDutyCouriers(
   });
 }
 
+/**
+ * `formerCourierIds` lists everyone who had the job, since each of them may send a late report.
+ * A repeated id marks a courier whom automatic dispatch must not choose again.
+ */
+function listExcludedCourierIds(formerCourierIds: readonly string[]): string[] {
+  return formerCourierIds.filter((id, index) => formerCourierIds.indexOf(id) !== index);
+}
+
 function isEligible(courier: Courier, { order, delivery }: JobRows): boolean {
   const excludedIds = [
     order.buyerId,
     order.traderId,
     order.courierId,
-    ...delivery.formerCourierIds,
+    ...listExcludedCourierIds(delivery.formerCourierIds),
   ];
   return (
     courier.governorates.includes(order.origin) &&
@@ -62,12 +70,14 @@ async function calculatePickupDeadline(tx: Transaction): Promise<Date> {
   return addMilliseconds(tx.now, jobPickupMinutes * MINUTE_MS);
 }
 
-/** Removes the job's courier, who is then never chosen for it automatically. */
-export function unassignJob(tx: Transaction, job: JobRows): JobRows {
+/** Removes the job's courier. Unless `canReturn`, `listExcludedCourierIds` then lists them. */
+export function unassignJob(tx: Transaction, job: JobRows, { canReturn = false } = {}): JobRows {
   const { courierId } = job.order;
   if (courierId === null) return job;
   const order = setOrderCourier(tx, job.order, null);
-  const formerCourierIds = [...job.delivery.formerCourierIds, courierId];
+  const formerCourierIds = [...job.delivery.formerCourierIds];
+  if (!formerCourierIds.includes(courierId)) formerCourierIds.push(courierId);
+  if (!canReturn) formerCourierIds.push(courierId);
   return updateDelivery(tx, { ...job, order }, { formerCourierIds, reassignAt: null });
 }
 

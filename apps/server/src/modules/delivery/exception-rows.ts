@@ -12,6 +12,14 @@ export function matchOpenException(orderId: string, kind: ExceptionKind): SQL | 
   return and(eq(exceptions.orderId, orderId), eq(exceptions.kind, kind), IS_PENDING);
 }
 
+export function matchReportedDelivery(orderId: string, courierId: string): SQL | undefined {
+  return and(
+    eq(exceptions.orderId, orderId),
+    eq(exceptions.courierId, courierId),
+    eq(exceptions.reportedAction, 'deliver')
+  );
+}
+
 /** Opens an exception, or updates the open one of the same courier, kind and order. */
 export function saveException(
   tx: Transaction,

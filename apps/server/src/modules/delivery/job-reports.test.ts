@@ -4,6 +4,8 @@ import {
   dispatchEndpoints,
   jobEndpoints,
 } from '@qamariya/contracts/delivery';
+import { deletionEndpoints } from '@qamariya/contracts/privacy';
+import { refundQueue } from '@qamariya/contracts/refunds';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import {
@@ -17,6 +19,7 @@ import {
   getStock,
   getTracking,
   listOpenExceptions,
+  requestRefund,
   resolveException,
   setOrderStatus,
   setUpTestServer,
@@ -36,7 +39,7 @@ function reportAttempt(body, options) {
 
 async function reportPickupAndDelivery(account = courier) {
   await callWithId(account, jobEndpoints.reportPickup, order);
-  return callWithId(account, jobEndpoints.reportCashDelivery, order, { codCollected: 10_000 });
+  return callWithId(account, jobEndpoints.reportCashDelivery, order, { codCollected: order.total });
 }
 
 async function getCashInHand() {
@@ -147,6 +150,17 @@ describe('reports for a job that moved to another courier', () => {
     });
     expect([await getBalance(trader), await getCashInHand()]).toEqual([9700, 10_000]);
   });
+
+  it.each([10_000, 0])(
+    'books the cash once when the courier gets the job back and delivers it with %i',
+    async (codCollected) => {
+      await callWithId(operator, dispatchEndpoints.assign, order, { courierId: courier.id });
+      await setOrderStatus(courier, order, 'picked_up');
+      await callWithId(courier, jobEndpoints.reportCashDelivery, order, { codCollected });
+      expect([await getBalance(trader), await getCashInHand()]).toEqual([9700, 10_000]);
+      expect(await listOpenExceptions(operator, order)).toEqual([]);
+    }
+  );
 });
 
 describe('reports for a cancelled job', () => {
@@ -167,6 +181,14 @@ describe('reports for a cancelled job', () => {
     );
   });
 
+  it.each(['buyer', 'trader'])('blocks the closure of the %s until it is decided', async (role) => {
+    const listBlockerCodes = async () =>
+      (await fixture[role].call(deletionEndpoints.getStatus)).blockers.map(({ code }) => code);
+    expect(await listBlockerCodes()).toContain('unmatched_cash');
+    await resolveException(operator, order, 'dismiss_report');
+    expect(await listBlockerCodes()).not.toContain('unmatched_cash');
+  });
+
   it('clears the debt when the report is dismissed', async () => {
     await resolveException(operator, order, 'dismiss_report');
     expect(await getCashInHand()).toBe(0);
@@ -179,5 +201,31 @@ describe('reports for a cancelled job', () => {
     });
     await resolveException(operator, order, 'dismiss_report');
     expect([await getCashInHand(), await getBalance(courier)]).toEqual([0, 4000]);
+  });
+});
+
+describe('paying the trader for a cancelled job', () => {
+  beforeEach(async () => {
+    fixture = await createDeliveryFixture(server, { fee: 1000, courierPay: 700 });
+    ({ buyer, trader, courier } = fixture);
+    order = await fixture.createReadyOrder('cod', { qty: 2 });
+  });
+
+  it('takes the trader’s debt from the proceeds and pays the courier', async () => {
+    const refund = await requestRefund(buyer, await fixture.createDeliveredCashOrder());
+    await callWithId(operator, refundQueue.approve, refund);
+    await setOrderStatus(operator, order, 'cancelled');
+    await reportPickupAndDelivery();
+    await resolveException(operator, order, 'pay_trader');
+    expect([await getBalance(trader), await getBalance(courier)]).toEqual([2 * 9700, 2 * 700]);
+  });
+
+  it('pays the trader only, once the shop has confirmed a return', async () => {
+    await setOrderStatus(courier, order, 'picked_up');
+    await reportAttempt({ reason: 'refused' });
+    await setOrderStatus(trader, order, 'cancelled');
+    await reportPickupAndDelivery();
+    await resolveException(operator, order, 'pay_trader');
+    expect([await getBalance(trader), await getBalance(courier)]).toEqual([2 * 9700, 0]);
   });
 });

@@ -4,7 +4,7 @@ import {
   type ReportedAction,
 } from '@qamariya/contracts/delivery';
 import { commonRefusals } from '@qamariya/contracts/http';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, ne } from 'drizzle-orm';
 
 import { type IdempotentRequest, postEntries, runIdempotent } from '#modules/ledger';
 import type { OrderRow } from '#modules/orders';
@@ -19,7 +19,7 @@ import {
 } from './cash-delivery';
 import { recordCashMovement } from './cash-movements';
 import { dispatchJobs, unassignJob } from './dispatch';
-import { saveException } from './exception-rows';
+import { matchReportedDelivery, saveException } from './exception-rows';
 import { getJobStage, type JobRows, lockJob, lockJobForAction, notifyCourier } from './job-rows';
 import { pickUpJob, recordAttempt } from './job-steps';
 
@@ -41,9 +41,7 @@ async function recordConflict(
 ): Promise<void> {
   const orderId = order.id;
   const isReportedDelivery = and(
-    eq(exceptions.orderId, orderId),
-    eq(exceptions.courierId, courierId),
-    eq(exceptions.reportedAction, 'deliver'),
+    matchReportedDelivery(orderId, courierId),
     ne(exceptions.status, 'rejected')
   );
   if ((await tx.$count(exceptions, isReportedDelivery)) > 0) return;

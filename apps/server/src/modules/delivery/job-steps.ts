@@ -85,11 +85,9 @@ export function recordAttempt(
   });
 }
 
-/** Marks the order delivered and pays its courier. The caller has checked the proof. */
-export async function completeDelivery(tx: Transaction, order: OrderRow): Promise<OrderRow> {
-  const deliveredOrder = await transitionOrder(tx, order, { action: 'deliver', actor: 'system' });
+/** Records the delivered trip of the order's courier and credits its pay. */
+export function payCourier(tx: Transaction, order: OrderRow): void {
   const courierId = getCourierId(order);
-  closeExceptions(tx, matchOpenException(order.id, 'proof_photo'), 'confirm_delivery');
   recordTrip(tx, order, { outcome: 'delivered', earning: order.courierPay });
   updateCourier(tx, courierId, {
     deliveredCount: sql`${couriers.deliveredCount} + 1`,
@@ -104,6 +102,13 @@ export async function completeDelivery(tx: Transaction, order: OrderRow): Promis
       { account: 'wallet', ownerId: courierId, amount: order.courierPay },
     ],
   });
+}
+
+/** Marks the order delivered and pays its courier. The caller has checked the proof. */
+export async function completeDelivery(tx: Transaction, order: OrderRow): Promise<OrderRow> {
+  const deliveredOrder = await transitionOrder(tx, order, { action: 'deliver', actor: 'system' });
+  closeExceptions(tx, matchOpenException(order.id, 'proof_photo'), 'confirm_delivery');
+  payCourier(tx, order);
   return deliveredOrder;
 }
 

@@ -1,5 +1,5 @@
 import { formatMoney } from '@qamariya/contracts/money';
-import { and, eq, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, or, type SQL, sql } from 'drizzle-orm';
 
 import { releaseFiles } from '#modules/media';
 import type { ClosureBlocker, PersonalDataPolicy, Transaction } from '#platform';
@@ -49,6 +49,30 @@ async function listCourierBlockers(tx: Transaction, userId: string): Promise<Clo
   return blockers;
 }
 
+/** An operator may yet pay the cash of a pending conflict to the buyer or the trader. */
+async function listConflictBlockers(tx: Transaction, userId: string): Promise<ClosureBlocker[]> {
+  const rows = await tx
+    .selectDistinct({ id: orders.id, number: orders.number })
+    .from(exceptions)
+    .innerJoin(orders, eq(orders.id, exceptions.orderId))
+    .where(
+      and(
+        IS_PENDING,
+        eq(exceptions.kind, 'conflict'),
+        gt(exceptions.amount, 0),
+        or(eq(orders.buyerId, userId), eq(orders.traderId, userId))
+      )
+    );
+  return rows.map(({ id, number }) => ({
+    code: 'unmatched_cash',
+    text: {
+      en: `Our staff are still reviewing the cash paid for order ${number}`,
+      ar: `ما زال موظفونا يراجعون المبلغ المدفوع نقداً للطلب ${number}`,
+    },
+    path: `/orders/${id}`,
+  }));
+}
+
 async function eraseExceptionDetails(tx: Transaction, filter: SQL): Promise<void> {
   const photos = await tx
     .select({ id: sql<string>`${exceptions.photoRef}` })
@@ -94,7 +118,10 @@ export const personalData: PersonalDataPolicy = {
     ),
   }),
 
-  listClosureBlockers: (tx, user) => listCourierBlockers(tx, user.id),
+  listClosureBlockers: async (tx, user) => [
+    ...(await listCourierBlockers(tx, user.id)),
+    ...(await listConflictBlockers(tx, user.id)),
+  ],
 
   listSharedRecords: (tx, user) =>
     tx

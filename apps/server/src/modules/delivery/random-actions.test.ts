@@ -3,7 +3,8 @@ import {
   dispatchEndpoints,
   jobEndpoints,
 } from '@qamariya/contracts/delivery';
-import { orderEndpoints } from '@qamariya/contracts/orders';
+import { takeBasisPoints } from '@qamariya/contracts/money';
+import { COMMISSION_BASIS_POINTS, orderEndpoints } from '@qamariya/contracts/orders';
 import { refundEndpoints, refundQueue } from '@qamariya/contracts/refunds';
 import { eq, sum } from 'drizzle-orm';
 import fc from 'fast-check';
@@ -98,7 +99,7 @@ const ACTIONS = {
     await setOrderStatus(trader, order, 'cancelled');
     releaseOrder(model, order);
   },
-  async refundOneUnit({ model, buyer, trader, operator, order, flag }) {
+  async refundOneUnit({ model, refundedAmounts, buyer, trader, operator, order, flag }) {
     const refund = await callWithId(buyer, refundEndpoints.create, order, {
       items: [{ ...order.items[0], qty: 1 }],
       reason: 'Damaged',
@@ -109,8 +110,11 @@ const ACTIONS = {
       await callWithId(trader, refundEndpoints.dispute, refund, { reason: 'It was intact' });
       await callWithId(operator, refundQueue.approve, refund);
     }
-    model.buyerBalance += PRICE;
-    model.traderProceeds -= UNIT_PROCEEDS;
+    const previousAmount = refundedAmounts[order.id] ?? 0;
+    const amount = Math.min(PRICE, (order.codCollected ?? order.total) - previousAmount);
+    refundedAmounts[order.id] = previousAmount + amount;
+    model.buyerBalance += amount;
+    model.traderProceeds -= amount - takeBasisPoints(amount, COMMISSION_BASIS_POINTS);
   },
   async handInAtBranch({ model, operator, courier, amount }) {
     const branchId = (await getMainBranch(server)).id;
@@ -164,7 +168,7 @@ async function readState({ buyer, trader, product }, couriers) {
 }
 
 /** Returns the name of the action if the server accepted it. */
-async function runStep({ fixture, couriers, orders, model }, step) {
+async function runStep({ fixture, couriers, orders, refundedAmounts, model }, step) {
   const order = orders[step.slot] && (await getOrder(fixture.buyer, orders[step.slot]));
   const actionName = order && (step.actionName ?? getNextAction(order, step));
   if (!actionName) {
@@ -188,7 +192,15 @@ async function runStep({ fixture, couriers, orders, model }, step) {
   const [courier, otherCourier] =
     order.courierId === couriers[1].id ? couriers.toReversed() : couriers;
   try {
-    await ACTIONS[actionName]({ ...fixture, ...step, model, order, courier, otherCourier });
+    await ACTIONS[actionName]({
+      ...fixture,
+      ...step,
+      model,
+      refundedAmounts,
+      order,
+      courier,
+      otherCourier,
+    });
     return actionName;
   } catch (error) {
     if (error.status >= 400 && error.status < 500) return undefined;
@@ -203,7 +215,8 @@ it('keeps stock, escrow, courier cash and trader proceeds exact under random act
     async (steps) => {
       const fixture = await createDeliveryFixture(server, TERMS);
       const couriers = [fixture.courier, await createCourier(server)];
-      const run = { fixture, couriers, orders: [], model: await readState(fixture, couriers) };
+      const model = await readState(fixture, couriers);
+      const run = { fixture, couriers, orders: [], refundedAmounts: {}, model };
       for (const step of steps) acceptedActions.add(await runStep(run, step));
 
       expect(await readState(fixture, couriers)).toEqual(run.model);

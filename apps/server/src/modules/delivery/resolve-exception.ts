@@ -8,11 +8,11 @@ import { assertCanDecide, type Decision } from '#modules/queues';
 import { requireRow, type Transaction } from '#platform';
 import { deliveryExceptions as exceptions } from '#schema/delivery';
 
-import { recordCashMovement } from './cash-movements';
+import { recordCashMovement, reverseReportedCash } from './cash-movements';
 import { closeExceptions, type ExceptionRow } from './exception-rows';
 import { getJobStage, type JobRows, lockJob, notifyCourier, updateDelivery } from './job-rows';
 import { completeDelivery } from './job-steps';
-import { applyReport, payTrader, refundBuyer, reverseReportedCash } from './resolve-conflict';
+import { applyReport, payTrader, refundBuyer } from './resolve-conflict';
 
 export function listResolutions(
   { kind, status, amount }: ExceptionRow,
@@ -88,8 +88,9 @@ export async function resolveException(
   const hasAmountChanged = version !== undefined && version !== String(exception.amount);
   if (!resolution || hasAmountChanged) throw commonRefusals.invalidTransition();
 
-  closeExceptions(tx, matchesId, resolution, reason);
+  // The exception closes last, because a cash delivery reverses only a pending conflict.
   await applyResolution(tx, resolution, exception, job);
+  closeExceptions(tx, matchesId, resolution, reason);
   const { label } = RESOLUTIONS[resolution];
   const reasonSuffix = localizeText((language) =>
     reason ? `. ${isolateText(reason, language)}` : ''

@@ -17,9 +17,14 @@ export function calculateEarnings({ total, deliveryFee, commission }: OrderRow):
 /** `calculateEarnings` as an SQL expression. */
 export const EARNINGS = sql`${orders.total} - ${orders.deliveryFee} - ${orders.commission}`;
 
-function notifyPayout(tx: Transaction, order: OrderRow): void {
-  const { number, debtRepaid } = order;
-  const proceeds = calculateEarnings(order) - debtRepaid;
+interface Payout {
+  /** What reached the trader's wallet. */
+  proceeds: number;
+  debtRepaid: number;
+}
+
+function notifyPayout(tx: Transaction, order: OrderRow, { proceeds, debtRepaid }: Payout): void {
+  const { number } = order;
   const text = {
     en: `${formatMoney(proceeds, 'YER', 'en')} from order ${number} is in your wallet`,
     ar: `أُضيف إلى محفظتك ${formatMoney(proceeds, 'YER', 'ar')} من الطلب ${number}`,
@@ -31,33 +36,44 @@ function notifyPayout(tx: Transaction, order: OrderRow): void {
   sendNotice(tx, { userId: order.traderId, kind: 'money', text, path: `/orders/${order.id}` });
 }
 
-/** Pays the trader, once, when the order is delivered and its escrow holds the whole total. */
-export async function payTraderIfDue(tx: Transaction, order: OrderRow): Promise<OrderRow> {
-  const { traderId, total, escrowAmount } = order;
-  if (order.status !== 'delivered' || order.settledAt !== null || escrowAmount < total)
-    return order;
-
+/** Splits the total of `order`, held in `sourceAccount`, into fees, repaid debt and proceeds. */
+export async function payProceeds(
+  tx: Transaction,
+  order: OrderRow,
+  sourceAccount: 'order_escrow' | 'unmatched_cash'
+): Promise<Payout> {
+  const { traderId } = order;
   const earnings = calculateEarnings(order);
   const debtRepaid = await repayTraderDebt(tx, traderId, earnings);
+  const payout = { proceeds: earnings - debtRepaid, debtRepaid };
   postEntries(tx, {
     kind: 'sale',
     refId: order.id,
     currency: 'YER',
     entries: [
-      { account: 'order_escrow', amount: -total },
-      { account: 'wallet', ownerId: traderId, amount: earnings - debtRepaid },
+      { account: sourceAccount, amount: -order.total },
+      { account: 'wallet', ownerId: traderId, amount: payout.proceeds },
       { account: 'trader_debt', ownerId: traderId, amount: debtRepaid, kind: 'debt' },
       { account: 'fees', amount: order.commission, kind: 'commission' },
       { account: 'fees', amount: order.deliveryFee, kind: 'delivery' },
     ],
   });
-  const settledOrder = updateOrder(tx, order, {
+  notifyPayout(tx, order, payout);
+  return payout;
+}
+
+/** Pays the trader, once, when the order is delivered and its escrow holds the whole total. */
+export async function payTraderIfDue(tx: Transaction, order: OrderRow): Promise<OrderRow> {
+  const { total, escrowAmount } = order;
+  if (order.status !== 'delivered' || order.settledAt !== null || escrowAmount < total)
+    return order;
+
+  const { debtRepaid } = await payProceeds(tx, order, 'order_escrow');
+  return updateOrder(tx, order, {
     escrowAmount: escrowAmount - total,
     debtRepaid,
     settledAt: tx.now,
   });
-  notifyPayout(tx, settledOrder);
-  return settledOrder;
 }
 
 type EscrowFunding = { amount: number } & (

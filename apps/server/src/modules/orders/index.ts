@@ -6,10 +6,16 @@ import { holdings } from './holdings';
 import { personalData } from './personal-data';
 import { routes } from './routes';
 
-export { fundEscrow } from './escrow';
-export { buildNumberSearch, lockOrder, type OrderRow, setOrderCourier } from './order-rows';
+export { fundEscrow, payProceeds } from './escrow';
+export {
+  buildNumberSearch,
+  IS_UNSETTLED,
+  lockOrder,
+  type OrderRow,
+  setOrderCourier,
+} from './order-rows';
 export { getOrderViewer, presentOrder } from './present-order';
-export { addTraderDebt } from './trader-debt';
+export { addTraderDebt, getTraderDebt } from './trader-debt';
 export { transitionOrder } from './transition-order';
 
 export const ordersFeature: Feature = {
