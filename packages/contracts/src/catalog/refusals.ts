@@ -6,6 +6,10 @@ export const catalogRefusals = {
     en: 'You have already applied for a shop',
     ar: 'سبق أن قدّمت طلب فتح متجر',
   }),
+  shopHasOpenOrders: defineRefusal('shop_has_open_orders', 409, {
+    en: 'Finish your open orders before you change the governorate. Pause the shop to stop new ones',
+    ar: 'أكمل طلباتك المفتوحة قبل تغيير المحافظة. أوقف المتجر مؤقتاً حتى لا تصلك طلبات جديدة',
+  }),
   unknownCategory: defineRefusal('unknown_category', 422, {
     en: 'This category is not available. Choose another',
     ar: 'هذا التصنيف غير متاح. اختر تصنيفاً آخر',

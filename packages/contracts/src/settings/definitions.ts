@@ -133,8 +133,8 @@ export const SETTING_DEFINITIONS = {
   orderPickupDays: {
     group: 'market',
     label: {
-      en: 'Cancel an order not picked up after',
-      ar: 'مهلة استلام المندوب للطلب قبل إلغائه',
+      en: 'Cancel an accepted order not picked up after',
+      ar: 'مهلة استلام المندوب للطلب المقبول قبل إلغائه',
     },
     unit: 'days',
     defaultValue: 7,

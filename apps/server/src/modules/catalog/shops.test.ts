@@ -12,6 +12,7 @@ import {
   placeOrder,
   prepareOrder,
   runConcurrently,
+  setOrderStatus,
   setUpTestServer,
 } from '#test';
 
@@ -124,6 +125,17 @@ describe('an approved shop', () => {
     await owner.call(shopEndpoints.update, { body: { governorate: 'YE-TA' } });
     const { items } = await server.call(productEndpoints.list, { query: { governorate: 'YE-TA' } });
     expect(items).toMatchObject([{ id: product.id }]);
+  });
+
+  it('keeps its governorate while an order is open', async () => {
+    const setGovernorate = (governorate) =>
+      owner.call(shopEndpoints.update, { body: { governorate } });
+    const order = await placeOrder(await createAccount(server), product, { payMethod: 'cod' });
+    await expect(setGovernorate('YE-AD')).rejects.toMatchObject({ code: 'shop_has_open_orders' });
+    expect(await setGovernorate('YE-SA')).toMatchObject({ governorate: 'YE-SA' });
+
+    await setOrderStatus(owner, order, 'cancelled', { reason: 'We are moving' });
+    expect(await setGovernorate('YE-AD')).toMatchObject({ governorate: 'YE-AD' });
   });
 
   it('lists nothing while paused', async () => {

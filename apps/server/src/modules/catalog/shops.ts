@@ -1,6 +1,7 @@
 import { catalogRefusals, SHOP_TRANSITIONS, type shopEndpoints } from '@qamariya/contracts/catalog';
+import { isOrderOpen, ORDER_STATUSES } from '@qamariya/contracts/orders';
 import { getNextState, listActions } from '@qamariya/contracts/state-machine';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import { assertVerified, lockUser } from '#modules/identity';
 import {
@@ -12,6 +13,7 @@ import {
   type Transaction,
 } from '#platform';
 import { shops } from '#schema/catalog';
+import { orders } from '#schema/orders';
 
 import { publicShopColumns, shopColumns } from './columns';
 import { replacePhotos } from './photos';
@@ -79,6 +81,12 @@ export function applyForShop({
   });
 }
 
+async function assertNoOpenOrders(tx: Transaction, ownerId: string): Promise<void> {
+  const openStatuses = ORDER_STATUSES.filter((status) => isOrderOpen({ status }));
+  const isOpenSale = and(eq(orders.traderId, ownerId), inArray(orders.status, openStatuses));
+  if ((await tx.$count(orders, isOpenSale)) > 0) throw catalogRefusals.shopHasOpenOrders();
+}
+
 export function updateShop({
   context,
   session,
@@ -93,6 +101,9 @@ export function updateShop({
       action: 'edit',
       actor: 'owner',
     });
+    // An order is dispatched in the governorate that its shop had at checkout.
+    if (body.governorate && body.governorate !== previousShop.governorate)
+      await assertNoOpenOrders(tx, session.userId);
     await tx
       .update(shops)
       .set({ ...body, status })

@@ -193,7 +193,8 @@ describe('automatic cancellation', () => {
     await expectRestockedAndRefunded();
   });
 
-  it('cancels an order that is not picked up after 7 days', async () => {
+  it('cancels an order that is not picked up 7 days after its acceptance', async () => {
+    await advanceClock(server, 47 * HOUR_SECONDS);
     await prepareOrder(trader, order);
     await advanceClock(server, (7 * 24 - 1) * HOUR_SECONDS);
     expect((await getOrder(buyer, order)).status).toBe('ready');

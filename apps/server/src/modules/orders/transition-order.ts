@@ -41,7 +41,7 @@ async function buildChanges(
       return {
         status,
         acceptedAt: tx.now,
-        expiresAt: addMilliseconds(order.createdAt, orderPickupDays * DAY_MS),
+        expiresAt: addMilliseconds(tx.now, orderPickupDays * DAY_MS),
       };
     }
     case 'ready':
