@@ -1,4 +1,4 @@
-import { addAbortListener } from 'node:events';
+import { addAbortListener, once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 
 import { MINUTE_MS } from '@qamariya/contracts/time';
@@ -73,8 +73,14 @@ async function runWorker(
     logger: createWorkerLogger(context.logger),
     taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(context, job)])),
   });
-  const abortListener = addAbortListener(signal, () => void runner.stop().catch(() => undefined));
-  await runner.promise.finally(() => abortListener[Symbol.dispose]());
+  const stopRunner = (): void => void runner.stop().catch(() => undefined);
+  const abortListener = addAbortListener(signal, stopRunner);
+  try {
+    // After a fatal error, graphile-worker 0.17 miscounts its batches and may never settle `promise`.
+    await Promise.race([runner.promise, once(runner.events, 'pool:fatalError').then(stopRunner)]);
+  } finally {
+    abortListener[Symbol.dispose]();
+  }
 }
 
 /** The worker exits when it cannot record a job's result, for example during a database restart. */
