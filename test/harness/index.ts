@@ -1,4 +1,9 @@
-export { computePinDigest, createAccount, getOperator } from '../../dev/server/accounts';
+export {
+  computePinDigest,
+  createAccount,
+  findAccount,
+  getOperator,
+} from '../../dev/server/accounts';
 export { createApiClient } from '../../dev/server/api-client';
 export { advanceClock, waitForJobs } from '../../dev/server/background-work';
 export { DEV_SECRETS } from '../../dev/server/dev-server';

@@ -2,7 +2,14 @@ import { activityEndpoints } from '@qamariya/contracts/activity';
 import { inboundEndpoints, partnerRemittanceQueue } from '@qamariya/contracts/partner-network';
 import { remittanceEndpoints } from '@qamariya/contracts/remittances';
 
-import { chooseFile, createAccount, getButton, getField, pressButton } from '../browser';
+import {
+  chooseFile,
+  createAccount,
+  getButton,
+  getField,
+  pressButton,
+  waitForJobs,
+} from '../browser';
 import { getRemittance, sendRemittance } from '../harness/remittances';
 import { defineScreen } from './capture';
 
@@ -109,4 +116,15 @@ defineScreen('admin-partners', {
   as: 'operator',
   wide: true,
   path: ({ server }) => `/admin/settings/partners?record=${server.partner.id}`,
+});
+defineScreen('admin-outbound-late-failure', {
+  as: 'operator',
+  async path({ server }) {
+    const sender = await createAccount(server, { balances: { SAR: 100_000 } });
+    const { id } = await sendRemittance(sender, { partnerId: server.partner.id, currency: 'SAR' });
+    await waitForJobs(server);
+    for (const status of ['paid', 'failed'])
+      await server.partner.sendMessage({ type: 'remittance.updated', id, status });
+    return `${QUEUE_PATH}?case=${id}`;
+  },
 });

@@ -301,6 +301,7 @@ CREATE TABLE "couriers" (
 CREATE TABLE "deliveries" (
 	"order_id" uuid PRIMARY KEY NOT NULL,
 	"former_courier_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"excluded_courier_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"attempts" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"failed_code_count" integer DEFAULT 0 NOT NULL,
 	"proof_photo_ref" uuid,
@@ -657,6 +658,7 @@ CREATE TABLE "remittances" (
 	"refunded_at" timestamp (3) with time zone,
 	"cancel_requested_at" timestamp (3) with time zone,
 	"reminded_at" timestamp (3) with time zone,
+	"redirected_at" timestamp (3) with time zone,
 	"next_poll_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
@@ -930,7 +932,7 @@ CREATE INDEX "refunds_order_number_index" ON "refunds" USING btree ("order_numbe
 CREATE INDEX "refunds_id_index" ON "refunds" USING btree ("id") WHERE "refunds"."is_escalated";--> statement-breakpoint
 CREATE INDEX "refunds_escalates_at_index" ON "refunds" USING btree ("escalates_at") WHERE "refunds"."escalates_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "remittances_tracking_code_index" ON "remittances" USING btree ("tracking_code");--> statement-breakpoint
-CREATE UNIQUE INDEX "remittances_partner_id_partner_reference_index" ON "remittances" USING btree ("partner_id","partner_reference") WHERE "remittances"."sender_id" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "remittances_partner_id_partner_reference_index" ON "remittances" USING btree ("partner_id","partner_reference") WHERE "remittances"."sender_id" is null and "remittances"."refunded_by" is distinct from 'operator';--> statement-breakpoint
 CREATE INDEX "remittances_partner_reference_index" ON "remittances" USING btree ("partner_reference") WHERE "remittances"."partner_reference" is not null;--> statement-breakpoint
 CREATE INDEX "remittances_sender_id_created_at_id_index" ON "remittances" USING btree ("sender_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "remittances_activity_status_index" ON "remittances" USING btree ("sender_id",(case "status" when 'paid' then 'completed' when 'cancelled' then 'cancelled' when 'failed' then 'failed' else 'pending' end),"created_at","id") WHERE (case "remittances"."status" when 'paid' then 'completed' when 'cancelled' then 'cancelled' when 'failed' then 'failed' else 'pending' end) <> 'completed';--> statement-breakpoint

@@ -66,8 +66,10 @@ export const deliveries = pgTable(
     orderId: uuid()
       .primaryKey()
       .references(() => orders.id),
-    /** Couriers who declined or lost the job. Automatic dispatch skips them. */
+    /** Couriers who had the job. Each of them may send a late report. */
     formerCourierIds: uuid().array().notNull().default([]),
+    /** Former couriers whom automatic dispatch skips. */
+    excludedCourierIds: uuid().array().notNull().default([]),
     attempts: jsonb().$type<Attempt[]>().notNull().default([]),
     failedCodeCount: integer().notNull().default(0),
     /** The latest proof photo, unless an operator rejected it. */

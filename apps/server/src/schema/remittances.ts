@@ -43,7 +43,7 @@ export const remittances = pgTable(
     /** Who cancelled or failed it. `system` means that it expired. */
     refundedBy: text({ enum: REMITTANCE_ACTORS }),
     refundReason: text(),
-    /** Set when the partner reports a payout of a remittance that was already refunded. */
+    /** Set when the partner reports a payout after a refund, or a failure after a payout. */
     disputeStatus: text({ enum: ['open', 'accepted', 'rejected'] }),
     createdAt: timestampColumn().notNull(),
     sentAt: timestampColumn(),
@@ -52,6 +52,8 @@ export const remittances = pgTable(
     refundedAt: timestampColumn(),
     cancelRequestedAt: timestampColumn(),
     remindedAt: timestampColumn(),
+    /** When `receiverPhone` last followed the receiver's account to a new number. */
+    redirectedAt: timestampColumn(),
     /** When to ask a connected partner for the status. */
     nextPollAt: timestampColumn(),
   },
@@ -61,7 +63,9 @@ export const remittances = pgTable(
     const isInbound = sql`${table.senderId} is null`;
     return [
       uniqueIndex(TRACKING_CODE_INDEX).on(table.trackingCode),
-      uniqueIndex().on(table.partnerId, table.partnerReference).where(isInbound),
+      uniqueIndex()
+        .on(table.partnerId, table.partnerReference)
+        .where(sql`${isInbound} and ${table.refundedBy} is distinct from 'operator'`),
       index()
         .on(table.partnerReference)
         .where(sql`${table.partnerReference} is not null`),

@@ -38,7 +38,18 @@ export function isSameName(first: string, second: string): boolean {
   return foldedFirst !== '' && foldedFirst === foldName(second);
 }
 
-const NAME_PREFIXES = new Set(['عبد', 'ابو', 'ال', 'abd', 'abdul', 'abu', 'al']);
+const NAME_PREFIXES = new Set([
+  'عبد',
+  'امه',
+  'ابو',
+  'با',
+  'ال',
+  'abd',
+  'abdel',
+  'abdul',
+  'abu',
+  'al',
+]);
 const NAME_SUFFIXES = new Set(['الله', 'الدين']);
 
 /** Splits a name into parts, keeping a compound such as عبد الله or نور الدين as one part. */

@@ -48,6 +48,17 @@ describe('isShortenedName', () => {
     expect(isShortenedName(typedName, fullName)).toBe(true);
   });
 
+  it.each([
+    ['سالم با وزير', 'سالم أحمد باوزير'],
+    ['Abdel Rahman Saleh', 'Abdelrahman Ali Saleh'],
+  ])('accepts the spaced compound in %s', (typedName, compoundName) => {
+    expect(isShortenedName(typedName, compoundName)).toBe(true);
+  });
+
+  it('rejects a compound first name alone', () => {
+    expect(isShortenedName('أمة الرحمن', 'أمة الرحمن علي صالح')).toBe(false);
+  });
+
   it.each(['عبد الله', 'صالح العمري', 'عبدالله العمري صالح', ''])('rejects "%s"', (typedName) => {
     expect(isShortenedName(typedName, fullName)).toBe(false);
   });

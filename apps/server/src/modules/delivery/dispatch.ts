@@ -36,20 +36,12 @@ export function listOnDutyCouriers(
   });
 }
 
-/**
- * `formerCourierIds` lists everyone who had the job, since each of them may send a late report.
- * A repeated id marks a courier whom automatic dispatch must not choose again.
- */
-function listExcludedCourierIds(formerCourierIds: readonly string[]): string[] {
-  return formerCourierIds.filter((id, index) => formerCourierIds.indexOf(id) !== index);
-}
-
 function isEligible(courier: Courier, { order, delivery }: JobRows): boolean {
   const excludedIds = [
     order.buyerId,
     order.traderId,
     order.courierId,
-    ...listExcludedCourierIds(delivery.formerCourierIds),
+    ...delivery.excludedCourierIds,
   ];
   return (
     courier.governorates.includes(order.origin) &&
@@ -70,15 +62,18 @@ async function calculatePickupDeadline(tx: Transaction): Promise<Date> {
   return addMilliseconds(tx.now, jobPickupMinutes * MINUTE_MS);
 }
 
-/** Removes the job's courier. Unless `canReturn`, `listExcludedCourierIds` then lists them. */
+/** Removes the job's courier. Unless `canReturn`, automatic dispatch never chooses them again. */
 export function unassignJob(tx: Transaction, job: JobRows, { canReturn = false } = {}): JobRows {
   const { courierId } = job.order;
   if (courierId === null) return job;
   const order = setOrderCourier(tx, job.order, null);
-  const formerCourierIds = [...job.delivery.formerCourierIds];
-  if (!formerCourierIds.includes(courierId)) formerCourierIds.push(courierId);
-  if (!canReturn) formerCourierIds.push(courierId);
-  return updateDelivery(tx, { ...job, order }, { formerCourierIds, reassignAt: null });
+  const { formerCourierIds, excludedCourierIds } = job.delivery;
+  const changes = {
+    formerCourierIds: [...formerCourierIds, courierId],
+    excludedCourierIds: canReturn ? excludedCourierIds : [...excludedCourierIds, courierId],
+    reassignAt: null,
+  };
+  return updateDelivery(tx, { ...job, order }, changes);
 }
 
 /** Moves a job to `courierId` and notifies everyone concerned. The caller checks eligibility. */

@@ -6,6 +6,7 @@ import { expiredSessionsSweep } from './sessions';
 import { expiredCodesSweep } from './sign-in-codes';
 
 export { isTrustedDevice, listDevices, sendNewDeviceAlert, UNKNOWN_DEVICE } from './devices';
+export { eraseProfile } from './personal-data';
 export { hashPin, runWithPin, verifySessionPin, verifyStoredPin } from './pin';
 export { updatePreferences } from './preferences';
 export { assertDebitsAllowed, resetCredentials, resetOperatorPin } from './reset-credentials';

@@ -14,6 +14,7 @@ import { getUser } from '#modules/identity';
 import { getActivePartner, type PartnerRow } from '#modules/partners';
 import {
   findInboundRemittances,
+  findRecordedVersion,
   hasSameDetails,
   type InboundDetails,
   recordInboundRemittance,
@@ -33,14 +34,12 @@ function planImport(
     language,
   }: { recorded: RemittanceRow[]; operatorPhone: string; language: Language }
 ): { plannedRows: PlannedRow[]; conflicts: SheetRowError[] } {
-  const detailsByReference = new Map<string | null, InboundDetails>(
-    recorded.map((row) => [row.partnerReference, row])
-  );
+  const detailsByReference = new Map<string, InboundDetails>();
   const plannedRows: PlannedRow[] = [];
   const conflicts: SheetRowError[] = [];
 
   for (const { line, value } of rows) {
-    const known = detailsByReference.get(value.reference);
+    const known = detailsByReference.get(value.reference) ?? findRecordedVersion(recorded, value);
     if (known && hasSameDetails(known, value)) {
       plannedRows.push({ line, value, outcome: 'skip' });
     } else if (known) {

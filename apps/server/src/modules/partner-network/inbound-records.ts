@@ -1,6 +1,7 @@
 import type { Page } from '@qamariya/contracts/http';
 import type { inboundEndpoints } from '@qamariya/contracts/partner-network';
 import { queueRefusals } from '@qamariya/contracts/queues';
+import { remittanceRefusals } from '@qamariya/contracts/remittances';
 import { and, desc, lt } from 'drizzle-orm';
 
 import { recordAudit } from '#modules/audit';
@@ -51,7 +52,10 @@ export function createInbound({
     const operator = await getUser(tx, session.userId);
     if (operator.phone === body.receiverPhone) throw queueRefusals.ownCase();
 
-    const { remittance, isNew } = await recordInboundRemittance(tx, body.partnerId, body);
+    const { remittance, isNew } = await recordInboundRemittance(tx, body.partnerId, body, {
+      restoresReturned: true,
+    });
+    if (remittance.status === 'cancelled') throw remittanceRefusals.alreadyCancelled();
     if (isNew) {
       recordAudit(tx, {
         operatorId: operator.id,

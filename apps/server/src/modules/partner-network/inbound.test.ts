@@ -136,3 +136,24 @@ describe('by form', () => {
     });
   });
 });
+
+describe('after an operator returned it', () => {
+  function returnRemittance({ id }) {
+    return operator.call(inboundEndpoints.cancel, { params: { id }, body: { reason: 'Mistyped' } });
+  }
+
+  it('is recorded with corrected details under the same reference', async () => {
+    await returnRemittance(await sendInbound({ amount: '5002.50' }));
+    expect(await sendInbound()).toMatchObject({ status: 'available' });
+  });
+
+  it('stays cancelled when the partner repeats it', async () => {
+    await returnRemittance(await sendInbound());
+    expect(await sendInbound()).toMatchObject({ status: 'cancelled' });
+  });
+
+  it('is recorded again by the form', async () => {
+    await returnRemittance(await submitForm());
+    expect(await submitForm()).toMatchObject({ status: 'available' });
+  });
+});

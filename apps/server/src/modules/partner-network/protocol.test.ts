@@ -164,6 +164,26 @@ describe.each(['down', 'garbled'])('with a partner that is %s', (mode) => {
   });
 });
 
+describe('a failure reported after a payout', () => {
+  beforeEach(async () => {
+    await sendToPartner();
+    await sendCallback('paid');
+    await sendCallback('failed');
+  });
+
+  it('goes to an operator and leaves the remittance paid', async () => {
+    expect(await callQueue(partnerRemittanceQueue.get)).toMatchObject({
+      status: 'pending',
+      details: { status: 'paid', disputeStatus: 'open' },
+    });
+  });
+
+  it('reverses the payout and refunds the sender when accepted', async () => {
+    await callQueue(partnerRemittanceQueue.approve);
+    expect(await sumRemittanceEntries(server, remittance)).toEqual({});
+  });
+});
+
 describe('a payout reported after a refund', () => {
   beforeEach(async () => {
     await sendToPartner();

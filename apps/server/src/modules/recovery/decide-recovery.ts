@@ -2,9 +2,16 @@ import type { LocalizedText } from '@qamariya/contracts/language';
 import { recoveryRefusals } from '@qamariya/contracts/recovery';
 import { eq } from 'drizzle-orm';
 
-import { findUserByPhone, type LockedUser, lockUser, resetCredentials } from '#modules/identity';
+import {
+  eraseProfile,
+  findUserByPhone,
+  type LockedUser,
+  lockUser,
+  resetCredentials,
+} from '#modules/identity';
 import { appendReason, enqueueSms, sendNotice } from '#modules/notices';
 import { assertCanDecide, type Decision } from '#modules/queues';
+import { redirectRemittances } from '#modules/remittances';
 import { type Executor, requireRow, type Transaction } from '#platform';
 import { recoveries } from '#schema/recovery';
 
@@ -31,13 +38,23 @@ function describeDecision({ status, reason }: Decision): LocalizedText {
       );
 }
 
+async function claimPhone(tx: Transaction, user: LockedUser, newPhone: string): Promise<void> {
+  const phoneOwner = await findUserByPhone(tx, newPhone);
+  if (phoneOwner) {
+    // An attempt to sign in with the new number leaves an account without a name or money.
+    const { fullName } = await lockUser(tx, phoneOwner.id);
+    if (fullName !== '') throw recoveryRefusals.phoneTaken();
+    await eraseProfile(tx, phoneOwner);
+  }
+  redirectRemittances(tx, { formerPhone: user.phone, newPhone });
+}
+
 async function applyRecovery(
   tx: Transaction,
   user: LockedUser,
   recovery: RecoveryRow
 ): Promise<void> {
-  const phoneOwner = await findUserByPhone(tx, recovery.phone);
-  if (phoneOwner && phoneOwner.id !== user.id) throw recoveryRefusals.phoneTaken();
+  if (recovery.phone !== user.phone) await claimPhone(tx, user, recovery.phone);
   resetCredentials(tx, recovery);
   closePendingRecoveries(tx, { userId: user.id, reason: REPLACED_REASON[user.lang] });
 }

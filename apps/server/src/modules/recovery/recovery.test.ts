@@ -9,8 +9,12 @@ import {
   createAccount,
   drawFace,
   drawVideo,
+  findAccount,
+  getBalance,
   getOperator,
   readSms,
+  receiveRemittance,
+  sendRemittance,
   sendTransfer,
   setUpTestServer,
   signIn,
@@ -164,4 +168,37 @@ describe('resetOperatorPin', () => {
       'No operator has this phone'
     );
   });
+});
+
+describe('a remittance that waited for the lost number', () => {
+  let remittance;
+
+  beforeEach(async () => {
+    const sender = await createAccount(server, { balances: { YER: 60_000 } });
+    remittance = await sendRemittance(sender, { receiverPhone: account.phone });
+    await submitRecovery(server, { phone: newPhone, newPin, lostAccount });
+    await decideCase(recoveryQueue.approve);
+  });
+
+  it('is credited to the recovered account', async () => {
+    const recoveredAccount = await findAccount(server, newPhone);
+    await receiveRemittance(recoveredAccount, remittance);
+    expect(await getBalance(recoveredAccount)).toBe(51_000);
+  });
+
+  it('is not credited to the next holder of that number', async () => {
+    const nextHolder = await createAccount(server, { phone: account.phone });
+    expect(await receiveRemittance(nextHolder, remittance)).toMatchObject({
+      voucher: { reason: 'not_receiver' },
+    });
+  });
+});
+
+it('moves an account to a number that was only used for an unfinished registration', async () => {
+  await signIn(server, { phone: newPhone, pinDigest: newPinDigest });
+  await advanceClock(server, 60);
+  await submitRecovery(server, { phone: newPhone, newPin, lostAccount });
+  await decideCase(recoveryQueue.approve);
+
+  expect(await findAccount(server, newPhone)).toMatchObject({ id: account.id });
 });

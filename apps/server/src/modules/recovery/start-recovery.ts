@@ -45,8 +45,8 @@ async function identifyAccount(
   if (limitRefusal) throw limitRefusal;
 
   const phoneOwner = await findUserByPhone(tx, phone);
-  if (phoneOwner && lostAccount) throw recoveryRefusals.phoneTaken();
-  if (phoneOwner) return phoneOwner;
+  if (phoneOwner && !lostAccount) return phoneOwner;
+  if (phoneOwner?.fullName) throw recoveryRefusals.phoneTaken();
 
   const user = lostAccount && (await findUserByPhone(tx, lostAccount.phone));
   if (user && user.dob === lostAccount.dob) return user;

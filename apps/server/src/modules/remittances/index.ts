@@ -11,6 +11,7 @@ export { findPayableRemittance, payRemittanceInCash } from './cash-payout';
 export { remittanceFilters } from './filters';
 export {
   findInboundRemittances,
+  findRecordedVersion,
   hasSameDetails,
   type InboundDetails,
   recordInboundRemittance,
@@ -18,6 +19,7 @@ export {
 export { approveOutbound, rejectOutbound } from './operator-decisions';
 export { applyPartnerReport } from './outbound-progress';
 export { type OperatorView, presentToOperator } from './present-remittance';
+export { redirectRemittances } from './redirect-remittances';
 export { refundRemittance } from './refund-remittance';
 export { lockRemittance, type RemittanceRow } from './remittance-rows';
 

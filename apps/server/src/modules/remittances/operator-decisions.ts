@@ -12,15 +12,28 @@ function getNextStep(status: RemittanceStatus): ProgressAction {
   return status === 'sent' ? 'mark_available' : 'mark_paid';
 }
 
-/**
- * Moves a locked outbound remittance one step on, or accepts a disputed payout. The company bears
- * that payout, because no wallet is debited without its owner's PIN.
- */
+/** The company bears it, because no wallet is debited without its owner's PIN. */
+function acceptLatePayout(tx: Transaction, remittance: RemittanceRow): void {
+  updateRemittance(tx, remittance, { disputeStatus: 'accepted' });
+  postPartnerPayout(tx, remittance, 'losses');
+}
+
+/** Reverses the payout that was recorded, and refunds the sender. */
+async function acceptLateFailure(tx: Transaction, remittance: RemittanceRow): Promise<void> {
+  postPartnerPayout(tx, { ...remittance, amount: -remittance.amount }, 'remittances_payable');
+  const unpaid = updateRemittance(tx, remittance, {
+    status: 'sent',
+    paidAt: null,
+    disputeStatus: null,
+  });
+  await refundRemittance(tx, unpaid, { action: 'fail', actor: 'operator' });
+}
+
+/** Moves a locked outbound remittance one step on, or accepts the partner's version of a dispute. */
 export async function approveOutbound(tx: Transaction, remittance: RemittanceRow): Promise<void> {
   if (remittance.disputeStatus === 'open') {
-    updateRemittance(tx, remittance, { disputeStatus: 'accepted' });
-    postPartnerPayout(tx, remittance, 'losses');
-    return;
+    const acceptReport = remittance.status === 'paid' ? acceptLateFailure : acceptLatePayout;
+    return acceptReport(tx, remittance);
   }
   await advanceRemittance(tx, remittance, {
     action: getNextStep(remittance.status),
@@ -28,7 +41,7 @@ export async function approveOutbound(tx: Transaction, remittance: RemittanceRow
   });
 }
 
-/** Refunds a locked outbound remittance, or rejects a disputed payout. */
+/** Refunds a locked outbound remittance, or rejects the partner's version of a dispute. */
 export async function rejectOutbound(
   tx: Transaction,
   remittance: RemittanceRow,

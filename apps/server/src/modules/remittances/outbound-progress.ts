@@ -100,17 +100,18 @@ export async function advanceRemittance(
 
 /**
  * Applies a partner's callback or reply to a locked outbound remittance. A stale report leaves the
- * status unchanged, and a payout reported after a refund opens a dispute for an operator.
+ * status unchanged, and one that contradicts a refund or a payout opens a dispute for an operator.
  */
 export async function applyPartnerReport(
   tx: Transaction,
   remittance: RemittanceRow,
   report: PartnerReport
 ): Promise<RemittanceRow> {
-  const contradictsRefund = report.status === 'paid' && isRefundedStatus(remittance.status);
+  const statuses = [report.status, remittance.status];
+  const isContradiction = statuses.includes('paid') && statuses.some(isRefundedStatus);
   const reported = updateRemittance(tx, remittance, {
     partnerReference: remittance.partnerReference ?? (report.reference || null),
-    disputeStatus: remittance.disputeStatus ?? (contradictsRefund ? 'open' : null),
+    disputeStatus: remittance.disputeStatus ?? (isContradiction ? 'open' : null),
     nextPollAt: isOpenStatus(report.status) ? remittance.nextPollAt : null,
   });
 

@@ -33,6 +33,7 @@ const NULL_COLUMNS = {
   refundedAt: null,
   cancelRequestedAt: null,
   remindedAt: null,
+  redirectedAt: null,
   nextPollAt: null,
 };
 

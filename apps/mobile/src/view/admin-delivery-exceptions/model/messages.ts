@@ -48,8 +48,8 @@ export const RESOLUTION_EFFECTS: Partial<Record<Resolution, LocalizedText>> = {
     ar: 'تعود المهمة إلى هذا المندوب وتُسجَّل الخطوات التي أبلغ عنها.',
   },
   pay_trader: {
-    en: 'The buyer keeps the goods. The trader gets the cash less commission and delivery.',
-    ar: 'تبقى البضاعة مع المشتري، ويستلم التاجر المبلغ بعد خصم العمولة والتوصيل.',
+    en: 'The buyer keeps the goods. The trader gets the cash less commission, delivery and any debt, and the courier is paid.',
+    ar: 'تبقى البضاعة مع المشتري، ويستلم التاجر المبلغ بعد خصم العمولة والتوصيل وأي دين عليه، ويستلم المندوب أجرته.',
   },
   refund_buyer: {
     en: 'The cash goes to the buyer’s wallet.',

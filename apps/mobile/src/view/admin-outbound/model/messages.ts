@@ -25,6 +25,16 @@ export const useMessages = defineMessages({
     en: 'The partner’s claim of a payout after the refund was rejected.',
     ar: 'رُفضت مطالبة الشركة بصرفها بعد إعادة المبلغ.',
   },
+  acceptFailure: { en: 'Refund the sender', ar: 'إعادة المبلغ للمرسل' },
+  rejectFailure: { en: 'Keep it as paid', ar: 'إبقاؤها مصروفة' },
+  failureOpen: {
+    en: 'This is marked as paid, but the partner reports that it did not pay. Refunding takes the amount back from the partner’s account.',
+    ar: 'الحوالة مسجّلة مصروفة، لكن الشركة أبلغت أنها لم تصرفها. إعادة المبلغ تخصمه من حساب الشركة.',
+  },
+  failureRejected: {
+    en: 'The partner’s report that it did not pay was rejected.',
+    ar: 'رُفض بلاغ الشركة بأنها لم تصرف الحوالة.',
+  },
   tracked: {
     en: 'The partner’s system updates this remittance by itself.',
     ar: 'نظام الشركة يحدّث حالة هذه الحوالة تلقائياً.',

@@ -15,7 +15,7 @@ import { ReviewQueue } from '~/widget/review-queue';
 
 import { useMessages } from '../model/messages';
 
-const DISPUTE_MESSAGES = {
+const LATE_PAYOUT_MESSAGES = {
   open: 'disputeOpen',
   accepted: 'disputeAccepted',
   rejected: 'disputeRejected',
@@ -25,10 +25,11 @@ function CaseNote({ remittance }: { remittance: PartnerRemittance }): ReactNode 
   const t = useMessages();
   const { disputeStatus, status, cancelRequestedAt, isTracked } = remittance;
 
-  if (disputeStatus !== null)
-    return (
-      <Banner tone="amber" icon={TriangleAlert} message={t(DISPUTE_MESSAGES[disputeStatus])} />
-    );
+  if (disputeStatus !== null) {
+    const lateFailureKey = disputeStatus === 'open' ? 'failureOpen' : 'failureRejected';
+    const messageKey = status === 'paid' ? lateFailureKey : LATE_PAYOUT_MESSAGES[disputeStatus];
+    return <Banner tone="amber" icon={TriangleAlert} message={t(messageKey)} />;
+  }
   if (!isOpenStatus(status)) return null;
   if (cancelRequestedAt !== null)
     return <Banner tone="amber" icon={TriangleAlert} message={t('cancelRequested')} />;
@@ -42,6 +43,7 @@ export function OutboundQueuePage(): ReactNode {
     approve: string;
     reject: string;
   } {
+    if (status === 'paid') return { approve: t('acceptFailure'), reject: t('rejectFailure') };
     if (disputeStatus === 'open') return { approve: t('acceptPayout'), reject: t('rejectPayout') };
 
     const reject = t(cancelRequestedAt === null ? 'refund' : 'confirmCancellation');
