@@ -1,4 +1,4 @@
-import { createAccount, getField, pressButton } from '../browser';
+import { createAccount, enterPin, getButton, getField, getSheet, pressButton } from '../browser';
 import { defineScreen } from './capture';
 
 const transferPath = '/transfer?phone=%2B966500000009&amount=50000';
@@ -11,6 +11,19 @@ defineScreen('sign-in-code', {
     );
     await pressButton(page, selectText('Send code', 'أرسل الرمز'));
     await getField(page, selectText('Verification code', 'رمز التحقق')).first().fill('48');
+  },
+});
+defineScreen('change-pin-unconfirmed', {
+  as: 'regular',
+  path: '/change-pin',
+  async prepare({ page, selectText }) {
+    await page.route('**/me/pin', (route) => route.fulfill({ status: 502 }));
+    await enterPin(page, '1357');
+    await page.getByRole('img', { name: selectText('Step 2 of 2', 'الخطوة 2 من 2') }).waitFor();
+    await enterPin(page, '1357');
+    await getSheet(page).waitFor();
+    await enterPin(page);
+    await getButton(page, selectText('Done', 'تم')).waitFor();
   },
 });
 defineScreen('home-long-values', {

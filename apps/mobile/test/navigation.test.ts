@@ -1,3 +1,4 @@
+import { formatPhone } from '@qamariya/contracts/text';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
@@ -9,15 +10,26 @@ const { phone } = sample.sessions.abroad.user;
 
 afterEach(() => jest.restoreAllMocks());
 
-it('finds the recipient of a QR link that the system opens', async () => {
+async function openTransferLink({ from }) {
   const addEventListener = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');
-  await renderApp('/help', { as: 'regular' });
+  await renderApp(from, { as: 'regular' });
   const [, handleLink] = addEventListener.mock.lastCall;
 
   await act(() => handleLink({ url: buildQrLink('/transfer', { phone }) }));
   await waitForRequests();
+}
+
+it('finds the recipient of a QR link that the system opens', async () => {
+  await openTransferLink({ from: '/help' });
 
   expect(screen.getByLabelText('Amount')).toBeOnTheScreen();
+});
+
+it('replaces the recipient of an open transfer with that of a QR link', async () => {
+  const previousPhone = sample.sessions.trader.user.phone;
+  await openTransferLink({ from: `/transfer?phone=${encodeURIComponent(previousPhone)}` });
+
+  expect(screen.getByText(formatPhone(phone), { exact: false })).toBeOnTheScreen();
 });
 
 if (Platform.OS === 'android') {

@@ -7,8 +7,12 @@ import { queryClient } from '~/shared/api';
 import { setLanguage } from '~/shared/i18n';
 import { clearSession, startSession, useSessionStore } from '~/shared/session';
 
-const POLL_INTERVAL_MS = 20;
-const IDLE_CHECK_COUNT = 4;
+const POLL_INTERVAL_MS = 5;
+/**
+ * When renders are slow, a check runs on every turn of the event loop. The count must exceed the
+ * turns that renders and effects take to start the next request.
+ */
+const IDLE_CHECK_COUNT = 16;
 const TIMEOUT_MS = 120_000;
 
 const ROUTES_DIRECTORY = path.join(__dirname, '../src/app');

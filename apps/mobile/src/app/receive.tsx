@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { preloadRoute } from '~/shared/lib';
+import { preloadRoute, RemountOnParam } from '~/shared/lib';
 import { ReceivePage } from '~/view/receive';
 import { RequireAccess } from '~/widget/access';
 
@@ -11,7 +11,9 @@ preloadRoute(() => import('./remittances/[id]'));
 export default function ReceiveRoute(): ReactNode {
   return (
     <RequireAccess>
-      <ReceivePage />
+      <RemountOnParam name="code">
+        <ReceivePage />
+      </RemountOnParam>
     </RequireAccess>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { preloadRoute } from '~/shared/lib';
+import { preloadRoute, RemountOnParam } from '~/shared/lib';
 import { TransferPage } from '~/view/transfer';
 import { RequireAccess } from '~/widget/access';
 
@@ -11,7 +11,9 @@ preloadRoute(() => import('./transfers/[id]'));
 export default function TransferRoute(): ReactNode {
   return (
     <RequireAccess level="verified">
-      <TransferPage />
+      <RemountOnParam name="phone">
+        <TransferPage />
+      </RemountOnParam>
     </RequireAccess>
   );
 }

@@ -1,6 +1,11 @@
 import { DAY_MS } from '@qamariya/contracts/time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { focusManager, type InfiniteData, QueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  type InfiniteData,
+  QueryClient,
+  type QueryFilters,
+} from '@tanstack/react-query';
 import {
   PersistQueryClientProvider,
   type PersistQueryClientProviderProps,
@@ -16,6 +21,7 @@ import { isRefusal } from './ApiError';
 import { watchConnectivity } from './connectivity';
 
 const MAX_RETRY_COUNT = 2;
+const MAX_CACHE_AGE_MS = 30 * DAY_MS;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -26,6 +32,15 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
+
+/** Refetches after a change. Invalidation alone keeps a first fetch that started before it. */
+export function refreshQueries(filters?: QueryFilters): Promise<void> {
+  void queryClient.cancelQueries({
+    ...filters,
+    predicate: ({ state }) => state.data === undefined,
+  });
+  return queryClient.invalidateQueries(filters);
+}
 
 function keepFirstPage(data: unknown): unknown {
   const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
@@ -40,10 +55,12 @@ const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
     key: 'query-cache',
     throttleTime: 200,
   }),
-  maxAge: 30 * DAY_MS,
+  maxAge: MAX_CACHE_AGE_MS,
   buster: Constants.expoConfig?.version,
   dehydrateOptions: {
-    shouldDehydrateQuery: (query) => query.meta?.persist === true && query.state.data !== undefined,
+    // `maxAge` applies to the cache as a whole, and each save renews it.
+    shouldDehydrateQuery: ({ meta, state }) =>
+      meta?.persist === true && Date.now() - state.dataUpdatedAt < MAX_CACHE_AGE_MS,
     serializeData: keepFirstPage,
   },
   hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },

@@ -2,7 +2,7 @@ import type { Endpoint, EndpointReply } from '@qamariya/contracts/http';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { callEndpoint, type CallOptions } from './callEndpoint';
-import { queryClient } from './queryClient';
+import { refreshQueries } from './queryClient';
 
 export type EndpointMutation<E extends Endpoint> = UseMutationResult<
   EndpointReply<E>,
@@ -12,7 +12,7 @@ export type EndpointMutation<E extends Endpoint> = UseMutationResult<
 
 interface MutationCallbacks<E extends Endpoint> {
   onSuccess?: (reply: EndpointReply<E>, options: CallOptions<E>) => void;
-  onError?: (error: Error) => void;
+  onError?: (error: Error, options: CallOptions<E>) => void;
 }
 
 /** Calls an endpoint that changes data, then marks every query stale so that no list lags behind. */
@@ -24,6 +24,6 @@ export function useEndpointMutation<E extends Endpoint>(
     mutationFn: (options: CallOptions<E>) => callEndpoint(endpoint, options),
     onSuccess,
     onError,
-    onSettled: () => void queryClient.invalidateQueries(),
+    onSettled: () => void refreshQueries(),
   });
 }

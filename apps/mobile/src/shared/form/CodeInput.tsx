@@ -1,6 +1,6 @@
 import { normalizeDigits } from '@qamariya/contracts/text';
-import { type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
 import OtpTextInput from 'react-native-otp-textinput';
 
 import { colors, FONT_FAMILIES } from '~/shared/theme';
@@ -33,39 +33,48 @@ interface CodeInputProps {
   onChange: (code: string) => void;
 }
 
-/** Applies the new text of the focused cell, which holds the last digit of `code`. */
-function applyCellText(code: string, cellText: string, length: number): string {
-  const digits = normalizeDigits(cellText).replace(/\D/g, '');
-  if (cellText === '') return code.slice(0, -1);
-  if (digits.length >= length) return digits.slice(-length);
-  const addedDigits = cellText.length > 1 ? digits.replace(code.slice(-1), '') : digits;
-  return (code + addedDigits).slice(0, length);
+/** A whole code that is pasted or filled in replaces `previousCode`. */
+function parseCode(text: string, previousCode: string, length: number): string {
+  const digits = normalizeDigits(text).replace(/\D/g, '');
+  const isPasted = digits.length - previousCode.length >= length;
+  return isPasted ? digits.slice(-length) : digits.slice(0, length);
 }
 
-/** One cell per digit. The library's handlers are replaced: they refuse Arabic digits and paste. */
+/**
+ * One invisible field takes the input and the cells only display it. With a field per cell, a slow
+ * phone loses or repeats the digits that are typed while the focus moves.
+ */
 export function CodeInput({ label, length, value, onChange }: CodeInputProps): ReactNode {
-  const input = useRef<OtpTextInput>(null);
-  useEffect(() => {
-    if (value === '') input.current?.clear();
-    else input.current?.setValue(value);
-  }, [value]);
+  const activeIndex = Math.min(value.length, length - 1);
+  const borderColors = Array.from({ length }, (_, index) =>
+    index === activeIndex ? colors.brand[600] : colors.ink[300]
+  );
 
   return (
     <DirectionView direction="ltr">
-      <OtpTextInput
-        ref={input}
+      <View aria-hidden>
+        <OtpTextInput
+          key={value}
+          defaultValue={value}
+          inputCount={length}
+          disabled
+          tabIndex={-1}
+          allowFontScaling={false}
+          tintColor={borderColors}
+          offTintColor={borderColors}
+          containerStyle={styles.row}
+          textInputStyle={styles.cell}
+        />
+      </View>
+      <TextInput
         aria-label={label}
-        inputCount={length}
-        maxLength={undefined}
+        value={value}
+        onChangeText={(text) => onChange(parseCode(text, value, length))}
+        autoFocus
         keyboardType="number-pad"
         autoComplete="one-time-code"
-        allowFontScaling={false}
-        onChangeText={(cellText) => onChange(applyCellText(value, cellText, length))}
-        onKeyPress={undefined}
-        tintColor={colors.brand[600]}
-        offTintColor={colors.ink[300]}
-        containerStyle={styles.row}
-        textInputStyle={styles.cell}
+        // iOS sends no touch to a fully transparent view, and Safari zooms in on small text.
+        className="absolute inset-0 text-[1px] text-white opacity-[0.02] web:text-[16px]"
       />
     </DirectionView>
   );

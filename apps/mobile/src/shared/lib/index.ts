@@ -1,6 +1,7 @@
 export { computePinDigest } from './computePinDigest';
 export { goBack, goHome } from './navigation';
 export { preloadRoute } from './preloadRoute';
+export { RemountOnParam } from './RemountOnParam';
 export { presentSystemScreen, useIsSystemScreenOpen } from './systemScreen';
 export { useAndroidBack } from './useAndroidBack';
 export { useDebouncedValue } from './useDebouncedValue';

@@ -1,15 +1,17 @@
 import type { Endpoint } from '@qamariya/contracts/http';
 import { mediaEndpoints, type PhotoSize } from '@qamariya/contracts/media';
 import { clsx } from 'clsx';
-import { Image } from 'expo-image';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { buildEndpointUrl, getAuthHeaders } from '~/shared/api';
 import { colors } from '~/shared/theme';
 import { Mark } from '~/shared/ui';
 
-const FILL_STYLE = { width: '100%', height: '100%' } as const;
+import { RetryingImage } from './RetryingImage';
+
+const FRAME_CLASS = 'items-center justify-center overflow-hidden bg-ink-50';
+const PLACEHOLDER = <Mark width={32} color={colors.ink[300]} />;
 
 interface PhotoProps {
   /** Describes the picture. Omit it when nearby text already does. */
@@ -32,20 +34,19 @@ export function Photo({
   label = '',
   className,
 }: PublicPhotoProps): ReactNode {
-  const [failedId, setFailedId] = useState<string>();
+  const url = id && buildEndpointUrl(mediaEndpoints.getPhoto, { id, size });
   return (
-    <View className={clsx('items-center justify-center overflow-hidden bg-ink-50', className)}>
-      {id && id !== failedId ? (
-        <Image
-          source={buildEndpointUrl(mediaEndpoints.getPhoto, { id, size })}
-          recyclingKey={id}
+    <View className={clsx(FRAME_CLASS, className)}>
+      {url ? (
+        <RetryingImage
+          key={url}
+          source={url}
           contentFit={fit}
-          onError={() => setFailedId(id)}
           accessibilityLabel={label}
-          style={FILL_STYLE}
+          fallback={PLACEHOLDER}
         />
       ) : (
-        <Mark width={32} color={colors.ink[300]} />
+        PLACEHOLDER
       )}
     </View>
   );
@@ -66,13 +67,14 @@ export function PrivatePhoto({
     [endpoint, id]
   );
   return (
-    <View className={clsx('overflow-hidden bg-ink-50', className)}>
-      <Image
+    <View className={clsx(FRAME_CLASS, className)}>
+      <RetryingImage
+        key={id}
         source={source}
         cachePolicy="none"
         contentFit="contain"
         accessibilityLabel={label}
-        style={FILL_STYLE}
+        fallback={PLACEHOLDER}
       />
     </View>
   );

@@ -5,7 +5,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { defineMessages } from '~/shared/i18n';
@@ -61,9 +61,16 @@ export function PhotoListField({
   ...frame
 }: PhotoListFieldProps): ReactNode {
   const t = useMessages();
-  const { uploads, addPhotos, sendUpload, removeUpload } = usePhotoUploads(visibility, (id) =>
-    onChange([...value, id])
-  );
+  // Two uploads can finish before the next render.
+  const latestValue = useRef(value);
+  useEffect(() => {
+    latestValue.current = value;
+  }, [value]);
+  const { uploads, addPhotos, sendUpload, removeUpload } = usePhotoUploads(visibility, (id) => {
+    const fileIds = [...latestValue.current, id];
+    latestValue.current = fileIds;
+    onChange(fileIds);
+  });
   const freeCount = maxCount - value.length - uploads.length;
   const picker = useMutation({
     mutationFn: async () =>

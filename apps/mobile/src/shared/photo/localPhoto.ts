@@ -37,11 +37,20 @@ export async function compressPhoto(
     height,
     base64 = '',
   } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
+  manipulator.release();
+  image.release();
 
   const byteCount = (base64.length * 3) / 4;
   if (byteCount >= MAX_PHOTO_BYTES)
     return compressPhoto(source, Math.floor(maxEdge * EDGE_REDUCTION));
   return { uri, width, height, name: 'photo.jpg', type: 'image/jpeg' };
+}
+
+/** One at a time, because each is decoded at full size: 48 MB for a photo of 12 megapixels. */
+async function compressPhotos(sources: readonly SourceImage[]): Promise<LocalPhoto[]> {
+  const photos = [];
+  for (const source of sources) photos.push(await compressPhoto(source));
+  return photos;
 }
 
 /** Opens the gallery and compresses the selection. Resolves with no photos when cancelled. */
@@ -53,7 +62,7 @@ export async function pickPhotos(maxCount = 1): Promise<LocalPhoto[]> {
       selectionLimit: maxCount,
     })
   );
-  return Promise.all((assets ?? []).slice(0, maxCount).map((asset) => compressPhoto(asset)));
+  return compressPhotos(assets?.slice(0, maxCount) ?? []);
 }
 
 /** Opens the system camera for one photo, or the gallery when camera access is denied. */
@@ -61,5 +70,5 @@ export async function takePhoto(): Promise<LocalPhoto[]> {
   const { granted } = await requestCameraPermissionsAsync();
   if (!granted) return pickPhotos();
   const { assets } = await presentSystemScreen(() => launchCameraAsync({ mediaTypes: 'images' }));
-  return Promise.all((assets ?? []).map((asset) => compressPhoto(asset)));
+  return compressPhotos(assets ?? []);
 }

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardAvoidingView } from '~/shared/keyboard';
@@ -45,7 +45,7 @@ export function Sheet({
       <View
         aria-hidden
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
         className="absolute inset-0 bg-brand-900/60"
       />
       <KeyboardAvoidingView

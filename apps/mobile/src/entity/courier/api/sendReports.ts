@@ -5,7 +5,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 
-import { callEndpoint, hasRefusalCode, isRefusal, queryClient, useIsOnline } from '~/shared/api';
+import { callEndpoint, hasRefusalCode, isRefusal, refreshQueries, useIsOnline } from '~/shared/api';
 import { useSessionStore, useSessionUser } from '~/shared/session';
 
 import { buildJobChanges, type JobReport, type QueuedReport } from '../model/queuedReport';
@@ -53,7 +53,7 @@ async function sendReport(report: QueuedReport): Promise<boolean> {
       return false;
     await saveReport({ ...report, status: 'refused', refusalMessage: message });
   }
-  void queryClient.invalidateQueries();
+  void refreshQueries();
   return true;
 }
 

@@ -21,11 +21,14 @@ interface PendingPaymentState {
   /** The signed-in user's payment whose outcome is unknown. */
   unresolved: SavedPayment | null;
   isSheetOpen: boolean;
+  /** A payment is under way, possibly from a screen that has closed since. */
+  isSubmitting: boolean;
 }
 
 export const usePendingPaymentStore = create<PendingPaymentState>(() => ({
   unresolved: null,
   isSheetOpen: false,
+  isSubmitting: false,
 }));
 
 function getStorageKey(userId: string): string {

@@ -2,7 +2,7 @@ import { buildPath, type Endpoint } from '@qamariya/contracts/http';
 import { router } from 'expo-router';
 import { z } from 'zod';
 
-import { callEndpoint, queryClient } from '~/shared/api';
+import { callEndpoint, refreshQueries } from '~/shared/api';
 
 import { deletePayment, type SavedPayment } from './pendingPayments';
 import { requestPin } from './pinPrompt';
@@ -42,5 +42,5 @@ export async function completePayment(payment: SavedPayment, reply: unknown): Pr
   const handleSuccess = successHandlers.get(payment.key);
   if (handleSuccess) handleSuccess(reply);
   else router.push(getReceiptPath(payment, reply));
-  void queryClient.invalidateQueries();
+  void refreshQueries();
 }

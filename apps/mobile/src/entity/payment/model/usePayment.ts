@@ -39,7 +39,10 @@ interface PaymentOptions<E extends Endpoint> {
 }
 
 /** `error` is only ever a refusal. An unknown outcome opens `PaymentRecoverySheet` instead. */
-export type Payment<E extends Endpoint> = UseMutationResult<void, Error, PaymentRequest<E>>;
+export type Payment<E extends Endpoint> = Pick<
+  UseMutationResult<void, Error, PaymentRequest<E>>,
+  'mutate' | 'reset' | 'error' | 'submittedAt' | 'isPending'
+>;
 
 /** Resolves with the reply, or with `undefined` when the outcome is unknown. */
 async function saveAndSend(payment: SavedPayment, pinDigest?: string): Promise<unknown> {
@@ -67,9 +70,6 @@ export function usePayment<E extends Endpoint>(
     requiresPin = true,
     ...request
   }: PaymentRequest<E>): Promise<void> {
-    const { unresolved } = usePendingPaymentStore.getState();
-    if (unresolved) return markUnresolved(unresolved);
-
     const key = randomUUID();
     const payment = {
       ...request,
@@ -90,9 +90,23 @@ export function usePayment<E extends Endpoint>(
     if (reply !== undefined) await completePayment(payment, reply);
   }
 
+  /** A user has one saved payment, so no other starts until its outcome is known. */
+  async function submitExclusively(request: PaymentRequest<E>): Promise<void> {
+    const { unresolved, isSubmitting } = usePendingPaymentStore.getState();
+    if (unresolved) return markUnresolved(unresolved);
+    if (isSubmitting) return;
+
+    usePendingPaymentStore.setState({ isSubmitting: true });
+    await submitPayment(request).finally(() =>
+      usePendingPaymentStore.setState({ isSubmitting: false })
+    );
+  }
+
   // A refusal may come from a changed fee, price or balance, so the screen's figures are refetched.
-  return useMutation({
-    mutationFn: submitPayment,
+  const { mutate, reset, error, submittedAt } = useMutation({
+    mutationFn: submitExclusively,
     onError: () => void queryClient.invalidateQueries(),
   });
+  const isPending = usePendingPaymentStore((state) => state.isSubmitting);
+  return { mutate, reset, error, submittedAt, isPending };
 }

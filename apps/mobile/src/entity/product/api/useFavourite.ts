@@ -2,7 +2,7 @@ import { favouriteEndpoints } from '@qamariya/contracts/catalog';
 import { MINUTE_MS } from '@qamariya/contracts/time';
 import { useMutation } from '@tanstack/react-query';
 
-import { callEndpoint, isRefusal, queryClient, useEndpointQuery } from '~/shared/api';
+import { callEndpoint, isRefusal, refreshQueries, useEndpointQuery } from '~/shared/api';
 import { useSessionUser } from '~/shared/session';
 import { showToast } from '~/shared/ui';
 
@@ -41,7 +41,7 @@ export function useFavourite(productId: string): {
     onSuccess: () =>
       Promise.all(
         [favouriteEndpoints.listIds, favouriteEndpoints.list].map(({ path }) =>
-          queryClient.invalidateQueries({ queryKey: [path] })
+          refreshQueries({ queryKey: [path] })
         )
       ),
     onError: (error) => showToast(isRefusal(error) ? error.refusal.message : t('favouriteFailed')),

@@ -7,7 +7,7 @@ import { SubmitFooter } from '~/shared/query';
 import { type StepPosition, StepScreen } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
-import { canResend, type SentCode } from '../model/sentCode';
+import { canResend, inferSentCode, type SentCode } from '../model/sentCode';
 
 interface PhoneStepProps {
   position: StepPosition;
@@ -29,6 +29,10 @@ export function PhoneStep({
   const form = useZodForm(identityEndpoints.requestOtp.body, { phone: previousCode?.phone ?? '' });
   const codeRequest = useEndpointMutation(identityEndpoints.requestOtp, {
     onSuccess: (_reply, { body }) => onCodeSent({ phone: body.phone, sentAt: Date.now() }),
+    onError(error, { body }) {
+      const sentCode = inferSentCode(body.phone, error);
+      if (sentCode) onCodeSent(sentCode);
+    },
   });
   const submitPhone = form.handleSubmit((body) => {
     if (previousCode?.phone === body.phone && !canResend(previousCode)) onCodeSent(previousCode);

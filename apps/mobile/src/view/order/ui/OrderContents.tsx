@@ -16,23 +16,24 @@ import { Banner, Card, DetailRow, Divider, IconButton, ListRow } from '~/shared/
 
 import { useMessages } from '../model/messages';
 
-/** The shop for the buyer, and the buyer for everyone else. */
-function CounterpartyRow({ order }: { order: Order }): ReactNode {
+function ShopRow({ order }: { order: Order }): ReactNode {
+  const coverageText = useCoverageMessages();
+  return (
+    <ListRow
+      icon={Store}
+      tone="amber"
+      title={order.shopName}
+      subtitle={isOrderOpen(order) ? coverageText('usualDays', { count: order.usualDays }) : null}
+      onPress={() => router.push(`/shops/${order.shopId}`)}
+    />
+  );
+}
+
+function BuyerRow({ order }: { order: Order }): ReactNode {
   const t = useMessages();
   const orderText = useOrderMessages();
-  const coverageText = useCoverageMessages();
   const { address } = order;
 
-  if (order.viewer === 'buyer')
-    return (
-      <ListRow
-        icon={Store}
-        tone="amber"
-        title={order.shopName}
-        subtitle={isOrderOpen(order) ? coverageText('usualDays', { count: order.usualDays }) : null}
-        onPress={() => router.push(`/shops/${order.shopId}`)}
-      />
-    );
   return (
     <ListRow
       icon={UserRound}
@@ -58,12 +59,12 @@ export function OrderContents({ order }: { order: Order }): ReactNode {
   const orderText = useOrderMessages();
   const language = useLanguage();
   const { formatMoney } = useFormatters();
-  const { status, payMethod, total, codCollected } = order;
+  const { viewer, status, payMethod, total, codCollected } = order;
 
   function getTotalLabel(): string | undefined {
     if (status === 'cancelled') return undefined;
     if (codCollected === total) return t('paidInCash');
-    const isHeld = payMethod === 'wallet' && order.viewer === 'buyer' && isOrderOpen(order);
+    const isHeld = payMethod === 'wallet' && viewer === 'buyer' && isOrderOpen(order);
     return isHeld ? t('held') : orderText(payMethod);
   }
 
@@ -71,7 +72,8 @@ export function OrderContents({ order }: { order: Order }): ReactNode {
     <>
       <Card className="pt-2">
         <View className="gap-1">
-          <CounterpartyRow order={order} />
+          {(viewer === 'buyer' || viewer === 'operator') && <ShopRow order={order} />}
+          {viewer !== 'buyer' && <BuyerRow order={order} />}
           <Divider />
           {order.items.map((line) => (
             <OrderLineRow

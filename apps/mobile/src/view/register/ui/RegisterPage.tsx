@@ -1,8 +1,8 @@
 import { type ItemValues, verificationEndpoints } from '@qamariya/contracts/verification';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
-import { useSignOutConfirmation } from '~/entity/user';
+import { useProfileRefresh, useSignOutConfirmation } from '~/entity/user';
 import { IdentityStep } from '~/entity/verification';
 import { useEndpointMutation } from '~/shared/api';
 import { defineMessages } from '~/shared/i18n';
@@ -23,11 +23,15 @@ export function RegisterPage(): ReactNode {
   const [step, setStep] = useState(1);
   const [identity, setIdentity] = useState<ItemValues['identity']>();
   const registration = useEndpointMutation(verificationEndpoints.register, {
-    onSuccess(registeredUser) {
-      updateSessionUser(registeredUser);
-      continueToNextPath(next);
-    },
+    onSuccess: updateSessionUser,
   });
+  const isRegistered = Boolean(user?.fullName);
+  // The profile also reveals a registration whose reply was lost.
+  useProfileRefresh();
+  useEffect(() => {
+    if (isRegistered) continueToNextPath(next);
+  }, [isRegistered, next]);
+
   // The phone, the code and the PIN took the first four steps.
   const position = { title: t('title'), step: 4 + step, stepCount: 6 };
 

@@ -47,6 +47,8 @@ export function RootLayout(): ReactNode {
               <Stack.Protected guard={isSignedOut}>
                 <Stack.Screen name="welcome" />
               </Stack.Protected>
+              {/* A swipe that a form of the nested stack refuses would close that whole stack. */}
+              <Stack.Screen name="admin" options={{ gestureEnabled: false }} />
             </Stack>
             {!isSignedOut && <NoticeWatcher />}
             <PaymentRecoverySheet />

@@ -12,7 +12,7 @@ async function startTransfer(amountText) {
 
 async function confirmWithPin(pin) {
   fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
-  await screen.findByText('Enter your PIN');
+  await screen.findByText('Enter your PIN', {}, { timeout });
   for (const digit of pin) fireEvent.press(screen.getByRole('button', { name: digit }));
   fireEvent.press(screen.getByRole('button', { name: 'Confirm and transfer' }));
 }

@@ -5,7 +5,7 @@ import {
   verificationEndpoints,
   type VerificationItem,
 } from '@qamariya/contracts/verification';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 
 import { IdentityStep } from '~/entity/verification';
 import { callEndpoint, useEndpointMutation } from '~/shared/api';
@@ -24,6 +24,7 @@ export function VerificationFlow({ initialDraft }: { initialDraft: VerificationD
   const guardLeave = useLeaveGuard();
   const [draft, setDraft] = useState(initialDraft);
   const [editedItem, setEditedItem] = useState<VerificationItem>();
+  const videoIdsByUri = useRef<Record<string, string>>({});
   const save = useEndpointMutation(verificationEndpoints.saveItems, {
     onSuccess(savedDraft) {
       setDraft(savedDraft);
@@ -70,8 +71,12 @@ export function VerificationFlow({ initialDraft }: { initialDraft: VerificationD
           position={position}
           spokenDigits={draft.spokenDigits ?? ''}
           uploadVideo={async (upload) => {
-            const { id } = await callEndpoint(mediaEndpoints.uploadVideo, upload);
-            await save.mutateAsync({ body: { video: id } });
+            const { uri } = upload.file;
+            // When only the save failed, a retry does not send the video again.
+            videoIdsByUri.current[uri] ??= (
+              await callEndpoint(mediaEndpoints.uploadVideo, upload)
+            ).id;
+            await save.mutateAsync({ body: { video: videoIdsByUri.current[uri] } });
           }}
         />
       );
