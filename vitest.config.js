@@ -22,7 +22,10 @@ export default defineConfig({
         },
       },
       // These need `npm run build`, Kannel and SeaweedFS.
-      { extends: true, test: { name: 'production', include: ['test/production/*.test.ts'] } },
+      {
+        extends: true,
+        test: { name: 'production', include: ['test/production/*.test.ts'], testTimeout: 300_000 },
+      },
     ],
   },
 });

@@ -1,11 +1,18 @@
+import { randomInt } from 'node:crypto';
+
 import type { Role } from '@qamariya/contracts/http';
 import { buildPinPreimage } from '@qamariya/contracts/identity';
 import { mediaEndpoints } from '@qamariya/contracts/media';
 import { CURRENCIES, type Currency } from '@qamariya/contracts/money';
 import { kycQueue, verificationEndpoints } from '@qamariya/contracts/verification';
-import { createSession, findUserByPhone, type UserRow } from '@qamariya/server/modules/identity';
+import {
+  createSession,
+  findUserByPhone,
+  hashPin,
+  type UserRow,
+} from '@qamariya/server/modules/identity';
 import { createOperator, openAccount } from '@qamariya/server/modules/registration';
-import { generateCode, hashSha256, runTransaction } from '@qamariya/server/platform';
+import { hashSha256, runTransaction } from '@qamariya/server/platform';
 
 import { type CallEndpoint, createApiClient } from './api-client';
 import type { DevServer } from './dev-server';
@@ -41,6 +48,8 @@ export function computePinDigest(pin: string): string {
 }
 
 const pinDigest = computePinDigest(TEST_PIN);
+/** Computed once, because argon2id is slow and every development server has the same pepper. */
+let testPinHash: Promise<string> | undefined;
 const operatorsByServer = new WeakMap<
   DevServer['context'],
   Partial<Record<OperatorName, Promise<UserRow>>>
@@ -70,10 +79,20 @@ async function openSession(
   };
 }
 
+/** The random start keeps a restarted development server clear of the numbers that it has used. */
+let lastPhoneSuffix = randomInt(1_000_000, 9_000_000);
+
+/** The numbers are consecutive, because independent random ones occasionally collide. */
+function generatePhone(): string {
+  lastPhoneSuffix += 1;
+  return `+96773${lastPhoneSuffix}`;
+}
+
 async function registerAccount(server: DevServer, options: AccountOptions): Promise<DevAccount> {
-  const { phone = `+96773${generateCode(7)}`, fullName = 'Salem Nasser Ahmed' } = options;
+  const { phone = generatePhone(), fullName = 'Salem Nasser Ahmed' } = options;
+  const pinHash = await (testPinHash ??= hashPin(server.context, pinDigest));
   const user = await runTransaction(server.context, (tx) =>
-    openAccount(tx, { phone, pinDigest, lang: 'ar' })
+    openAccount(tx, { phone, pinHash, lang: 'ar' })
   );
   const account = await openSession(server, user);
   const idPhoto = await account.call(mediaEndpoints.uploadDocument, {

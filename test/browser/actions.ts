@@ -1,9 +1,12 @@
-import { expect } from '@playwright/test';
+import { expect as baseExpect } from '@playwright/test';
 import QRCode from 'qrcode';
 import sharp from 'sharp';
 
 import { TEST_PIN } from '../../dev/server/test-accounts';
 import { readSignInCode } from '../harness/sms';
+
+// The production tests use these actions outside Playwright's runner and its configuration.
+const expect = baseExpect.configure({ timeout: 15_000 });
 
 /** Finds a button by its exact name, or by a pattern. */
 export function getButton(scope, name) {

@@ -32,7 +32,7 @@ function listPendingRows(devServer) {
 
 /** Lets the re-checks and polls run against a biller and a partner that answer again. */
 export async function settlePendingRows(devServer) {
-  // The job queue would release a killed server's jobs only after four hours of real time.
+  // A killed server's jobs would be released only after 15 minutes of real time.
   await selectRows(
     devServer,
     'select graphile_worker.force_unlock_workers(array(select distinct locked_by from graphile_worker.jobs))'

@@ -19,6 +19,7 @@ import { createProduct } from '../harness/catalog';
 
 /** Longer than an ad must be on screen to count as an impression. */
 const VIEW_DURATION_MS = 2500;
+const FLUSH_INTERVAL_MS = 30_000;
 
 function createAdvertiser(server) {
   return createAccount(server, { roles: ['advertiser'], balances: { YER: 50_000 } });
@@ -95,10 +96,16 @@ test('only the slide that was on screen is counted, without refetching Home', as
     beforeLoad: (newPage) => newPage.clock.install(),
   });
   await expect(getButton(page, /Harazi coffee/)).toBeVisible();
-  await page.waitForTimeout(VIEW_DURATION_MS);
 
   const requestPaths = recordRequestPaths(page);
-  await Promise.all([page.waitForResponse('**/ads/reports'), page.clock.fastForward(30_000)]);
+  // Each timer up to the impression starts only after a render, so one jump may not be enough.
+  const reportRequest = expect
+    .poll(async () => {
+      await page.clock.fastForward(FLUSH_INTERVAL_MS);
+      return requestPaths;
+    })
+    .toContain('/ads/reports');
+  await Promise.all([page.waitForResponse('**/ads/reports'), reportRequest]);
   const counts = await Promise.all(
     ads.map(async (ad) => (await getAd(advertiser, ad)).impressions)
   );

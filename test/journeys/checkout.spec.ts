@@ -57,6 +57,8 @@ test('a visitor’s cart is kept through sign-in, and the hand-over code is read
   await addAddress(page);
   await payFromWallet(page);
   await pressButton(page, 'Track order');
+  // The URL changes after the screen does, and the reload below opens the URL.
+  await expect(page).toHaveURL(/\/orders\//);
   expect(await getBalance(buyer)).toBe(80_000);
 
   await expect

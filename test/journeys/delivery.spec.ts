@@ -183,10 +183,16 @@ test('an offline courier keeps working, and each report is sent once after a res
   const page = await openApp({ account: courier, path: '/courier' });
   await expect(getText(page, 'Next jobs')).toBeVisible();
 
-  await disconnectApi(page);
-  // The first report reaches the server, but its reply is lost.
-  await page.route('**/attempts', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await recordAttempt(page, 'No answer on the phone');
+  // The connection drops once the first report is sent: it reaches the server, but its reply is lost.
+  await page.route('**/attempts', async (route) => {
+    await disconnectApi(page);
+    await route.fetch();
+    await route.abort();
+  });
+  await Promise.all([
+    page.waitForEvent('requestfailed', (request) => request.url().endsWith('/attempts')),
+    recordAttempt(page, 'No answer on the phone'),
+  ]);
   await pickUpAndDeliver(page);
   await pickUpAndDeliver(page);
   await expect(getText(page, '5 updates are saved on this phone')).toBeVisible();

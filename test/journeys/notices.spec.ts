@@ -40,7 +40,10 @@ test('the bell leads to a notice, its subject and the preferences', async ({ ope
   await expect(getButton(page, 'Notifications')).toBeVisible();
 });
 
-test('the notifier raises a remittance’s new status while the app is open', async ({ openApp }) => {
+test('the notifier raises a remittance’s new status while the app is open', async ({
+  server,
+  openApp,
+}) => {
   const { id, trackingCode } = await sender.call(remittanceEndpoints.create, {
     body: {
       channel: 'own',
@@ -53,7 +56,15 @@ test('the notifier raises a remittance’s new status while the app is open', as
       pinDigest: sender.pinDigest,
     },
   });
-  const page = await openApp({ account: sender });
+  // The notifier raises only what changes after its first poll.
+  let firstPoll;
+  const page = await openApp({
+    account: sender,
+    beforeLoad(newPage) {
+      firstPoll = newPage.waitForResponse(`${server.url}/notices`);
+    },
+  });
+  await firstPoll;
   await expect(getText(page, 'In progress')).toBeVisible();
   await reader.call(remittanceEndpoints.receive, {
     body: { trackingCode, senderName: sender.fullName },

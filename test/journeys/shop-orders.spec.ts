@@ -83,9 +83,10 @@ for (const [language, languageName] of Object.entries({ en: 'English', ar: 'Arab
       .getByRole('radio', { name: selectText('Preparing · 1', 'قيد التجهيز · 1') })
       .click();
     await pressButton(traderPage, selectText('Mark ready', 'جاهز للتوصيل'));
+    // The buyer's toast lasts three seconds, so it is awaited before the trader's refetch.
+    await getText(buyerPage, selectText('ready for the courier', 'ينتظر المندوب')).waitFor();
     await expect(getText(traderPage, selectText('Ready · 1', 'جاهزة · 1'))).toBeVisible();
 
-    await getText(buyerPage, selectText('ready for the courier', 'ينتظر المندوب')).waitFor();
     await pressButton(buyerPage, selectText('My orders', 'طلباتي'));
     await pressButton(buyerPage, /13,000/);
     await expect(

@@ -62,7 +62,8 @@ export async function startKannel(directory) {
   const readStatus = async () =>
     (await fetch(`http://127.0.0.1:${adminPort}/status.txt?password=admin`)).text();
   const bearerbox = startProcess('/usr/sbin/bearerbox', [configPath]);
-  await waitUntil('bearerbox', readStatus);
+  // The admin port opens before the others, and a client exits if its own port is still closed.
+  await waitUntil('bearerbox', async () => (await readStatus()).includes(`FAKE:${smscPort}`));
   const smsbox = startProcess('/usr/sbin/smsbox', [configPath]);
   const smsCentre = startProcess(FAKE_SMSC, [
     '-H',

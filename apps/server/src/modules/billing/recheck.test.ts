@@ -1,6 +1,6 @@
 import { billEndpoints, pendingBillsQueue } from '@qamariya/contracts/billing';
 import { eq, sum } from 'drizzle-orm';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { createLogger } from '#platform';
 import { ledgerEntries } from '#schema/ledger';
@@ -20,6 +20,9 @@ import { recheckSweep } from './recheck';
 
 const server = setUpTestServer({ logger: createLogger('error') });
 let payer;
+
+// A test's own sweep skips a payment that the periodic sweep has claimed but not yet checked.
+beforeAll(() => server.stopBackgroundWork());
 
 beforeEach(async () => {
   payer = await createAccount(server, { balances: { YER: 10_000 } });

@@ -151,12 +151,15 @@ async function countBlockedQueries() {
 /** Holds the remittance's row lock until every call waits for it, in the order given. */
 async function raceForRemittance(startCalls) {
   const calls = [];
+  let outcomes;
   await runTransaction(server.context, async (tx) => {
     await tx.execute(`select from remittances where id = '${remittance.id}' for no key update`);
     for (const startCall of startCalls) {
       calls.push(startCall());
       await expect.poll(countBlockedQueries, { timeout: 10_000 }).toBe(calls.length);
     }
+    // A call can be refused before the reply to COMMIT arrives, so its handler is attached here.
+    outcomes = countOutcomes(calls);
   });
-  return countOutcomes(calls);
+  return outcomes;
 }

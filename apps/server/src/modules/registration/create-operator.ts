@@ -1,4 +1,10 @@
-import { findUserByPhone, grantRole, updateIdentity, type UserRow } from '#modules/identity';
+import {
+  findUserByPhone,
+  grantRole,
+  hashPin,
+  updateIdentity,
+  type UserRow,
+} from '#modules/identity';
 import { type Context, runTransaction } from '#platform';
 
 import { openAccount } from './sign-in-or-register';
@@ -12,7 +18,8 @@ export function createOperator(
     if (await findUserByPhone(tx, phone)) {
       throw new Error('This phone already has an account. Grant it the role in the back office.');
     }
-    const user = await openAccount(tx, { phone, pinDigest, lang: 'ar' });
+    const pinHash = await hashPin(context, pinDigest);
+    const user = await openAccount(tx, { phone, pinHash, lang: 'ar' });
     grantRole(tx, user.id, 'operator');
     return updateIdentity(tx, user.id, { fullName, kycStatus: 'verified' });
   });

@@ -22,9 +22,9 @@ type SignedIn = RouteReply<typeof identityEndpoints.verify>;
 /** Creates a user with empty wallets. */
 export async function openAccount(
   tx: Transaction,
-  { phone, pinDigest, lang }: { phone: string; pinDigest: string; lang: Language }
+  fields: { phone: string; pinHash: string; lang: Language }
 ): Promise<UserRow> {
-  const user = await createUser(tx, { phone, lang, pinHash: await hashPin(tx.context, pinDigest) });
+  const user = await createUser(tx, fields);
   openWallets(tx, user.id);
   return user;
 }
@@ -45,7 +45,11 @@ export function signInOrRegister({
 
     const { id } =
       existingUser ??
-      (await openAccount(tx, { phone: body.phone, pinDigest: body.pinDigest, lang: language }));
+      (await openAccount(tx, {
+        phone: body.phone,
+        pinHash: await hashPin(context, body.pinDigest),
+        lang: language,
+      }));
     const user = await updatePreferences(tx, id, { noticeVersion: body.noticeVersion });
     consumeSignInCode(tx, body.phone);
     return { user, token: createSession(tx, id, body.pinDigest, body.device) };
