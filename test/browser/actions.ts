@@ -53,7 +53,7 @@ export async function chooseNewPin(page, pin) {
 export async function requestSignInCode(page, server, phone) {
   await getField(page, 'Phone number').fill(phone.replace('+967', ''));
   await pressButton(page, 'Send code');
-  await expect(getField(page, 'Verification code').first()).toBeFocused();
+  await expect(getField(page, 'Verification code')).toBeFocused();
   return readSignInCode(server, phone);
 }
 

@@ -50,7 +50,7 @@ test('a visitor’s cart is kept through sign-in, and the hand-over code is read
   await startCheckout(page, { qty: 2 });
   await getField(page, 'Phone number').fill(buyer.phone);
   await pressButton(page, 'Send code');
-  await expect(getField(page, 'Verification code').first()).toBeFocused();
+  await expect(getField(page, 'Verification code')).toBeFocused();
   await page.keyboard.insertText(await readSignInCode(server, buyer.phone));
   await enterPin(page);
 

@@ -109,7 +109,8 @@ test('a wallet order is assigned, scanned, delivered with its code and rated', a
   const [code] = /\d{4}/.exec(
     await buyerPage.getByRole('group', { name: 'Hand-over code' }).innerText()
   );
-  await getField(courierPage, 'رمز التسليم').first().fill(code);
+  await expect(getField(courierPage, 'رمز التسليم')).toBeFocused();
+  await courierPage.keyboard.type(code);
   await pressButton(getSheet(courierPage), 'تأكيد التسليم');
   await expect(getText(courierPage, 'لا توجد مهام حالياً')).toBeVisible();
 

@@ -78,7 +78,7 @@ test('going back to check the number keeps the code that was sent', async ({ ser
   const code = await requestSignInCode(page, server, '+967771234567');
   await pressButton(page, 'Back');
   await pressButton(page, 'Send code');
-  await getField(page, 'Verification code').first().fill(code);
+  await getField(page, 'Verification code').fill(code);
 
   await expect(getText(page, 'Choose a PIN')).toBeVisible();
 });

@@ -32,7 +32,7 @@ async function submitPhoneAndCode(page, phone) {
   await getField(page, 'Phone number').fill(phone);
   await pressButton(page, 'Send code');
   const [code] = /\d{6}/.exec(await waitForSms(phone));
-  await getField(page, 'Verification code').first().fill(code);
+  await getField(page, 'Verification code').fill(code);
 }
 
 async function fillFields(page, valuesByLabel) {

@@ -1,4 +1,5 @@
 import { productEndpoints } from '@qamariya/contracts/catalog';
+import { jobEndpoints } from '@qamariya/contracts/delivery';
 import { mediaEndpoints } from '@qamariya/contracts/media';
 import { orderEndpoints } from '@qamariya/contracts/orders';
 import { refundEndpoints, refundQueue } from '@qamariya/contracts/refunds';
@@ -118,6 +119,18 @@ defineScreen('order-delivered', {
 defineScreen('refund-request', {
   as: 'regular',
   path: async (sample) => `/refunds/new?orderId=${(await createDeliveredOrder(sample)).id}`,
+});
+defineScreen('refund-request-short-cash', {
+  as: 'regular',
+  async path({ server, people: { regular: buyer, trader, courier } }) {
+    const sample = { ageHours: 3, status: 'picked_up', payMethod: 'cod', quantities: { 3: 1 } };
+    const { id } = await createSampleOrder(server, { ...sample, buyer, trader, courier });
+    await courier.call(jobEndpoints.reportCashDelivery, {
+      params: { id },
+      body: { codCollected: 2000 },
+    });
+    return `/refunds/new?orderId=${id}`;
+  },
 });
 defineScreen('shop-dashboard-debt', {
   as: 'trader',

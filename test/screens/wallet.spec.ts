@@ -10,7 +10,7 @@ defineScreen('sign-in-code', {
       selectText('711000001', '711000002')
     );
     await pressButton(page, selectText('Send code', 'أرسل الرمز'));
-    await getField(page, selectText('Verification code', 'رمز التحقق')).first().fill('48');
+    await getField(page, selectText('Verification code', 'رمز التحقق')).fill('48');
   },
 });
 defineScreen('change-pin-unconfirmed', {

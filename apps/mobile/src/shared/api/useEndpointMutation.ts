@@ -1,5 +1,6 @@
 import type { Endpoint, EndpointReply } from '@qamariya/contracts/http';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useNavigationContainerRef } from 'expo-router';
 
 import { callEndpoint, type CallOptions } from './callEndpoint';
 import { refreshQueries } from './queryClient';
@@ -12,17 +13,27 @@ export type EndpointMutation<E extends Endpoint> = UseMutationResult<
 
 interface MutationCallbacks<E extends Endpoint> {
   onSuccess?: (reply: EndpointReply<E>, options: CallOptions<E>) => void;
+  /** Runs after `onSuccess`, unless the user has navigated since the request. Navigate here. */
+  onDone?: (reply: EndpointReply<E>) => void;
   onError?: (error: Error, options: CallOptions<E>) => void;
 }
 
 /** Calls an endpoint that changes data, then marks every query stale so that no list lags behind. */
 export function useEndpointMutation<E extends Endpoint>(
   endpoint: E,
-  { onSuccess, onError }: MutationCallbacks<E> = {}
+  { onSuccess, onDone, onError }: MutationCallbacks<E> = {}
 ): EndpointMutation<E> {
+  const navigation = useNavigationContainerRef();
+  const serializeRoute = (): string => JSON.stringify(navigation.getCurrentRoute());
+
   return useMutation({
     mutationFn: (options: CallOptions<E>) => callEndpoint(endpoint, options),
-    onSuccess,
+    onMutate: serializeRoute,
+    onSuccess(reply, options, initialRoute) {
+      const hasNavigated = serializeRoute() !== initialRoute;
+      onSuccess?.(reply, options);
+      if (!hasNavigated) onDone?.(reply);
+    },
     onError,
     onSettled: () => void refreshQueries(),
   });

@@ -73,8 +73,9 @@ export function CodeInput({ label, length, value, onChange }: CodeInputProps): R
         autoFocus
         keyboardType="number-pad"
         autoComplete="one-time-code"
-        // iOS sends no touch to a fully transparent view, and Safari zooms in on small text.
-        className="absolute inset-0 text-[1px] text-white opacity-[0.02] web:text-[16px]"
+        // iOS sends no touch to a fully transparent view. The text is tiny, so that a tap puts the
+        // caret after it. Safari zooms in on tiny text, so a browser moves it aside instead.
+        className="absolute inset-0 text-[1px] text-white opacity-[0.02] web:-indent-96 web:text-[16px]"
       />
     </DirectionView>
   );

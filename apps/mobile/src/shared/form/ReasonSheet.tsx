@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { SubmitFooter } from '~/shared/query';
-import { Sheet, useCommonMessages } from '~/shared/ui';
+import { Sheet, useCommonMessages, useGuardedClose } from '~/shared/ui';
 
 import { FormTextField } from './FormField';
 import { useZodForm } from './useZodForm';
@@ -33,12 +33,13 @@ export function ReasonSheet({
 }: ReasonSheetProps): ReactNode {
   const common = useCommonMessages();
   const form = useZodForm(formSchema, { reason: '' });
+  const closeSheet = useGuardedClose(form.formState.dirtyFields.reason === true, onClose);
   const submitReason = form.handleSubmit(({ reason }) => onSubmit(reason));
 
   return (
     <Sheet
       title={title}
-      onClose={onClose}
+      onClose={closeSheet}
       footer={
         <SubmitFooter
           label={confirmLabel}

@@ -34,13 +34,12 @@ export function Photo({
   label = '',
   className,
 }: PublicPhotoProps): ReactNode {
-  const url = id && buildEndpointUrl(mediaEndpoints.getPhoto, { id, size });
   return (
     <View className={clsx(FRAME_CLASS, className)}>
-      {url ? (
+      {id ? (
         <RetryingImage
-          key={url}
-          source={url}
+          key={id}
+          source={buildEndpointUrl(mediaEndpoints.getPhoto, { id, size })}
           contentFit={fit}
           accessibilityLabel={label}
           fallback={PLACEHOLDER}

@@ -6,10 +6,11 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { defineMessages } from '~/shared/i18n';
 import { useErrorMessage } from '~/shared/query';
+import { colors } from '~/shared/theme';
 import { FieldFrame, Icon, IconButton, ProgressBar, Text, Touchable } from '~/shared/ui';
 
 import { pickPhotos, takePhoto } from './localPhoto';
@@ -73,13 +74,14 @@ export function PhotoListField({
   });
   const freeCount = maxCount - value.length - uploads.length;
   const picker = useMutation({
-    mutationFn: async () =>
-      addPhotos(await (source === 'camera' ? takePhoto() : pickPhotos(freeCount))),
+    mutationFn: () => (source === 'camera' ? takePhoto() : pickPhotos(freeCount)),
+    onSuccess: (photos) => void addPhotos(photos),
   });
   const uploadError = useErrorMessage(uploads.find((upload) => upload.error)?.error);
   const UploadedPhoto = visibility === 'public' ? Photo : PrivatePhoto;
 
-  const isPending = uploads.length > 0;
+  const isPreparing = picker.isPending;
+  const isPending = isPreparing || uploads.length > 0;
   useEffect(() => {
     onPendingChange?.(isPending);
   }, [onPendingChange, isPending]);
@@ -141,9 +143,14 @@ export function PhotoListField({
         ))}
         {freeCount > 0 && (
           <Touchable
+            disabled={isPreparing}
             onPress={picker.mutate}
             className={clsx(TILE_CLASS_NAME, 'items-center justify-center gap-1 bg-brand-50')}>
-            <Icon icon={ImagePlus} tone="brand" />
+            {isPreparing ? (
+              <ActivityIndicator aria-hidden color={colors.brand[600]} />
+            ) : (
+              <Icon icon={ImagePlus} tone="brand" />
+            )}
             <Text variant="caption" weight="semibold" tone="brand" align="center">
               {t('add')}
             </Text>

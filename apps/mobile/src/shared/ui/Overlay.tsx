@@ -20,7 +20,8 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   const direction = useIsRtl() ? 'rtl' : 'ltr';
   const isSystemScreenOpen = useIsSystemScreenOpen();
   useEffect(() => {
-    Keyboard.dismiss();
+    // In a browser the modal moves the focus itself, and this would undo a field's `autoFocus`.
+    if (Platform.OS !== 'web') Keyboard.dismiss();
   }, []);
 
   // iOS cannot present a second Modal beside an open one, as the PIN sheet needs to.

@@ -37,4 +37,4 @@ export { Timeline, type TimelineStep } from './Timeline';
 export { showToast, ToastHost } from './toast';
 export { Touchable } from './Touchable';
 export { useLeaveGuard, useUnsavedInput } from './unsavedInput';
-export { useDiscardConfirmation } from './useDiscardConfirmation';
+export { useGuardedClose } from './useDiscardConfirmation';

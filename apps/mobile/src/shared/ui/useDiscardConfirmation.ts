@@ -12,3 +12,11 @@ export function useDiscardConfirmation(): () => Promise<boolean> {
       destructive: true,
     });
 }
+
+/** Returns a sheet's close handler, which asks first while `hasUnsavedInput`. */
+export function useGuardedClose(hasUnsavedInput: boolean, onClose: () => void): () => void {
+  const confirmDiscard = useDiscardConfirmation();
+  return async () => {
+    if (!hasUnsavedInput || (await confirmDiscard())) onClose();
+  };
+}

@@ -41,12 +41,16 @@ describe('GET /admin/customers', () => {
     });
   });
 
-  it.each(['فاطمه احمد', 'احمد عبدالله', '٧١١ ٢٣٤ ٥٦٧', '+967711234567', '0711234567'])(
-    'finds a customer by "%s"',
-    async (q) => {
-      expect(await searchCustomers({ q })).toMatchObject([{ id: expectedCustomer.id }]);
-    }
-  );
+  it.each([
+    'فاطمه احمد',
+    'فاطمة عبدالله',
+    'احمد عبدالله',
+    '٧١١ ٢٣٤ ٥٦٧',
+    '+967711234567',
+    '0711234567',
+  ])('finds a customer by "%s"', async (q) => {
+    expect(await searchCustomers({ q })).toMatchObject([{ id: expectedCustomer.id }]);
+  });
 
   it('finds both parties of a remittance by its tracking code as typed', async () => {
     const { trackingCode } = await customer.call(remittanceEndpoints.create, {

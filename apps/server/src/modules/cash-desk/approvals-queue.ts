@@ -21,7 +21,13 @@ import { users } from '#schema/identity';
 
 import { creditDeposit } from './deposits';
 import { describeRejectedDeposit } from './notice-texts';
-import { applyAction, lockOperation, notifyCustomer, type TillOperation } from './operation-rows';
+import {
+  applyAction,
+  assertWalletNotFrozen,
+  lockOperation,
+  notifyCustomer,
+  type TillOperation,
+} from './operation-rows';
 import { getTellerReceipt, type OperationReply } from './receipts';
 import { reverseDeposit } from './reversals';
 
@@ -81,8 +87,12 @@ export const approvalsQueue: Queue = createQueue(cashApprovalsQueue, {
 
     if (decision.status === 'approved') {
       applyAction(tx, operation, { action: 'approve', actor: 'operator' }, { deciderId });
-      if (depositId === null) creditDeposit(tx, operation);
-      else await reverseDeposit(tx, depositId, operation);
+      if (depositId === null) {
+        await assertWalletNotFrozen(tx, operation);
+        creditDeposit(tx, operation);
+      } else {
+        await reverseDeposit(tx, depositId, operation);
+      }
     } else {
       const changes = { deciderId, rejectionReason: decision.reason };
       applyAction(tx, operation, { action: 'reject', actor: 'operator' }, changes);

@@ -129,6 +129,13 @@ describe('a deposit above the threshold', () => {
     expect(await getBalance(customer)).toBe(THRESHOLD + 1);
   });
 
+  it('cannot be approved once the wallet is frozen', async () => {
+    await runTransaction(server.context, (tx) =>
+      setWalletsFrozen(tx, { userId: customer.id, frozen: true })
+    );
+    await expect(approveCase(deposit)).rejects.toMatchObject({ code: 'customer_frozen' });
+  });
+
   it('cannot be approved by its teller', async () => {
     await expect(approveCase(deposit, teller)).rejects.toMatchObject({ code: 'own_case' });
   });

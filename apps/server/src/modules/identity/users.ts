@@ -172,8 +172,8 @@ export function buildUserSearch(searchText: string | undefined): SQL | undefined
   }
 
   // Punctuation folds to an empty string, which every name contains.
-  const foldedName = foldName(searchText);
-  return foldedName === '' ? sql`false` : like(users.foldedName, `%${foldedName}%`);
+  const words = searchText.split(/\s+/).map(foldName).filter(Boolean);
+  return words.length === 0 ? sql`false` : like(users.foldedName, `%${words.join('%')}%`);
 }
 
 /** Builds the same search on a column of user ids. Unlike a join, it can use an index inside an OR. */

@@ -14,7 +14,6 @@ import { getUser } from '#modules/identity';
 import { getActivePartner, type PartnerRow } from '#modules/partners';
 import {
   findInboundRemittances,
-  findRecordedVersion,
   hasSameDetails,
   type InboundDetails,
   recordInboundRemittance,
@@ -34,12 +33,14 @@ function planImport(
     language,
   }: { recorded: RemittanceRow[]; operatorPhone: string; language: Language }
 ): { plannedRows: PlannedRow[]; conflicts: SheetRowError[] } {
-  const detailsByReference = new Map<string, InboundDetails>();
+  const detailsByReference = new Map<string | null, InboundDetails>(
+    recorded.toReversed().map((row) => [row.partnerReference, row])
+  );
   const plannedRows: PlannedRow[] = [];
   const conflicts: SheetRowError[] = [];
 
   for (const { line, value } of rows) {
-    const known = detailsByReference.get(value.reference) ?? findRecordedVersion(recorded, value);
+    const known = detailsByReference.get(value.reference);
     if (known && hasSameDetails(known, value)) {
       plannedRows.push({ line, value, outcome: 'skip' });
     } else if (known) {

@@ -53,7 +53,7 @@ export function createInbound({
     if (operator.phone === body.receiverPhone) throw queueRefusals.ownCase();
 
     const { remittance, isNew } = await recordInboundRemittance(tx, body.partnerId, body, {
-      restoresReturned: true,
+      replacesReturned: true,
     });
     if (remittance.status === 'cancelled') throw remittanceRefusals.alreadyCancelled();
     if (isNew) {

@@ -1,4 +1,5 @@
 import { partnerRemittanceQueue } from '@qamariya/contracts/partner-network';
+import { deletionEndpoints } from '@qamariya/contracts/privacy';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createLogger } from '#platform';
@@ -176,6 +177,11 @@ describe('a failure reported after a payout', () => {
       status: 'pending',
       details: { status: 'paid', disputeStatus: 'open' },
     });
+  });
+
+  it('keeps the account of the sender from closing', async () => {
+    const { blockers } = await sender.call(deletionEndpoints.getStatus);
+    expect(blockers).toContainEqual(expect.objectContaining({ code: 'open_remittance' }));
   });
 
   it('reverses the payout and refunds the sender when accepted', async () => {

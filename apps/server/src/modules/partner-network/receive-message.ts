@@ -5,10 +5,10 @@ import { and, eq } from 'drizzle-orm';
 import { getPartner, verifyPartnerSignature } from '#modules/partners';
 import {
   applyPartnerReport,
+  cancelInboundRemittance,
   findInboundRemittances,
   lockRemittance,
   recordInboundRemittance,
-  refundRemittance,
   remittanceFilters,
   type RemittanceRow,
 } from '#modules/remittances';
@@ -24,17 +24,6 @@ import { partnerMessages } from '#schema/partner-network';
 import { remittances } from '#schema/remittances';
 
 type MessageReply = RouteReply<typeof partnerMessageEndpoint>;
-
-async function cancelInbound(
-  tx: Transaction,
-  partnerId: string,
-  reference: string
-): Promise<RemittanceRow> {
-  const { id } = requireRow(await findInboundRemittances(tx, partnerId, [reference]));
-  const remittance = await lockRemittance(tx, id);
-  if (remittance.status !== 'available') return remittance;
-  return refundRemittance(tx, remittance, { action: 'cancel', actor: 'partner' });
-}
 
 /** Every look-up is scoped to `partnerId`, so a partner reaches only its own remittances. */
 async function processMessage(
@@ -52,7 +41,7 @@ async function processMessage(
     case 'inbound.status':
       return requireRow(await findInboundRemittances(tx, partnerId, [message.reference]));
     case 'inbound.cancel':
-      return cancelInbound(tx, partnerId, message.reference);
+      return cancelInboundRemittance(tx, partnerId, message.reference);
   }
 }
 

@@ -2,7 +2,7 @@ import type { LocalizedText } from '@qamariya/contracts/language';
 import { addMilliseconds, MINUTE_MS } from '@qamariya/contracts/time';
 import { and, eq, lte } from 'drizzle-orm';
 
-import { lockUser } from '#modules/identity';
+import { getUser, lockUser } from '#modules/identity';
 import { appendReason, sendNotice } from '#modules/notices';
 import { assertCanDecide, type Decision } from '#modules/queues';
 import { processDueRows, type Sweep, type Transaction } from '#platform';
@@ -28,8 +28,12 @@ async function attemptDeletion(
   policies: Policies,
   request: RequestRow
 ): Promise<boolean> {
-  const user = await lockUser(tx, request.userId);
-  if (await closeAccountUnlessBlocked(tx, policies, user)) {
+  // A recovery closes an unfinished registration whose number it takes.
+  const isClosed = (await getUser(tx, request.userId)).phone === '';
+  if (
+    isClosed ||
+    (await closeAccountUnlessBlocked(tx, policies, await lockUser(tx, request.userId)))
+  ) {
     await applyTransition(tx, request, { action: 'complete', actor: 'system' });
     return true;
   }

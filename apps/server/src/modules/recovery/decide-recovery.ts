@@ -16,6 +16,7 @@ import { type Executor, requireRow, type Transaction } from '#platform';
 import { recoveries } from '#schema/recovery';
 
 import { closePendingRecoveries, REPLACED_REASON } from './pending-recoveries';
+import { eraseRecoveries } from './personal-data';
 
 export type RecoveryRow = typeof recoveries.$inferSelect;
 
@@ -44,6 +45,7 @@ async function claimPhone(tx: Transaction, user: LockedUser, newPhone: string): 
     // An attempt to sign in with the new number leaves an account without a name or money.
     const { fullName } = await lockUser(tx, phoneOwner.id);
     if (fullName !== '') throw recoveryRefusals.phoneTaken();
+    await eraseRecoveries(tx, phoneOwner);
     await eraseProfile(tx, phoneOwner);
   }
   redirectRemittances(tx, { formerPhone: user.phone, newPhone });

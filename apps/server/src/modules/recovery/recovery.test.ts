@@ -1,4 +1,5 @@
 import { identityEndpoints } from '@qamariya/contracts/identity';
+import { deletionEndpoints, deletionQueue } from '@qamariya/contracts/privacy';
 import { recoveryEndpoints, recoveryQueue } from '@qamariya/contracts/recovery';
 import { beforeEach, describe, expect, it } from 'vitest';
 
@@ -194,11 +195,31 @@ describe('a remittance that waited for the lost number', () => {
   });
 });
 
-it('moves an account to a number that was only used for an unfinished registration', async () => {
-  await signIn(server, { phone: newPhone, pinDigest: newPinDigest });
-  await advanceClock(server, 60);
-  await submitRecovery(server, { phone: newPhone, newPin, lostAccount });
-  await decideCase(recoveryQueue.approve);
+describe('a new number with an unfinished registration', () => {
+  let unfinishedAccount;
 
-  expect(await findAccount(server, newPhone)).toMatchObject({ id: account.id });
+  beforeEach(async () => {
+    unfinishedAccount = await signIn(server, { phone: newPhone, pinDigest: newPinDigest });
+    await advanceClock(server, 60);
+  });
+
+  async function recoverAccount() {
+    await submitRecovery(server, { phone: newPhone, newPin, lostAccount });
+    await decideCase(recoveryQueue.approve);
+  }
+
+  it('is taken by the recovered account', async () => {
+    await recoverAccount();
+    expect(await findAccount(server, newPhone)).toMatchObject({ id: account.id });
+  });
+
+  it('leaves a deletion request that an operator can complete', async () => {
+    const params = await unfinishedAccount.call(deletionEndpoints.create, {
+      body: { pinDigest: newPinDigest },
+    });
+    await recoverAccount();
+    expect(await operator.call(deletionQueue.approve, { params })).toMatchObject({
+      status: 'approved',
+    });
+  });
 });

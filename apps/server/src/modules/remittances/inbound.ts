@@ -7,12 +7,18 @@ import { and, desc, eq, inArray } from 'drizzle-orm';
 import { findUserByPhone } from '#modules/identity';
 import { postEntries } from '#modules/ledger';
 import { getActivePartner } from '#modules/partners';
-import { type Executor, type Transaction, TransactionRestart } from '#platform';
+import { type Executor, requireRow, type Transaction, TransactionRestart } from '#platform';
 import { remittances } from '#schema/remittances';
 
 import { remittanceFilters } from './filters';
 import { announceRemittance } from './notifications';
-import { buildRemittance, type RemittanceRow } from './remittance-rows';
+import { refundRemittance } from './refund-remittance';
+import {
+  buildRemittance,
+  lockRemittance,
+  type RemittanceRow,
+  updateRemittance,
+} from './remittance-rows';
 
 export type InboundDetails = Omit<InboundFields, 'reference'>;
 
@@ -53,34 +59,18 @@ export function hasSameDetails(
 }
 
 /**
- * Returns the row of `recorded` that `fields` repeats or conflicts with. A remittance that an
- * operator returned conflicts with nothing, so that its reference can be used for a correction.
- */
-export function findRecordedVersion(
-  recorded: readonly RemittanceRow[],
-  fields: InboundFields
-): RemittanceRow | undefined {
-  return recorded.find(
-    (row) =>
-      row.partnerReference === fields.reference &&
-      (row.refundedBy !== 'operator' || hasSameDetails(row, fields))
-  );
-}
-
-/**
  * Records a remittance that a partner sent, once for each of its references. With
- * `restoresReturned`, one that an operator returned is recorded again.
+ * `replacesReturned`, the reference of one that an operator returned can be used again.
  */
 export async function recordInboundRemittance(
   tx: Transaction,
   partnerId: string,
   fields: InboundFields,
-  { restoresReturned = false }: { restoresReturned?: boolean } = {}
+  { replacesReturned = false }: { replacesReturned?: boolean } = {}
 ): Promise<{ remittance: RemittanceRow; isNew: boolean }> {
-  const rows = await findInboundRemittances(tx, partnerId, [fields.reference]);
-  const recorded = findRecordedVersion(rows, fields);
-  const isRestored = restoresReturned && recorded?.refundedBy === 'operator';
-  if (recorded && !isRestored) {
+  const [recorded] = await findInboundRemittances(tx, partnerId, [fields.reference]);
+  const isReplaced = replacesReturned && recorded?.refundedBy === 'operator';
+  if (recorded && !isReplaced) {
     if (!hasSameDetails(recorded, fields)) throw partnerRefusals.referenceConflict();
     return { remittance: recorded, isNew: false };
   }
@@ -116,4 +106,19 @@ export async function recordInboundRemittance(
   });
   announceRemittance(tx, remittance, await findUserByPhone(tx, receiverPhone));
   return { remittance, isNew: true };
+}
+
+/** Applies a partner's cancellation, unless the remittance is paid. */
+export async function cancelInboundRemittance(
+  tx: Transaction,
+  partnerId: string,
+  reference: string
+): Promise<RemittanceRow> {
+  const { id } = requireRow(await findInboundRemittances(tx, partnerId, [reference]));
+  const remittance = await lockRemittance(tx, id);
+  if (remittance.status === 'paid') return remittance;
+  // After an operator's return, this keeps the reference from being used again.
+  if (remittance.status === 'cancelled')
+    return updateRemittance(tx, remittance, { refundedBy: 'partner' });
+  return refundRemittance(tx, remittance, { action: 'cancel', actor: 'partner' });
 }

@@ -10,8 +10,8 @@ import { unclaimedSweep } from './unclaimed';
 export { findPayableRemittance, payRemittanceInCash } from './cash-payout';
 export { remittanceFilters } from './filters';
 export {
+  cancelInboundRemittance,
   findInboundRemittances,
-  findRecordedVersion,
   hasSameDetails,
   type InboundDetails,
   recordInboundRemittance,

@@ -1,6 +1,7 @@
-import { and, eq, not, or, type SQL } from 'drizzle-orm';
+import type { LocalizedText } from '@qamariya/contracts/language';
+import { and, eq, not, or, type SQL, sql } from 'drizzle-orm';
 
-import type { ClosureBlocker, Executor, PersonalDataPolicy } from '#platform';
+import type { Executor, PersonalDataPolicy } from '#platform';
 import { getCreationKey, streamRows } from '#platform';
 import { buildActivityStatus, remittances } from '#schema/remittances';
 
@@ -11,19 +12,22 @@ import type { RemittanceRow } from './remittance-rows';
 
 const MAX_LISTED_BLOCKERS = 20;
 
-function describeBlocker(remittance: RemittanceRow, userId: string): ClosureBlocker {
+function describeBlocker(remittance: RemittanceRow, userId: string): LocalizedText {
   const amount = describeAmount(remittance);
-  const text =
-    remittance.senderId === userId
-      ? {
-          en: `Your remittance of ${amount.en} is not collected yet. Wait for it or cancel it`,
-          ar: `حوالتك بمبلغ ${amount.ar} لم تُستلم بعد. انتظر استلامها أو ألغِها`,
-        }
-      : {
-          en: `Collect the remittance of ${amount.en} that was sent to you`,
-          ar: `استلم الحوالة المرسلة إليك بمبلغ ${amount.ar}`,
-        };
-  return { code: 'open_remittance', text, path: `/remittances/${remittance.id}` };
+  if (remittance.disputeStatus === 'open')
+    return {
+      en: `Our staff are still reviewing your remittance of ${amount.en}`,
+      ar: `ما زال موظفونا يراجعون حوالتك بمبلغ ${amount.ar}`,
+    };
+  return remittance.senderId === userId
+    ? {
+        en: `Your remittance of ${amount.en} is not collected yet. Wait for it or cancel it`,
+        ar: `حوالتك بمبلغ ${amount.ar} لم تُستلم بعد. انتظر استلامها أو ألغِها`,
+      }
+    : {
+        en: `Collect the remittance of ${amount.en} that was sent to you`,
+        ar: `استلم الحوالة المرسلة إليك بمبلغ ${amount.ar}`,
+      };
 }
 
 function isReceivedBy(user: { id: string; phone: string }): SQL | undefined {
@@ -59,9 +63,14 @@ export const personalData: PersonalDataPolicy = {
   exportData: (executor, user) => Promise.resolve(streamRemittances(executor, user)),
 
   async listClosureBlockers(tx, user) {
-    const { senderId, receiverPhone, status } = remittances;
+    const { senderId, receiverPhone, status, disputeStatus } = remittances;
     const isOpenForUser = or(
       and(eq(senderId, user.id), eq(buildActivityStatus(status), 'pending')),
+      and(
+        eq(senderId, user.id),
+        remittanceFilters.outbound,
+        sql`${disputeStatus} is not distinct from 'open'`
+      ),
       and(eq(receiverPhone, user.phone), remittanceFilters.open)
     );
     const rows = await tx
@@ -69,7 +78,11 @@ export const personalData: PersonalDataPolicy = {
       .from(remittances)
       .where(isOpenForUser)
       .limit(MAX_LISTED_BLOCKERS);
-    return rows.map((row) => describeBlocker(row, user.id));
+    return rows.map((row) => ({
+      code: 'open_remittance',
+      text: describeBlocker(row, user.id),
+      path: `/remittances/${row.id}`,
+    }));
   },
 
   listSharedRecords: (tx, user) =>

@@ -15,6 +15,7 @@ import { requireRow, type RouteRequest, runTransaction, type Transaction } from 
 import { verificationCases as cases, verificationDrafts as drafts } from '#schema/verification';
 
 import { type CaseRow, findDraft, listCases } from './applications';
+import { deleteUnusedDraft, REGISTRATION_ITEMS } from './drafts';
 
 /** Changes whenever the applicant submits, so that no operator decides on content they did not see. */
 export function getCaseVersion({ submittedAt, createdAt }: CaseRow): string {
@@ -74,7 +75,7 @@ export async function approveCase(tx: Transaction, decision: Decision): Promise<
 export async function rejectCase(tx: Transaction, decision: Decision): Promise<void> {
   const { user } = await closeCase(tx, decision);
   if (user.kycStatus !== 'verified') await updateIdentity(tx, user.id, { kycStatus: 'rejected' });
-  await reopenDraftItems(tx, user.id, ['identity', 'front']);
+  await reopenDraftItems(tx, user.id, REGISTRATION_ITEMS);
   notifyApplicant(
     tx,
     user.id,
@@ -104,6 +105,7 @@ export function requestItem({
       version,
       requestedItem: item,
     });
+    await deleteUnusedDraft(tx, user.id);
     await reopenDraftItems(tx, user.id, [item]);
     notifyApplicant(
       tx,

@@ -35,6 +35,7 @@ type DraftRow = typeof drafts.$inferSelect;
 type InitialValues = Partial<DraftRow> & Pick<DraftRow, 'items' | 'completedItems'>;
 
 const DRAFT_LIFETIME_MS = 14 * DAY_MS;
+export const REGISTRATION_ITEMS: VerificationItem[] = ['identity', 'front'];
 const NO_FILES = { idPhotoRef: null, idBackRef: null, selfieRef: null, videoRef: null };
 
 /** A passport has no back, unless an operator asks for exactly that item. */
@@ -80,7 +81,7 @@ function buildInitialValues(latestCase: CaseRow | undefined): InitialValues {
     ...latestCase,
     spokenDigits,
     items: [...VERIFICATION_ITEMS],
-    completedItems: ['identity', 'front'],
+    completedItems: REGISTRATION_ITEMS,
   };
 }
 
@@ -126,6 +127,13 @@ export async function releaseUnusedFiles(
     tx,
     fileIds.filter((id) => !usedFiles.has(id))
   );
+}
+
+/** Deletes a draft that the user opened and left without adding to the registration. */
+export async function deleteUnusedDraft(tx: Transaction, userId: string): Promise<void> {
+  const draft = await findDraft(tx, userId);
+  if (draft?.completedItems.every((item) => REGISTRATION_ITEMS.includes(item)))
+    await deleteDraft(tx, userId);
 }
 
 export async function deleteDraft(tx: Transaction, userId: string): Promise<void> {

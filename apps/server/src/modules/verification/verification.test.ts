@@ -58,6 +58,12 @@ function requestItem(item) {
 }
 
 describe('drafts', () => {
+  it('asks only for a requested item after a draft was opened and left', async () => {
+    await startDraft();
+    await requestItem('front');
+    expect(await startDraft()).toMatchObject({ items: ['front'] });
+  });
+
   it('does not ask again for what registration provided', async () => {
     expect((await startDraft()).missingItems).toEqual([
       'document',

@@ -9,7 +9,7 @@ import { setEndpointData, useEndpointMutation } from '~/shared/api';
 import { FormField, FormTextField, GovernorateField, PhoneField, useZodForm } from '~/shared/form';
 import { SubmitFooter } from '~/shared/query';
 import { useSessionUser } from '~/shared/session';
-import { Sheet, SwitchRow, useDiscardConfirmation } from '~/shared/ui';
+import { Sheet, SwitchRow, useGuardedClose } from '~/shared/ui';
 
 import { useAddresses } from '../api/useAddresses';
 import { useAddressMessages } from '../model/messages';
@@ -24,7 +24,6 @@ interface AddressSheetProps {
 
 export function AddressSheet({ address, onSaved, onClose }: AddressSheetProps): ReactNode {
   const t = useAddressMessages();
-  const confirmDiscard = useDiscardConfirmation();
   const phone = useSessionUser()?.phone ?? '';
   const governorate = useDestinationStore().chosen;
   const savedAddresses = useAddresses().data?.items ?? [];
@@ -50,14 +49,12 @@ export function AddressSheet({ address, onSaved, onClose }: AddressSheetProps): 
     address ? update.mutate({ params: { id: address.id }, body }) : creation.mutate({ body })
   );
 
-  async function confirmClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
+  const confirmClose = useGuardedClose(isDirty, onClose);
 
   return (
     <Sheet
       title={address ? t('edit') : t('add')}
-      onClose={() => void confirmClose()}
+      onClose={confirmClose}
       footer={
         <SubmitFooter
           label={t('save')}

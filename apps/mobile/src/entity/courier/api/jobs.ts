@@ -32,13 +32,13 @@ export function useCourierProfile(): EndpointQuery<typeof courierEndpoints.getPr
 }
 
 export function useCourierUpdate(
-  onSuccess?: () => void
+  onDone?: () => void
 ): EndpointMutation<typeof courierEndpoints.update> {
   return useEndpointMutation(courierEndpoints.update, {
     onSuccess(profile) {
       setEndpointData(courierEndpoints.getProfile, {}, profile);
-      onSuccess?.();
     },
+    onDone,
   });
 }
 

@@ -3,7 +3,7 @@ import { commonRefusals, type EndpointReply } from '@qamariya/contracts/http';
 import { SECOND_MS } from '@qamariya/contracts/time';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { callEndpoint, hasRefusalCode, isRefusal, refreshQueries, useIsOnline } from '~/shared/api';
 import { useSessionStore, useSessionUser } from '~/shared/session';
@@ -87,12 +87,13 @@ export function useReportSender(): void {
   }, [isOnline, latestKey]);
 }
 
+type ReportMutation = UseMutationResult<void, Error, { job: Job; report: JobReport }>;
+
 /** Saves a report on the device. It needs no connection: `useReportSender` sends it. */
-export function useJobReport(
-  onSaved?: (job: Job) => void
-): UseMutationResult<void, Error, { job: Job; report: JobReport }> {
+export function useJobReport(onSaved?: (job: Job) => void): ReportMutation {
   const userId = useSessionUser()?.id ?? '';
-  return useMutation({
+  const isSaving = useRef(false);
+  const saving: ReportMutation = useMutation({
     async mutationFn({ job, report }) {
       await restoreReports();
       await saveReport({
@@ -107,5 +108,18 @@ export function useJobReport(
       });
     },
     onSuccess: (_result, { job }) => onSaved?.(job),
+    onSettled() {
+      isSaving.current = false;
+    },
   });
+
+  return {
+    ...saving,
+    // On a slow phone, both taps of a double tap arrive before `isPending` disables the button.
+    mutate(...mutateArguments) {
+      if (isSaving.current) return;
+      isSaving.current = true;
+      saving.mutate(...mutateArguments);
+    },
+  };
 }

@@ -90,23 +90,23 @@ export function usePayment<E extends Endpoint>(
     if (reply !== undefined) await completePayment(payment, reply);
   }
 
+  const submission = useMutation({
+    mutationFn: submitPayment,
+    // A refusal may come from a changed fee, price or balance, so the screen's figures are refetched.
+    onError: () => void queryClient.invalidateQueries(),
+    onSettled: () => usePendingPaymentStore.setState({ isSubmitting: false }),
+  });
+
   /** A user has one saved payment, so no other starts until its outcome is known. */
-  async function submitExclusively(request: PaymentRequest<E>): Promise<void> {
+  function startPayment(...mutateArguments: Parameters<Payment<E>['mutate']>): void {
     const { unresolved, isSubmitting } = usePendingPaymentStore.getState();
     if (unresolved) return markUnresolved(unresolved);
     if (isSubmitting) return;
 
     usePendingPaymentStore.setState({ isSubmitting: true });
-    await submitPayment(request).finally(() =>
-      usePendingPaymentStore.setState({ isSubmitting: false })
-    );
+    submission.mutate(...mutateArguments);
   }
 
-  // A refusal may come from a changed fee, price or balance, so the screen's figures are refetched.
-  const { mutate, reset, error, submittedAt } = useMutation({
-    mutationFn: submitExclusively,
-    onError: () => void queryClient.invalidateQueries(),
-  });
   const isPending = usePendingPaymentStore((state) => state.isSubmitting);
-  return { mutate, reset, error, submittedAt, isPending };
+  return { ...submission, mutate: startPayment, isPending };
 }

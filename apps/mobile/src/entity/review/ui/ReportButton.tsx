@@ -12,7 +12,15 @@ import { FormField, FormTextField, useZodForm } from '~/shared/form';
 import { useLanguage } from '~/shared/i18n';
 import { useSignedInAction } from '~/shared/lib';
 import { SubmitFooter } from '~/shared/query';
-import { Button, ChipGroup, FieldFrame, IconButton, Sheet, showToast } from '~/shared/ui';
+import {
+  Button,
+  ChipGroup,
+  FieldFrame,
+  IconButton,
+  Sheet,
+  showToast,
+  useGuardedClose,
+} from '~/shared/ui';
 
 import { useReportMessages } from '../model/messages';
 
@@ -31,6 +39,7 @@ function ReportSheet({
   const t = useReportMessages();
   const language = useLanguage();
   const form = useZodForm(reportEndpoints.create.body, { ...subject, note: '' });
+  const closeSheet = useGuardedClose(form.formState.dirtyFields.note === true, onClose);
   const report = useEndpointMutation(reportEndpoints.create, {
     onSuccess() {
       showToast(t('sent'));
@@ -47,7 +56,7 @@ function ReportSheet({
     <Sheet
       title={t(subject.target)}
       subtitle={t('privacy')}
-      onClose={onClose}
+      onClose={closeSheet}
       footer={<SubmitFooter label={t('send')} action={report} onPress={submitReport} />}>
       <FormField control={form.control} name="cause">
         {({ error, ...field }) => (

@@ -17,10 +17,8 @@ function ContactsForm({ contacts }: { contacts: Contacts }): ReactNode {
   const common = useCommonMessages();
   const { control, formState, handleSubmit } = useZodForm(contactsSchema, contacts);
   const save = useEndpointMutation(settingsEndpoints.updateContacts, {
-    onSuccess() {
-      showToast(common('saved'));
-      goBack('/admin/settings');
-    },
+    onSuccess: () => showToast(common('saved')),
+    onDone: () => goBack('/admin/settings'),
   });
 
   return (

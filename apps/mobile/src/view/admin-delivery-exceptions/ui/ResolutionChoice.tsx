@@ -36,8 +36,8 @@ export function ResolutionChoice({
     onSuccess() {
       setResolution(undefined);
       showToast(common('saved'));
-      onDecided();
     },
+    onDone: onDecided,
   });
 
   return (

@@ -52,7 +52,7 @@ export function DepositAmountStep({
   const amount = parseAmount(amountText, currency).value;
 
   async function confirmDeposit(): Promise<void> {
-    if (amount === undefined) return;
+    if (amount === undefined || deposit.isPending) return;
     const values = {
       amount: formatMoney(amount, currency),
       name: isolateText(depositor.fullName, language),

@@ -42,10 +42,8 @@ export function InboundFormPage(): ReactNode {
   const { control, handleSubmit, formState } = useZodForm(formSchema, EMPTY_VALUES);
 
   const creation = useEndpointMutation(inboundEndpoints.create, {
-    onSuccess({ id }) {
-      showToast(t('recorded'));
-      router.dismissTo(`${INBOUND_PATH}?remittance=${id}`);
-    },
+    onSuccess: () => showToast(t('recorded')),
+    onDone: ({ id }) => router.dismissTo(`${INBOUND_PATH}?remittance=${id}`),
   });
   const submitForm = handleSubmit((body) => creation.mutate({ body }));
   const partnerOptions =

@@ -10,7 +10,14 @@ import { useEndpointMutation } from '~/shared/api';
 import { FormField, FormTextField, useZodForm } from '~/shared/form';
 import { useLanguage } from '~/shared/i18n';
 import { SubmitFooter } from '~/shared/query';
-import { ChipGroup, FieldFrame, Sheet, showToast, useCommonMessages } from '~/shared/ui';
+import {
+  ChipGroup,
+  FieldFrame,
+  Sheet,
+  showToast,
+  useCommonMessages,
+  useGuardedClose,
+} from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
 
@@ -29,11 +36,10 @@ export function RequestItemSheet({
   const common = useCommonMessages();
   const language = useLanguage();
   const form = useZodForm(verificationEndpoints.requestItem.body, { reason: '' });
+  const closeSheet = useGuardedClose(form.formState.dirtyFields.reason === true, onClose);
   const request = useEndpointMutation(verificationEndpoints.requestItem, {
-    onSuccess() {
-      showToast(t('requestSent'));
-      onRequested();
-    },
+    onSuccess: () => showToast(t('requestSent')),
+    onDone: onRequested,
   });
   const submitRequest = form.handleSubmit((values) =>
     request.mutate({ params: { id }, body: { ...values, version } })
@@ -46,7 +52,7 @@ export function RequestItemSheet({
   return (
     <Sheet
       title={t('askAgain')}
-      onClose={onClose}
+      onClose={closeSheet}
       footer={<SubmitFooter label={t('sendRequest')} action={request} onPress={submitRequest} />}>
       <FormField control={form.control} name="item">
         {({ error, ...field }) => (

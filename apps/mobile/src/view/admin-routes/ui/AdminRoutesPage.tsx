@@ -7,7 +7,7 @@ import { useCoverageMessages } from '~/entity/coverage';
 import { useEndpointQuery } from '~/shared/api';
 import { GovernorateField } from '~/shared/form';
 import { useFormatters, useLanguage } from '~/shared/i18n';
-import { useCommonMessages } from '~/shared/ui';
+import { useCommonMessages, useLeaveGuard } from '~/shared/ui';
 import { RecordEditor } from '~/widget/record-editor';
 
 import { useMessages } from '../model/messages';
@@ -19,6 +19,7 @@ export function AdminRoutesPage(): ReactNode {
   const coverage = useCoverageMessages();
   const language = useLanguage();
   const { formatMoney } = useFormatters();
+  const guardLeave = useLeaveGuard();
   const [origin, setOrigin] = useState<Governorate>('YE-SA');
   const routes = useEndpointQuery(coverageEndpoints.listManaged, { query: { origin } });
 
@@ -31,7 +32,13 @@ export function AdminRoutesPage(): ReactNode {
     <RecordEditor
       title={t('title')}
       query={routes}
-      header={<GovernorateField label={t('origin')} value={origin} onChange={setOrigin} />}
+      header={
+        <GovernorateField
+          label={t('origin')}
+          value={origin}
+          onChange={(newOrigin) => void guardLeave(() => setOrigin(newOrigin))}
+        />
+      }
       getRow={(route) => ({
         id: `${route.origin}_${route.destination}`,
         icon: Truck,

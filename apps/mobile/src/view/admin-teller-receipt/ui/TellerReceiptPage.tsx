@@ -26,7 +26,7 @@ function ReversalRow({ depositId }: { depositId: string }): ReactNode {
   const t = useMessages();
   const [isOpen, setIsOpen] = useState(false);
   const reversal = useEndpointMutation(cashDeskEndpoints.requestReversal, {
-    onSuccess: replaceReceipt,
+    onDone: replaceReceipt,
   });
 
   return (

@@ -7,7 +7,7 @@ import { setEndpointData, useEndpointMutation } from '~/shared/api';
 import { FormField, FormTextField, GovernorateField, useZodForm } from '~/shared/form';
 import { goBack } from '~/shared/lib';
 import { SubmitFooter } from '~/shared/query';
-import { Card, Icon, Screen, Text, useCommonMessages, useDiscardConfirmation } from '~/shared/ui';
+import { Card, Icon, Screen, Text, useCommonMessages, useGuardedClose } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
 
@@ -21,7 +21,6 @@ export function CompanyScreen({ company, onClose }: CompanyScreenProps): ReactNo
   const t = useMessages();
   const adText = useAdMessages();
   const common = useCommonMessages();
-  const confirmDiscard = useDiscardConfirmation();
   const { control, formState, handleSubmit } = useZodForm(
     companyInputSchema,
     company ?? { name: '', registrationNumber: '' }
@@ -34,16 +33,12 @@ export function CompanyScreen({ company, onClose }: CompanyScreenProps): ReactNo
     },
   });
 
-  async function handleBack(): Promise<void> {
-    if (isDirty && !(await confirmDiscard())) return;
-    if (onClose) onClose();
-    else goBack();
-  }
+  const handleBack = useGuardedClose(isDirty, onClose ?? goBack);
 
   return (
     <Screen
       title={t(company ? 'company' : 'title')}
-      onBack={() => void handleBack()}
+      onBack={handleBack}
       footer={
         <SubmitFooter
           label={company ? common('save') : t('register')}

@@ -44,7 +44,7 @@ export function JobPage(): ReactNode {
     <Screen
       title={orderText('order', { number: job.number })}
       actions={<JobBadge job={job} />}
-      footer={<JobActions job={job} onFinished={returnToJobs} />}>
+      footer={<JobActions key={job.id} job={job} onFinished={returnToJobs} />}>
       <OfflineBanner updatedAt={query.dataUpdatedAt} />
       <Card className="pt-2">
         <JobDetails job={job} />

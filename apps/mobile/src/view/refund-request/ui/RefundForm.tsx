@@ -35,10 +35,8 @@ export function RefundForm({ orderId, lines, maxAmount, onSent }: RefundFormProp
   const [quantities, setQuantities] = useState<Record<string, number>>({});
   const [isUploading, setIsUploading] = useState(false);
   const request = useEndpointMutation(refundEndpoints.create, {
-    onSuccess() {
-      showToast(t('sent'));
-      onSent();
-    },
+    onSuccess: () => showToast(t('sent')),
+    onDone: onSent,
   });
 
   const defaultQuantity = lines.length === 1 ? 1 : 0;

@@ -6,7 +6,7 @@ import { ReviewCard } from '~/entity/review';
 import { useEndpointMutation } from '~/shared/api';
 import { FormTextField, useZodForm } from '~/shared/form';
 import { SubmitFooter } from '~/shared/query';
-import { Sheet, useDiscardConfirmation } from '~/shared/ui';
+import { Sheet, useGuardedClose } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
 
@@ -18,7 +18,6 @@ export function ReplySheet({
   onClose: () => void;
 }): ReactNode {
   const t = useMessages();
-  const confirmDiscard = useDiscardConfirmation();
   const { control, handleSubmit } = useZodForm(reviewEndpoints.reply.body, {
     text: review.reply ?? '',
   });
@@ -28,14 +27,12 @@ export function ReplySheet({
     reply.mutate({ params: { id: review.id }, body }, { onSuccess: onClose })
   );
 
-  async function handleClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
+  const handleClose = useGuardedClose(isDirty, onClose);
 
   return (
     <Sheet
       title={t('reply')}
-      onClose={() => void handleClose()}
+      onClose={handleClose}
       footer={<SubmitFooter label={t('publish')} action={reply} onPress={submitReply} />}>
       <ReviewCard review={{ ...review, reply: null }} reportable={false} />
       <FormTextField

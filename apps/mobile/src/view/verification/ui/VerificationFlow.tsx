@@ -26,9 +26,10 @@ export function VerificationFlow({ initialDraft }: { initialDraft: VerificationD
   const [editedItem, setEditedItem] = useState<VerificationItem>();
   const videoIdsByUri = useRef<Record<string, string>>({});
   const save = useEndpointMutation(verificationEndpoints.saveItems, {
-    onSuccess(savedDraft) {
+    onSuccess(savedDraft, { body = {} }) {
       setDraft(savedDraft);
-      setEditedItem(undefined);
+      // The user may have opened another step during the request.
+      setEditedItem((openedItem) => (openedItem && openedItem in body ? undefined : openedItem));
     },
   });
 

@@ -37,6 +37,7 @@ export function PhotoCaptureStep({
       position={position}
       question={t(`${subject}Question`)}
       hint={t(`${subject}Hint`)}
+      hasUnsavedInput
       footer={
         <>
           {upload.isSuccess ? (

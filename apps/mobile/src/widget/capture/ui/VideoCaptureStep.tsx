@@ -60,6 +60,7 @@ export function VideoCaptureStep({
   return (
     <StepScreen
       {...step}
+      hasUnsavedInput
       footer={
         <>
           <SubmitFooter

@@ -12,7 +12,7 @@ import { useJobReport } from '~/entity/courier';
 import { FormField, FormTextField, useZodForm } from '~/shared/form';
 import { useFormatters, useLanguage } from '~/shared/i18n';
 import { ErrorBanner } from '~/shared/query';
-import { Banner, Button, ChipGroup, FieldFrame, Sheet } from '~/shared/ui';
+import { Banner, Button, ChipGroup, FieldFrame, Sheet, useGuardedClose } from '~/shared/ui';
 
 import { useActionMessages } from '../model/messages';
 import { listRetryTimes } from '../model/retryTimes';
@@ -24,6 +24,7 @@ export function AttemptSheet({ job, onClose }: JobSheetProps): ReactNode {
   const { formatRecent } = useFormatters();
   const [retryTimes] = useState(() => listRetryTimes(new Date()));
   const form = useZodForm(attemptInputSchema, { note: '', nextAttemptAt: retryTimes[0] });
+  const closeSheet = useGuardedClose(form.formState.dirtyFields.note === true, onClose);
   const reason = useWatch({ control: form.control, name: 'reason' });
   const isFinal = requiresReturn([...job.attempts, { reason }]);
   const attempt = useJobReport(onClose);
@@ -39,7 +40,7 @@ export function AttemptSheet({ job, onClose }: JobSheetProps): ReactNode {
   return (
     <Sheet
       title={t('failed')}
-      onClose={onClose}
+      onClose={closeSheet}
       footer={
         <>
           <ErrorBanner error={attempt.error} />

@@ -25,7 +25,7 @@ export function JobActions({
   const isOnline = useIsOnline();
   const [openSheet, setOpenSheet] = useState<'delivery' | 'attempt'>();
   const pickup = useJobReport();
-  const decline = useEndpointMutation(jobEndpoints.decline, { onSuccess: onFinished });
+  const decline = useEndpointMutation(jobEndpoints.decline, { onDone: onFinished });
   const { id, number, stage, actions } = job;
   const DeliverySheet = job.payMethod === 'cod' ? CashDeliverySheet : WalletDeliverySheet;
   const closeSheet = (): void => setOpenSheet(undefined);

@@ -55,7 +55,7 @@ export function WalletDeliverySheet({ job, onDelivered, onClose }: DeliverySheet
   const [hasNoCode, setHasNoCode] = useState(false);
   const canSubmitProof = job.actions.includes('submit_proof');
   const delivery = useEndpointMutation(orderEndpoints.update, {
-    onSuccess: onDelivered,
+    onDone: onDelivered,
     onError: (error) => isRefusal(error) && setHandoverCode(''),
   });
 

@@ -49,8 +49,8 @@ export function CaseScreen<Details extends z.ZodType>({
     onSuccess({ status }: { status: DetailedCase<Details>['status'] }): void {
       setIsRejecting(false);
       showToast(`${t(status)}: ${reviewCase?.title ?? ''}`);
-      onDecided();
     },
+    onDone: onDecided,
   };
   const approval = useEndpointMutation(queue.approve, callbacks);
   const rejection = useEndpointMutation(queue.reject, callbacks);

@@ -7,13 +7,7 @@ import { usePayment } from '~/entity/payment';
 import { CurrencyChips, FormTextField, useZodForm } from '~/shared/form';
 import { useFormatters, useLanguage } from '~/shared/i18n';
 import { SubmitFooter } from '~/shared/query';
-import {
-  ChipGroup,
-  Sheet,
-  showToast,
-  useCommonMessages,
-  useDiscardConfirmation,
-} from '~/shared/ui';
+import { ChipGroup, Sheet, showToast, useCommonMessages, useGuardedClose } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
 
@@ -42,7 +36,6 @@ export function SettlementSheet({
   const t = useMessages();
   const common = useCommonMessages();
   const language = useLanguage();
-  const confirmDiscard = useDiscardConfirmation();
   const { formatList, formatMoney } = useFormatters();
   const [direction, setDirection] = useState(defaults.direction);
   const [currency, setCurrency] = useState(defaults.currency);
@@ -69,15 +62,13 @@ export function SettlementSheet({
     })
   );
 
-  async function closeSheet(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
+  const closeSheet = useGuardedClose(isDirty, onClose);
 
   return (
     <Sheet
       title={title}
       subtitle={owner.name}
-      onClose={() => void closeSheet()}
+      onClose={closeSheet}
       footer={<SubmitFooter label={t('record')} action={settlement} onPress={submitSettlement} />}>
       <ChipGroup
         label={t('direction')}

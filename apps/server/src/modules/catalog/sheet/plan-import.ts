@@ -81,18 +81,36 @@ function assertConsistentRow({ appliedRows }: Draft, row: ProductRow): void {
   }
 }
 
-function buildChanges({ stored, state }: Draft, row: ProductRow): ProductChanges {
-  const { title, description, previousPrice, price, stock } = row;
+/** A product shows its lowest price, so only the earlier price of its cheapest row applies. */
+function selectPreviousPrice(
+  { appliedRows }: Draft,
+  row: ProductRow
+): ProductChanges['previousPrice'] {
+  if (appliedRows.some(({ value }) => value.price <= row.price)) return undefined;
+  const hasAppliedPrice = appliedRows.some(({ value }) => value.previousPrice !== undefined);
+  return row.previousPrice ?? (hasAppliedPrice ? null : undefined);
+}
+
+function buildChanges(draft: Draft, row: ProductRow): ProductChanges {
+  const { state } = draft;
+  const { title, description, price, stock } = row;
+  const previousPrice = selectPreviousPrice(draft, row);
   const productChanges = { title, description, previousPrice, categoryId: row.category?.id };
-  // A new product may be a copy of an exported row, whose ordered count is another product's.
-  const variant = { price, stock, orderedCount: stored && row.orderedCount };
+  // A row without an id may be a copy of an exported one, with another product's ordered count.
+  const orderedCount = row.qamariyaId ? row.orderedCount : undefined;
 
   if (row.option === undefined) {
     if (state.options.length > 0) throw rowRefusals.optionRequired();
-    return { ...productChanges, ...variant };
+    return { ...productChanges, price, stock, orderedCount };
   }
-  const editedOption = { ...variant, name: row.option };
   const storedOption = findOption(state, row.option);
+  const editedOption = {
+    name: row.option,
+    price,
+    stock,
+    // A copied option keeps the product's id, so a count above its own is not trusted.
+    orderedCount: orderedCount && Math.min(orderedCount, storedOption?.orderedCount ?? 0),
+  };
   const options = storedOption
     ? state.options.map((option) => (option === storedOption ? editedOption : option))
     : [...state.options, editedOption];

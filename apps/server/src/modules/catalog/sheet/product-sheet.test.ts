@@ -63,6 +63,21 @@ describe('importing', () => {
     });
   });
 
+  it('adds no stock when a copied row is imported twice', async () => {
+    const sheet = 'Name,Price,Stock,Ordered at export\nCup,100,5,40';
+    await importSheet(sheet);
+    await importSheet(sheet);
+    expect(await listProducts()).toMatchObject([{ stock: 5 }]);
+  });
+
+  it.each([
+    ['first', 'Honey,250 g,5000,5,6000\nHoney,1 kg,18000,5,20000'],
+    ['last', 'Honey,1 kg,18000,5,20000\nHoney,250 g,5000,5,6000'],
+  ])('takes the earlier price of the cheapest option when it is %s', async (_position, rows) => {
+    await importSheet(`Name,Size,Price,Stock,Old price\n${rows}`);
+    expect(await listProducts()).toMatchObject([{ price: 5000, previousPrice: 6000 }]);
+  });
+
   it('takes a sheet of the maximum size', async () => {
     const rows = Array.from({ length: MAX_SHEET_ROWS }, (_, index) => `Cup ${index},100,1`);
     expect((await importSheet(['Name,Price,Stock', ...rows].join('\n'))).counts.create).toBe(
