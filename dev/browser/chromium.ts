@@ -30,6 +30,11 @@ export function getLaunchOptions(cameraFeedPath?: string): LaunchOptions {
   ];
   return {
     executablePath: findChromium(),
-    args: ['--disable-gpu', ...(cameraFeedPath ? cameraArguments : [])],
+    // The headless shell's default hinting leaves gaps between joined Arabic letters.
+    args: [
+      '--disable-gpu',
+      '--font-render-hinting=none',
+      ...(cameraFeedPath ? cameraArguments : []),
+    ],
   };
 }

@@ -10,7 +10,6 @@ import {
   pageQuerySchema,
 } from '../http';
 import { paymentFields } from '../ledger';
-import { formatMoney } from '../money';
 import { createLinesSchema, lineQuantitySchema, orderLineSchema, orderSchema } from '../orders';
 import { defineQueue, reasonSchema } from '../queues';
 import { timestampSchema } from '../time';
