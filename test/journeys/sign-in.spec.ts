@@ -73,6 +73,20 @@ test('choosing Arabic switches the layout to right-to-left', async ({ openApp })
   await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
 });
 
+test('a code keeps its order when the caret is reset after the first digit', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp({ path: '/sign-in' });
+  const code = await requestSignInCode(page, server, '+967771234567');
+  await getField(page, 'Verification code').evaluate((field) =>
+    field.addEventListener('input', () => field.setSelectionRange(0, 0), { once: true })
+  );
+  await page.keyboard.type(code);
+
+  await expect(getText(page, 'Choose a PIN')).toBeVisible();
+});
+
 test('going back to check the number keeps the code that was sent', async ({ server, openApp }) => {
   const page = await openApp({ path: '/sign-in' });
   const code = await requestSignInCode(page, server, '+967771234567');

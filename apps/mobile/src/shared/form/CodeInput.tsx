@@ -1,6 +1,6 @@
 import { normalizeDigits } from '@qamariya/contracts/text';
-import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { type ReactNode, useMemo } from 'react';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import OtpTextInput from 'react-native-otp-textinput';
 
 import { colors, FONT_FAMILIES } from '~/shared/theme';
@@ -49,6 +49,11 @@ export function CodeInput({ label, length, value, onChange }: CodeInputProps): R
   const borderColors = Array.from({ length }, (_, index) =>
     index === activeIndex ? colors.brand[600] : colors.ink[300]
   );
+  // react-native-web restores the empty field's caret in an effect, which can run after the first key.
+  const selection = useMemo(
+    () => (Platform.OS === 'web' ? { start: value.length, end: value.length } : undefined),
+    [value]
+  );
 
   return (
     <DirectionView direction="ltr">
@@ -69,13 +74,14 @@ export function CodeInput({ label, length, value, onChange }: CodeInputProps): R
       <TextInput
         aria-label={label}
         value={value}
+        selection={selection}
         onChangeText={(text) => onChange(parseCode(text, value, length))}
         autoFocus
         keyboardType="number-pad"
         autoComplete="one-time-code"
         // iOS sends no touch to a fully transparent view. The text is tiny, so that a tap puts the
         // caret after it. Safari zooms in on tiny text, so a browser moves it aside instead.
-        className="absolute inset-0 text-[1px] text-white opacity-[0.02] web:-indent-96 web:text-[16px]"
+        className="absolute inset-0 text-[1px] text-white opacity-[0.02] web:-indent-96 web:text-[16px] web:outline-none"
       />
     </DirectionView>
   );
