@@ -22,10 +22,7 @@ export default defineConfig({
         },
       },
       // These need `npm run build`, Kannel and SeaweedFS.
-      {
-        extends: true,
-        test: { name: 'production', include: ['test/production/*.test.ts'], testTimeout: 300_000 },
-      },
+      { extends: true, test: { name: 'production', include: ['test/production/*.test.ts'] } },
     ],
   },
 });

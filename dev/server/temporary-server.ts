@@ -2,8 +2,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { waitForShutdownStep } from '@qamariya/server/platform';
-
 import { dropDatabase, ensureDatabase, generateTemporaryDatabaseUrl } from './database';
 import { type DevServer, type DevServerOptions, startDevServer } from './dev-server';
 
@@ -20,11 +18,7 @@ export async function startTemporaryServer(
     ...server,
     async stop() {
       await server.stop();
-      const deletion = Promise.all([
-        dropDatabase(databaseUrl),
-        rm(fileDirectory, { recursive: true }),
-      ]);
-      await waitForShutdownStep('temporary storage', deletion, server.context);
+      await Promise.all([dropDatabase(databaseUrl), rm(fileDirectory, { recursive: true })]);
     },
   };
 }
