@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
 import { defineConfig } from 'vitest/config';
@@ -7,8 +8,8 @@ export default defineConfig({
   test: {
     // Each file has its own database and server, so files can share loaded modules.
     isolate: false,
-    // Tests mostly wait for PostgreSQL. On two cores, the default is a single worker.
-    maxWorkers: '100%',
+    // A server opens up to 16 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: Math.min(availableParallelism(), 4),
     testTimeout: 120_000,
     hookTimeout: 180_000,
     projects: [

@@ -7,14 +7,18 @@ const ES_MODULE_PACKAGES = [
 ];
 
 function createProject(platform) {
+  // The preset names no engine, so Babel would apply transforms that a phone's bundle does not get.
+  const caller = { name: 'metro', bundler: 'jest', platform, engine: 'hermes' };
+  const transformer = ['babel-jest', { caller }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
       '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+      '/node_modules/.*/lib/commonjs/',
     ],
     moduleNameMapper: {
       '^~/(.*)$': '<rootDir>/src/$1',

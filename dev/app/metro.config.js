@@ -6,4 +6,7 @@ cpSync(path.join(__dirname, '../../apps/mobile/public'), path.join(__dirname, 'p
   recursive: true,
 });
 
-module.exports = require('@qamariya/mobile/create-metro-config')(__dirname);
+const config = require('@qamariya/mobile/create-metro-config')(__dirname);
+
+// On two cores, the default is a single worker.
+module.exports = { ...config, maxWorkers: Math.max(config.maxWorkers, 2) };

@@ -21,20 +21,10 @@ function findChromium(): string {
   return executablePath;
 }
 
-/** With `cameraFeedPath`, an MJPEG file, the browser has a camera that shows it. */
-export function getLaunchOptions(cameraFeedPath?: string): LaunchOptions {
-  const cameraArguments = [
-    '--use-fake-ui-for-media-stream',
-    '--use-fake-device-for-media-stream',
-    `--use-file-for-fake-video-capture=${cameraFeedPath}`,
-  ];
+export function getLaunchOptions(...extraArguments: string[]): LaunchOptions {
   return {
     executablePath: findChromium(),
     // The headless shell's default hinting leaves gaps between joined Arabic letters.
-    args: [
-      '--disable-gpu',
-      '--font-render-hinting=none',
-      ...(cameraFeedPath ? cameraArguments : []),
-    ],
+    args: ['--disable-gpu', '--font-render-hinting=none', ...extraArguments],
   };
 }

@@ -2,7 +2,6 @@ import { randomInt } from 'node:crypto';
 
 import type { Role } from '@qamariya/contracts/http';
 import { buildPinPreimage } from '@qamariya/contracts/identity';
-import { mediaEndpoints } from '@qamariya/contracts/media';
 import { CURRENCIES, type Currency } from '@qamariya/contracts/money';
 import { kycQueue, verificationEndpoints } from '@qamariya/contracts/verification';
 import {
@@ -11,6 +10,7 @@ import {
   hashPin,
   type UserRow,
 } from '@qamariya/server/modules/identity';
+import { savePrivateFile } from '@qamariya/server/modules/media';
 import { createOperator, openAccount } from '@qamariya/server/modules/registration';
 import { hashSha256, runTransaction } from '@qamariya/server/platform';
 
@@ -50,6 +50,7 @@ export function computePinDigest(pin: string): string {
 const pinDigest = computePinDigest(TEST_PIN);
 /** Computed once, because argon2id is slow and every development server has the same pepper. */
 let testPinHash: Promise<string> | undefined;
+let idCard: Promise<Buffer> | undefined;
 const operatorsByServer = new WeakMap<
   DevServer['context'],
   Partial<Record<OperatorName, Promise<UserRow>>>
@@ -88,6 +89,15 @@ function generatePhone(): string {
   return `+96773${lastPhoneSuffix}`;
 }
 
+/** Decoders ignore the id after the end of the JPEG, which gives each photo its own content hash. */
+async function saveIdPhoto({ context }: DevServer, ownerId: string): Promise<string> {
+  const content = Buffer.concat([
+    await (idCard ??= drawIdCard('967731234567')),
+    Buffer.from(ownerId),
+  ]);
+  return savePrivateFile(context, { ownerId, contentType: 'image/jpeg', content });
+}
+
 async function registerAccount(server: DevServer, options: AccountOptions): Promise<DevAccount> {
   const { phone = generatePhone(), fullName = 'Salem Nasser Ahmed' } = options;
   const pinHash = await (testPinHash ??= hashPin(server.context, pinDigest));
@@ -95,11 +105,8 @@ async function registerAccount(server: DevServer, options: AccountOptions): Prom
     openAccount(tx, { phone, pinHash, lang: 'ar' })
   );
   const account = await openSession(server, user);
-  const idPhoto = await account.call(mediaEndpoints.uploadDocument, {
-    file: await drawIdCard(phone),
-  });
   await account.call(verificationEndpoints.register, {
-    body: { fullName, dob: '1994-05-14', idPhotoRef: idPhoto.id },
+    body: { fullName, dob: '1994-05-14', idPhotoRef: await saveIdPhoto(server, user.id) },
   });
   return { ...account, fullName };
 }

@@ -10,6 +10,7 @@ import {
   type RefusalBody,
 } from '@qamariya/contracts/http';
 import type { Language } from '@qamariya/contracts/language';
+import { FormData, request } from 'undici';
 
 export type CallOptions<E extends Endpoint> = EndpointInput<E> & {
   file?: Uint8Array;
@@ -44,11 +45,8 @@ function listDefinedFields(fields: unknown): [string, string][] {
     .map(([name, value]) => [name, String(value)]);
 }
 
-function encodeBody(body: unknown, file: Uint8Array | undefined): FormData | Blob | undefined {
-  if (!file)
-    return body === undefined
-      ? undefined
-      : new Blob([JSON.stringify(body)], { type: 'application/json' });
+function encodeBody(body: unknown, file: Uint8Array | undefined): FormData | string | undefined {
+  if (!file) return JSON.stringify(body);
   const form = new FormData();
   for (const [name, value] of listDefinedFields(body)) form.append(name, value);
   form.append('file', new Blob([new Uint8Array(file)]), 'upload');
@@ -72,10 +70,12 @@ export function createApiClient(
       Record<string, unknown> | undefined
     >;
     const url = `${baseUrl}${buildPath(endpoint.path, params)}?${new URLSearchParams(listDefinedFields(query)).toString()}`;
-    const response = await fetch(url, {
+    // `request` needs a fraction of the CPU time of `fetch`.
+    const response = await request(url, {
       method: endpoint.method,
       headers: {
         ...extraHeaders,
+        ...(body !== undefined && !options?.file && { 'Content-Type': 'application/json' }),
         'Accept-Language': options?.language ?? 'en',
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(endpoint.idempotency && { 'Idempotency-Key': options?.idempotencyKey ?? randomUUID() }),
@@ -83,9 +83,11 @@ export function createApiClient(
       body: encodeBody(body, options?.file),
     });
 
-    if (!response.ok) throw new ApiRefusal(response.status, (await response.json()) as RefusalBody);
-    if (endpoint.response === fileSchema) return (await response.arrayBuffer()) as EndpointReply<E>;
-    const reply: unknown = await response.json();
+    if (response.statusCode >= 300)
+      throw new ApiRefusal(response.statusCode, (await response.body.json()) as RefusalBody);
+    if (endpoint.response === fileSchema)
+      return (await response.body.arrayBuffer()) as EndpointReply<E>;
+    const reply = await response.body.json();
     assertMatchesContract(endpoint, reply);
     return reply as EndpointReply<E>;
   };

@@ -5,6 +5,7 @@ import { once } from 'node:events';
 import { buildPath } from '@qamariya/contracts/http';
 import { zipSync } from 'fflate';
 import sharp from 'sharp';
+import { FormData, Pool } from 'undici';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { drawIdCard } from '#test';
@@ -12,6 +13,7 @@ import { drawIdCard } from '#test';
 import { buildSampleRequest, endpoints } from './sample-input';
 
 const HEAP_LIMIT_MB = 200;
+const CONNECTION_COUNT = 16;
 const SESSION_NAMES = { subscriber: 'regular', optional: 'regular' };
 
 const DEEPLY_NESTED_JSON = '['.repeat(20_000) + ']'.repeat(20_000);
@@ -54,6 +56,7 @@ const QUERY_VALUES = [
 
 let serverProcess;
 let sample;
+let connectionPool;
 let invalidFiles;
 
 beforeAll(async () => {
@@ -61,6 +64,7 @@ beforeAll(async () => {
     execArgv: ['--import', 'tsx', `--max-old-space-size=${HEAP_LIMIT_MB}`],
   });
   [sample] = await once(serverProcess, 'message');
+  connectionPool = new Pool(sample.url, { connections: CONNECTION_COUNT });
   invalidFiles = [
     Buffer.alloc(0),
     randomBytes(2000),
@@ -73,6 +77,7 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
+  await connectionPool.close();
   serverProcess.disconnect();
   await once(serverProcess, 'exit');
 });
@@ -83,7 +88,8 @@ async function sendRawRequest(endpoint, { params, query, body: sampleBody }, ove
     search = new URLSearchParams(query),
     body = JSON.stringify(sampleBody),
   } = overrides;
-  const response = await fetch(`${sample.url}${path}?${search}`, {
+  const response = await connectionPool.request({
+    path: `${path}?${search}`,
     method: endpoint.method,
     headers: {
       Authorization: `Bearer ${sample.sessions[SESSION_NAMES[endpoint.access] ?? endpoint.access]?.token}`,
@@ -92,17 +98,20 @@ async function sendRawRequest(endpoint, { params, query, body: sampleBody }, ove
     },
     body,
   });
-  await response.arrayBuffer();
-  return { status: response.status, request: JSON.stringify(overrides).slice(0, 400) };
+  await response.body.arrayBuffer();
+  return { status: response.statusCode, overrides };
 }
 
 /** Sends the requests and returns those whose status is below `minStatus` or is a 5xx. */
 async function listUnexpectedReplies(endpoint, requests, minStatus) {
   const sampleRequest = buildSampleRequest(endpoint);
-  const replies = [];
-  for (const request of requests)
-    replies.push(await sendRawRequest(endpoint, sampleRequest, request));
-  return replies.filter(({ status }) => status < minStatus || status >= 500).slice(0, 3);
+  const replies = await Promise.all(
+    requests.map((overrides) => sendRawRequest(endpoint, sampleRequest, overrides))
+  );
+  return replies
+    .filter(({ status }) => status < minStatus || status >= 500)
+    .slice(0, 3)
+    .map((reply) => JSON.stringify(reply).slice(0, 400));
 }
 
 /** Lists copies of `value` in which one leaf at a time is replaced by `marker`. */

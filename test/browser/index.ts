@@ -34,7 +34,13 @@ export const test = base.extend({
     async function launchWithCamera(cameraImage) {
       const feedPath = testInfo.outputPath(`camera-${openResources.length}.mjpeg`);
       await writeFile(feedPath, cameraImage);
-      return chromium.launch(getLaunchOptions(feedPath));
+      return chromium.launch(
+        getLaunchOptions(
+          '--use-fake-ui-for-media-stream',
+          '--use-fake-device-for-media-stream',
+          `--use-file-for-fake-video-capture=${feedPath}`
+        )
+      );
     }
 
     await provide(async ({ cameraImage, ...options } = {}) => {

@@ -14,7 +14,8 @@ export const DOCUMENT_VIEW_ACTION = 'document.view';
 
 const MAX_DOCUMENT_EDGE = 2000;
 
-async function savePrivateFile(
+/** Stores `content` as it is, encrypted, and returns its id. The caller validates it. */
+export async function savePrivateFile(
   context: Context,
   { content, ...file }: { ownerId: string; contentType: string; content: Buffer }
 ): Promise<string> {

@@ -248,10 +248,10 @@ describe('flags', () => {
   });
 
   it('flags a photo of another account', async () => {
-    const otherAccount = await createAccount(server);
+    await uploadPhoto(await createAccount(server), '555');
     await submitApplication(applicant, {
       faceIcon: 'old-woman',
-      front: await uploadPhoto(applicant, otherAccount.phone),
+      front: await uploadPhoto(applicant, '555'),
     });
     expect(await listFlags()).toEqual([{ kind: 'sharedPhoto', count: 1 }]);
   });
