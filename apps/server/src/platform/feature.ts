@@ -61,9 +61,10 @@ export interface ClosureBlocker {
   path: string;
 }
 
-interface DataSubject {
+export interface DataSubject {
   id: string;
   phone: string;
+  fullName: string;
 }
 
 export interface PersonalDataPolicy {

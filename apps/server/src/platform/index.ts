@@ -39,6 +39,7 @@ export {
 export type {
   ActivitySource,
   ClosureBlocker,
+  DataSubject,
   Feature,
   Holding,
   PersonalDataPolicy,

@@ -1,7 +1,8 @@
 import type { LocalizedText } from '@qamariya/contracts/language';
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
-import type { PersonalDataPolicy } from '#platform';
+import { buildReceiverFilter } from '#modules/remittances';
+import type { DataSubject, Executor, PersonalDataPolicy } from '#platform';
 import { buildActivityStatus, cashOperations } from '#schema/cash-desk';
 import { remittances } from '#schema/remittances';
 
@@ -20,20 +21,25 @@ const PENDING_APPROVAL: LocalizedText = {
  * Includes pickups that were paid to the user's number before it had an account. It reads
  * `receiver_phone`, so this feature must precede the remittances feature, which erases that column.
  */
-function involvesUser(user: { id: string; phone: string }): SQL {
-  return inArray(
-    cashOperations.id,
-    sql`(select id from ${cashOperations} where user_id = ${user.id}
-      union select pickup.id from ${cashOperations} pickup
-      join ${remittances} paid on paid.id = pickup.remittance_id where paid.receiver_phone = ${user.phone})`
-  );
+async function buildCustomerFilter(executor: Executor, user: DataSubject): Promise<SQL> {
+  const { id, userId, remittanceId } = cashOperations;
+  const ownIds = executor.select({ id }).from(cashOperations).where(eq(userId, user.id));
+  const pickupIds = executor
+    .select({ id })
+    .from(cashOperations)
+    .innerJoin(remittances, eq(remittances.id, remittanceId))
+    .where(await buildReceiverFilter(executor, user));
+  return inArray(id, ownIds.union(pickupIds));
 }
 
 export const personalData: PersonalDataPolicy = {
   name: 'cash-operations',
   tables: [cashOperations],
   async exportData(executor, user) {
-    const operations = await executor.select().from(cashOperations).where(involvesUser(user));
+    const operations = await executor
+      .select()
+      .from(cashOperations)
+      .where(await buildCustomerFilter(executor, user));
     return operations.map((operation) => ({
       ...presentOperation(operation),
       idType: operation.payeeIdType,
@@ -54,7 +60,7 @@ export const personalData: PersonalDataPolicy = {
       path: `/cash/${depositId ?? id}`,
     }));
   },
-  eraseData: (tx, user) =>
+  eraseData: async (tx, user) =>
     tx
       .update(cashOperations)
       .set({
@@ -63,5 +69,5 @@ export const personalData: PersonalDataPolicy = {
         reversalReason: null,
         rejectionReason: null,
       })
-      .where(involvesUser(user)),
+      .where(await buildCustomerFilter(tx, user)),
 };

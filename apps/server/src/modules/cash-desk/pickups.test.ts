@@ -1,8 +1,10 @@
 import { cashDeskEndpoints } from '@qamariya/contracts/cash-desk';
+import { deletionEndpoints, deletionQueue } from '@qamariya/contracts/privacy';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { runTransaction } from '#platform';
 import {
+  advanceClock,
   cancelRemittance,
   countOutcomes,
   createAccount,
@@ -79,13 +81,54 @@ describe('paying a receiver who has no account', () => {
       details: { fields: { idNumber: expect.any(String) } },
     });
   });
+});
 
-  it('erases the ID when the receiver later opens and closes an account', async () => {
-    const { id } = await teller.payVoucher(remittance.trackingCode);
-    const receiver = await createAccount(server, { phone: remittance.receiverPhone });
-    await runTransaction(server.context, (tx) => personalData.eraseData(tx, receiver));
-    const { payeeId } = await teller.call(cashDeskEndpoints.getReceipt, { params: { id } });
-    expect(payeeId).toBeNull();
+describe('an account that is opened on the number after a pickup', () => {
+  let pickup;
+
+  beforeEach(async () => {
+    pickup = await teller.payVoucher(remittance.trackingCode);
+    await advanceClock(server, 1);
+  });
+
+  function registerNumber(fullName) {
+    return createAccount(server, { phone: remittance.receiverPhone, fullName });
+  }
+
+  async function closeAccount({ call, pinDigest }) {
+    const params = await call(deletionEndpoints.create, { body: { pinDigest } });
+    await teller.call(deletionQueue.approve, { params });
+  }
+
+  it.each(['Fatima Ali Hassan', 'Fatima Hassan', 'Fatima Ali Hassan Saleh'])(
+    'exports the pickup when it is named %s',
+    async (fullName) => {
+      const receiver = await registerNumber(fullName);
+      expect(await personalData.exportData(server.context.db, receiver)).toMatchObject([
+        { id: pickup.id },
+      ]);
+    }
+  );
+
+  it('does not export the pickup of another person', async () => {
+    const nextHolder = await registerNumber('Nabil Qasim Ali');
+    expect(await personalData.exportData(server.context.db, nextHolder)).toEqual([]);
+  });
+
+  it('erases its own name and ID on closure', async () => {
+    await closeAccount(await registerNumber('Fatima Ali Hassan'));
+    expect(await teller.call(cashDeskEndpoints.getReceipt, { params: pickup })).toMatchObject({
+      customerName: 'Closed account',
+      payeeId: null,
+    });
+  });
+
+  it('keeps the name and ID of another person on closure', async () => {
+    await closeAccount(await registerNumber('Nabil Qasim Ali'));
+    expect(await teller.call(cashDeskEndpoints.getReceipt, { params: pickup })).toMatchObject({
+      customerName: 'Fatima Ali Hassan',
+      payeeId: { number: '01010123456' },
+    });
   });
 });
 

@@ -6,7 +6,7 @@ import type { LockedUser } from '#modules/identity';
 import { enqueueReplyRedaction, lockWallets } from '#modules/ledger';
 import { enqueueSms } from '#modules/notices';
 import { listFormerPhones } from '#modules/recovery';
-import type { PersonalDataPolicy, Transaction } from '#platform';
+import type { DataSubject, PersonalDataPolicy, Transaction } from '#platform';
 
 export type Policies = readonly PersonalDataPolicy[];
 
@@ -20,7 +20,7 @@ const CLOSURE_MESSAGE: LocalizedText = {
 export async function listBlockers(
   tx: Transaction,
   policies: Policies,
-  user: { id: string; phone: string },
+  user: DataSubject,
   language: Language
 ): Promise<DeletionBlocker[]> {
   const blockerLists = await Promise.all(
@@ -33,7 +33,7 @@ async function eraseUser(tx: Transaction, policies: Policies, user: LockedUser):
   const phones = [user.phone, ...(await listFormerPhones(tx, user.id))];
   const sharedRecordIds = new Set<string>();
   for (const phone of phones) {
-    const subject = { id: user.id, phone };
+    const subject = { ...user, phone };
     for (const policy of policies) {
       for (const { id } of (await policy.listSharedRecords?.(tx, subject)) ?? [])
         sharedRecordIds.add(id);

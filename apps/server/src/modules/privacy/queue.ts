@@ -102,7 +102,10 @@ export function createDeletionQueue(policies: Policies): Queue {
           request: presentRequest(request, 'operator'),
           phone: user.phone,
           accountCreatedAt: user.createdAt,
-          blockers: user.phone === '' ? [] : await listBlockers(tx, policies, user, language),
+          blockers:
+            user.phone === ''
+              ? []
+              : await listBlockers(tx, policies, { ...user, fullName: user.name }, language),
         };
         return { ...presentCase({ request, user }, language), details };
       }),

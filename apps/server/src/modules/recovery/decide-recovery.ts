@@ -48,7 +48,7 @@ async function claimPhone(tx: Transaction, user: LockedUser, newPhone: string): 
     await eraseRecoveries(tx, phoneOwner);
     await eraseProfile(tx, phoneOwner);
   }
-  redirectRemittances(tx, { formerPhone: user.phone, newPhone });
+  await redirectRemittances(tx, user, newPhone);
 }
 
 async function applyRecovery(

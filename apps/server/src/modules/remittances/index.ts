@@ -19,6 +19,7 @@ export {
 export { approveOutbound, rejectOutbound } from './operator-decisions';
 export { applyPartnerReport } from './outbound-progress';
 export { type OperatorView, presentToOperator } from './present-remittance';
+export { buildReceiverFilter } from './receiver-filter';
 export { redirectRemittances } from './redirect-remittances';
 export { refundRemittance } from './refund-remittance';
 export { lockRemittance, type RemittanceRow } from './remittance-rows';

@@ -1,13 +1,14 @@
 import type { LocalizedText } from '@qamariya/contracts/language';
 import { and, eq, not, or, type SQL, sql } from 'drizzle-orm';
 
-import type { Executor, PersonalDataPolicy } from '#platform';
+import type { DataSubject, Executor, PersonalDataPolicy, Transaction } from '#platform';
 import { getCreationKey, streamRows } from '#platform';
 import { buildActivityStatus, remittances } from '#schema/remittances';
 
 import { remittanceFilters } from './filters';
 import { describeAmount } from './notifications';
 import { type CustomerView, presentToReceiver, presentToSender } from './present-remittance';
+import { buildReceiverFilter } from './receiver-filter';
 import type { RemittanceRow } from './remittance-rows';
 
 const MAX_LISTED_BLOCKERS = 20;
@@ -30,13 +31,16 @@ function describeBlocker(remittance: RemittanceRow, userId: string): LocalizedTe
       };
 }
 
-function isReceivedBy(user: { id: string; phone: string }): SQL | undefined {
-  return or(eq(remittances.collectorId, user.id), eq(remittances.receiverPhone, user.phone));
+async function buildCollectorOrReceiverFilter(
+  tx: Transaction,
+  user: DataSubject
+): Promise<SQL | undefined> {
+  return or(eq(remittances.collectorId, user.id), await buildReceiverFilter(tx, user));
 }
 
 async function* streamRemittances(
   executor: Executor,
-  user: { id: string; phone: string }
+  user: DataSubject
 ): AsyncGenerator<CustomerView> {
   const { id, senderId, collectorId, receiverPhone, paidAt } = remittances;
   const query = executor.select().from(remittances);
@@ -85,11 +89,11 @@ export const personalData: PersonalDataPolicy = {
     }));
   },
 
-  listSharedRecords: (tx, user) =>
+  listSharedRecords: async (tx, user) =>
     tx
       .select({ id: remittances.id })
       .from(remittances)
-      .where(or(eq(remittances.senderId, user.id), isReceivedBy(user))),
+      .where(or(eq(remittances.senderId, user.id), await buildCollectorOrReceiverFilter(tx, user))),
 
   async eraseData(tx, user) {
     await tx
@@ -101,6 +105,6 @@ export const personalData: PersonalDataPolicy = {
     await tx
       .update(remittances)
       .set({ receiverName: '', receiverPhone: '', refundReason: null })
-      .where(and(isReceivedBy(user), not(remittanceFilters.open)));
+      .where(and(await buildCollectorOrReceiverFilter(tx, user), not(remittanceFilters.open)));
   },
 };

@@ -1,23 +1,24 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 
-import type { Transaction } from '#platform';
+import type { DataSubject, Transaction } from '#platform';
 import { remittances } from '#schema/remittances';
 
 import { remittanceFilters } from './filters';
+import { buildReceiverFilter } from './receiver-filter';
 
 /**
- * Moves the remittances to `formerPhone` to the receiver's new number, out of reach of whoever holds
- * the former one next. Those that a partner has yet to pay keep the number that the partner knows.
+ * Moves the remittances of `user` to `newPhone`, out of reach of whoever holds the former number
+ * next. Those that a partner has yet to pay keep the number that the partner knows.
  */
-export function redirectRemittances(
+export async function redirectRemittances(
   tx: Transaction,
-  { formerPhone, newPhone }: { formerPhone: string; newPhone: string }
-): void {
+  user: DataSubject,
+  newPhone: string
+): Promise<void> {
   const { outbound, open } = remittanceFilters;
-  tx.defer(
-    tx
-      .update(remittances)
-      .set({ receiverPhone: newPhone, redirectedAt: tx.now })
-      .where(and(eq(remittances.receiverPhone, formerPhone), sql`not (${outbound} and ${open})`))
-  );
+  const receiverFilter = await buildReceiverFilter(tx, user);
+  await tx
+    .update(remittances)
+    .set({ receiverPhone: newPhone, redirectedAt: tx.now })
+    .where(and(receiverFilter, sql`not (${outbound} and ${open})`));
 }
