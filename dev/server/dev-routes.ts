@@ -8,6 +8,7 @@ import { z } from 'zod';
 
 import { createAccount } from './accounts';
 import { advanceClock, waitForJobs } from './background-work';
+import { recordClockAdvance } from './clock-advances';
 import type { DevServer } from './dev-server';
 import { BILLER_OUTCOMES } from './stand-ins/fake-biller';
 import { createFakePartnerRouter } from './stand-ins/fake-partner-routes';
@@ -84,6 +85,7 @@ export function createDevRouter(server: DevServer): Router {
       z.object({ advanceSeconds: z.number().min(0).max(1e9) }),
       request.body
     );
+    await recordClockAdvance(server, advanceSeconds);
     await advanceClock(server, advanceSeconds);
     response.json({ now: server.clock.now() });
   });

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
+import { restoreClock } from './clock-advances';
 import { getDatabaseUrl } from './database';
 import { type DevServer, startDevServer } from './dev-server';
 import { republishRates } from './reference-data/rates';
@@ -20,18 +21,22 @@ async function startWithData({
     new URL(`../../.data${new URL(databaseUrl).pathname}`, import.meta.url)
   );
 
+  console.log('Preparing the database…');
   // Data is loaded through a private port first, so that no client sees a partial data set.
   const loadingServer = await startDevServer({ databaseUrl, fileDirectory });
+  await restoreClock(loadingServer);
   if (!isEmpty) await loadSampleData(loadingServer);
   await republishRates(loadingServer);
   await loadingServer.stop();
 
-  return startDevServer({
+  const server = await startDevServer({
     databaseUrl,
     fileDirectory,
     host,
     port: Number(process.env.PORT ?? DEFAULT_PORT),
   });
+  await restoreClock(server);
+  return server;
 }
 
 /** Starts the development server on `PORT` and `DATABASE_URL`, or exits with a one-line error. */
