@@ -21,10 +21,10 @@ const OPERATOR_DRIVEN_PARTNERS: Omit<PartnerInput, 'active' | 'apiUrl'>[] = [
 ];
 
 export async function loadPartners({ context, url }: DevServer): Promise<void> {
-  await runTransaction(context, (tx) => {
+  await runTransaction(context, async (tx) => {
     for (const partner of OPERATOR_DRIVEN_PARTNERS)
-      createPartner(tx, { ...partner, active: true, apiUrl: null });
-    createPartner(tx, {
+      await createPartner(tx, { ...partner, active: true, apiUrl: null });
+    await createPartner(tx, {
       name: { en: 'Gulf Bridge', ar: 'جسر الخليج' },
       countries: ['SA', 'AE', 'QA', 'KW', 'EG', 'TR', 'US', 'GB'],
       feeBasisPoints: 175,

@@ -59,6 +59,10 @@ export const branchEndpoints = {
 };
 
 export const branchRefusals = {
+  branchExists: defineRefusal('branch_exists', 409, {
+    en: 'This governorate already has a branch with this name',
+    ar: 'يوجد فرع بهذا الاسم في هذه المحافظة',
+  }),
   branchUnavailable: defineRefusal('branch_unavailable', 422, {
     en: 'This branch is closed. Choose another branch',
     ar: 'هذا الفرع مغلق. اختر فرعاً آخر',

@@ -113,6 +113,10 @@ export const partnerEndpoints = {
 };
 
 export const partnerRefusals = {
+  partnerExists: defineRefusal('partner_exists', 409, {
+    en: 'A partner with this name is already added',
+    ar: 'سبقت إضافة شركة بهذا الاسم',
+  }),
   partnerInactive: defineRefusal('partner_inactive', 422, {
     en: 'This partner is switched off and takes no new remittances',
     ar: 'هذه الشركة موقوفة ولا تُقبل عبرها حوالات جديدة',

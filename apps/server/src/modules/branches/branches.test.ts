@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { branchEndpoints } from '@qamariya/contracts/branches';
 import { beforeAll, describe, expect, it } from 'vitest';
 
@@ -19,16 +21,25 @@ beforeAll(async () => {
 });
 
 async function createClosedBranch() {
-  const { id } = await operator.call(branchEndpoints.create, { body });
+  const name = { ...body.name, en: randomUUID() };
+  const { id } = await operator.call(branchEndpoints.create, { body: { ...body, name } });
   return operator.call(branchEndpoints.update, {
     params: { id },
-    body: { ...body, active: false },
+    body: { ...body, name, active: false },
   });
 }
 
 it('shows a new branch to visitors', async () => {
   const branch = await operator.call(branchEndpoints.create, { body });
   expect((await server.call(branchEndpoints.list)).items).toContainEqual(branch);
+});
+
+it('refuses a second branch with the same name and governorate', async () => {
+  const request = { body: { ...body, governorate: 'YE-AD' } };
+  await operator.call(branchEndpoints.create, request);
+  await expect(operator.call(branchEndpoints.create, request)).rejects.toMatchObject({
+    code: 'branch_exists',
+  });
 });
 
 describe('a closed branch', () => {

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { type Branch, type BranchInput, branchRefusals } from '@qamariya/contracts/branches';
 import type { Language } from '@qamariya/contracts/language';
 import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
@@ -21,6 +23,11 @@ export async function getActiveBranch(executor: Executor, branchId: string): Pro
 }
 
 export async function createBranch(executor: Executor, input: BranchInput): Promise<Branch> {
+  const isDuplicate = (await listBranches(executor)).some(
+    ({ governorate, name }) =>
+      governorate === input.governorate && isDeepStrictEqual(name, input.name)
+  );
+  if (isDuplicate) throw branchRefusals.branchExists();
   return requireRow(
     await executor
       .insert(branches)

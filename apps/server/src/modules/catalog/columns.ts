@@ -1,3 +1,5 @@
+import { CLOSED_ACCOUNT_NAME } from '@qamariya/contracts/identity';
+import type { Language } from '@qamariya/contracts/language';
 import { type SQL, sql } from 'drizzle-orm';
 
 import { products, shops } from '#schema/catalog';
@@ -72,3 +74,8 @@ export const ownProductColumns = {
   orderedCount: products.orderedCount,
   removalReason: products.removalReason,
 };
+
+/** An erased shop is stored under the Arabic `CLOSED_ACCOUNT_NAME`. */
+export function buildShopName(language: Language): SQL<string> {
+  return sql`coalesce(nullif(${shops.name}, ${CLOSED_ACCOUNT_NAME.ar}), ${CLOSED_ACCOUNT_NAME[language]})`;
+}

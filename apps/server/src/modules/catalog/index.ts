@@ -5,7 +5,7 @@ import { routes } from './routes';
 import { queue } from './shop-queue';
 
 export { insertCategory } from './categories';
-export { isPublished, isShopOpen, selectShopId } from './columns';
+export { buildShopName, isPublished, isShopOpen, selectShopId } from './columns';
 export { removeProduct } from './moderation';
 export { applyRatingChanges } from './ratings';
 export { buildProductSearch } from './search/conditions';

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 
+import { buildShopName } from '#modules/catalog';
 import type { ActivitySource } from '#platform';
 import { shops } from '#schema/catalog';
 import {
@@ -54,8 +55,8 @@ export const activitySources: ActivitySource[] = [
     ...conflictPayout,
     kind: 'refund_received',
     filter: sql`${exceptions.resolution} = 'refund_buyer'`,
-    selectCounterparty: () =>
-      sql`(select ${shops.name} from ${shops} where ${shops.id} = (select ${orders.shopId} ${fromOrder}))`,
+    selectCounterparty: (language) =>
+      sql`(select ${buildShopName(language)} from ${shops} where ${shops.id} = (select ${orders.shopId} ${fromOrder}))`,
   },
   {
     ...conflictPayout,

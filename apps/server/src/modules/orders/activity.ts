@@ -1,5 +1,6 @@
 import { and, isNotNull, sql } from 'drizzle-orm';
 
+import { buildShopName } from '#modules/catalog';
 import type { ActivitySource } from '#platform';
 import { shops } from '#schema/catalog';
 import { buildActivityStatus, debtPayments, orders } from '#schema/orders';
@@ -19,8 +20,8 @@ export const activitySources: ActivitySource[] = [
     createdAt: orders.createdAt,
     amount: sql`-${orders.total}`,
     status: buildActivityStatus(orders.status),
-    selectCounterparty: () =>
-      sql`(select ${shops.name} from ${shops} where ${shops.id} = ${orders.shopId})`,
+    selectCounterparty: (language) =>
+      sql`(select ${buildShopName(language)} from ${shops} where ${shops.id} = ${orders.shopId})`,
   },
   {
     ...commonColumns,

@@ -1,5 +1,4 @@
 import { commonRefusals } from '@qamariya/contracts/http';
-import { CLOSED_ACCOUNT_NAME } from '@qamariya/contracts/identity';
 import type { Language } from '@qamariya/contracts/language';
 import {
   isOrderOpen,
@@ -12,6 +11,7 @@ import { sql } from 'drizzle-orm';
 import { desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 
+import { buildShopName } from '#modules/catalog';
 import { selectUserName } from '#modules/identity';
 import { type Executor, requireRow, type Session } from '#platform';
 import { shops } from '#schema/catalog';
@@ -87,7 +87,7 @@ export function selectNamedOrders(
     .select({
       ...getTableColumns(orders),
       // Erasure renames a shop in Arabic only.
-      shopName: sql<string>`coalesce(nullif(${shops.name}, ${CLOSED_ACCOUNT_NAME.ar}), ${CLOSED_ACCOUNT_NAME[language]})`,
+      shopName: buildShopName(language),
       refundedShare: sql`(select coalesce(sum(${refunds.traderShare}), 0) from ${refunds}
         where ${refunds.orderId} = ${orders.id} and ${refunds.status} = 'refunded')`.mapWith(
         Number

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { partnerEndpoints, partnerInputSchema } from '@qamariya/contracts/partners';
 import { beforeAll, describe, expect, it } from 'vitest';
 
@@ -15,8 +17,15 @@ beforeAll(async () => {
 });
 
 function addPartner(overrides = {}) {
-  return operator.call(partnerEndpoints.create, { body: { ...body, ...overrides } });
+  const name = { ...body.name, en: randomUUID() };
+  return operator.call(partnerEndpoints.create, { body: { ...body, name, ...overrides } });
 }
+
+it('refuses a second partner with the same name', async () => {
+  const name = { en: 'Taiz Link', ar: 'تعز لينك' };
+  await addPartner({ name });
+  await expect(addPartner({ name })).rejects.toMatchObject({ code: 'partner_exists' });
+});
 
 it('lists a new partner in the language of the caller', async () => {
   const { id } = await addPartner();

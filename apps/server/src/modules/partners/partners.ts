@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { type PartnerInput, partnerRefusals } from '@qamariya/contracts/partners';
 import { eq } from 'drizzle-orm';
 
@@ -45,7 +47,10 @@ function buildColumns(
   return { ...columns, encryptedSecret };
 }
 
-export function createPartner(tx: Transaction, input: PartnerInput): PartnerRow {
+export async function createPartner(tx: Transaction, input: PartnerInput): Promise<PartnerRow> {
+  const existingPartners = await tx.select({ name: partners.name }).from(partners);
+  if (existingPartners.some(({ name }) => isDeepStrictEqual(name, input.name)))
+    throw partnerRefusals.partnerExists();
   const partner = { id: createId(), ...buildColumns(tx, input, null) };
   tx.deferInsert(partners, [partner]);
   return partner;

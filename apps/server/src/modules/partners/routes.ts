@@ -33,7 +33,7 @@ function presentRecord({
 async function saveWithAudit(
   { context, session }: { context: Context; session: Session },
   change: keyof typeof CHANGE_LABELS,
-  savePartner: (tx: Transaction) => Promise<PartnerRow> | PartnerRow
+  savePartner: (tx: Transaction) => Promise<PartnerRow>
 ): Promise<PartnerRecord> {
   const record = await runTransaction(context, async (tx) => {
     const partner = await savePartner(tx);

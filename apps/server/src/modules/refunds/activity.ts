@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 
+import { buildShopName } from '#modules/catalog';
 import type { ActivitySource } from '#platform';
 import { shops } from '#schema/catalog';
 import { refunds } from '#schema/refunds';
@@ -19,8 +20,8 @@ export const activitySources: ActivitySource[] = [
     filter: sql`${refunds.status} = 'refunded'`,
     userId: refunds.buyerId,
     amount: refunds.amount,
-    selectCounterparty: () =>
-      sql`(select ${shops.name} from ${shops} where ${shops.ownerId} = ${refunds.traderId})`,
+    selectCounterparty: (language) =>
+      sql`(select ${buildShopName(language)} from ${shops} where ${shops.ownerId} = ${refunds.traderId})`,
   },
   {
     ...commonColumns,
