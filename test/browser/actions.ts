@@ -98,3 +98,10 @@ export async function capturePrintedHtml(page, buttonName) {
   await pressButton(page, buttonName);
   return (await page.waitForFunction(() => window.printedHtml)).jsonValue();
 }
+
+/** Waits until the query cache that survives a reload contains `text`. */
+export async function waitForPersistedCache(page, text) {
+  await expect
+    .poll(() => page.evaluate(() => sessionStorage.getItem('query-cache')))
+    .toContain(text);
+}

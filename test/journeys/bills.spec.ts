@@ -66,6 +66,16 @@ test('a fixed line is saved and its amount due is paid, in Arabic', async ({ ope
   await expect(getText(page, 'لا توجد مستحقات')).toBeVisible();
 });
 
+test('a pending payment is left out of the suggested amount', async ({ openApp, server }) => {
+  server.biller.outcome = 'pending';
+  await payBill(payer, { accountNo: '771234101', amount: 2000 });
+  const page = await openApp({ account: payer });
+  await enterNumber(page, 'Bills', '771234101');
+
+  await expect(getText(page, 'Your payment of 2,000 YER is in progress')).toBeVisible();
+  await expect(getField(page, 'Amount')).toHaveValue('510');
+});
+
 test('a pending bundle becomes active after the re-check', async ({ openApp, server }) => {
   server.biller.outcome = 'pending';
   const page = await openApp({ account: payer });

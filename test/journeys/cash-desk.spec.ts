@@ -13,6 +13,7 @@ import {
   getText,
   pressButton,
   test,
+  waitForPersistedCache,
 } from '../browser';
 import { chooseBranch, submitDeposit } from '../browser/wallet';
 import { createWithdrawal } from '../harness/cash-desk';
@@ -125,9 +126,7 @@ test('an open voucher is shown after a restart without a connection', async ({
   const customer = await createAccount(server, { balances: { YER: 30_000 } });
   const { voucher } = await createWithdrawal(customer, 12_000);
   const page = await openApp({ account: customer, path: '/cash' });
-  await expect
-    .poll(() => page.evaluate(() => sessionStorage.getItem('query-cache')))
-    .toContain(voucher.code);
+  await waitForPersistedCache(page, voucher.code);
   await page.route(
     (url) => !url.pathname.startsWith('/app'),
     (route) => route.abort()

@@ -13,6 +13,7 @@ import {
   pressButton,
   readSignInCode,
   test,
+  waitForPersistedCache,
 } from '../browser';
 import { addAddress, startCheckout } from '../browser/checkout';
 import { createProduct } from '../harness/catalog';
@@ -61,9 +62,7 @@ test('a visitor’s cart is kept through sign-in, and the hand-over code is read
   await expect(page).toHaveURL(/\/orders\//);
   expect(await getBalance(buyer)).toBe(80_000);
 
-  await expect
-    .poll(() => page.evaluate(() => sessionStorage.getItem('query-cache')))
-    .toContain('handoverCode');
+  await waitForPersistedCache(page, 'handoverCode');
   await page.route(
     (url) => !url.pathname.startsWith('/app'),
     (route) => route.abort()

@@ -1,6 +1,6 @@
 import {
   createAccount,
-  drawQrFrame,
+  drawCameraFrame,
   enterPin,
   expect,
   getBalance,
@@ -10,6 +10,7 @@ import {
   getText,
   pressButton,
   test,
+  waitForPersistedCache,
 } from '../browser';
 import { startTransfer } from '../browser/wallet';
 
@@ -44,9 +45,10 @@ test('a receipt is shared as an image', async ({ openApp }) => {
   expect(download.suggestedFilename()).toBe('qamariya-receipt.png');
 });
 
-test('a scanned QR code selects the recipient', async ({ openApp }) => {
-  const cameraImage = await drawQrFrame(
-    `qamariya://transfer?phone=${encodeURIComponent(recipient.phone)}`
+test('scanning the code on My QR selects its owner', async ({ openApp }) => {
+  const recipientPage = await openApp({ account: recipient, path: '/my-qr' });
+  const cameraImage = await drawCameraFrame(
+    await recipientPage.getByRole('img', { name: 'My QR' }).screenshot()
   );
   const page = await openApp({ account: sender, cameraImage });
   await pressButton(page, 'Scan a QR code');
@@ -95,9 +97,7 @@ test('Acceptance check 12: offline, Home shows cached balances and disables Send
 
 test('cached balances survive a restart while the server is unreachable', async ({ openApp }) => {
   const page = await openApp({ account: sender });
-  await expect
-    .poll(() => page.evaluate(() => sessionStorage.getItem('query-cache')))
-    .toContain('"balance":49750');
+  await waitForPersistedCache(page, '"balance":49750');
   await page.route(
     (url) => !url.pathname.startsWith('/app'),
     (route) => route.abort()
@@ -121,6 +121,16 @@ test.describe('a payment whose outcome is unknown', () => {
     await expect(getText(page, 'Checking your payment')).toBeVisible();
     await page.unroute('**/payments/*');
     await expect(getText(page, 'Transferred to Sal*** A***')).toBeVisible();
+    expect(await getBalance(sender)).toBe(49_000);
+  });
+
+  test('ends in a receipt when no reply comes within 20 seconds', async ({ openApp }) => {
+    const page = await openApp({ account: sender });
+    await page.route('**/transfers', (route) => route.fetch());
+    await startTransfer(page, recipient, '750');
+    await enterPin(page);
+
+    await expect(getText(page, 'Transferred to Sal*** A***')).toBeVisible({ timeout: 35_000 });
     expect(await getBalance(sender)).toBe(49_000);
   });
 

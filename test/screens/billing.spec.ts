@@ -21,6 +21,10 @@ defineScreen('bills-amount-due', {
   as: 'regular',
   path: '/bills?provider=fixed-line&accountNo=01445870',
 });
+defineScreen('bills-pending', {
+  as: 'regular',
+  path: '/bills?provider=sabafon&accountNo=711630452',
+});
 defineScreen('bills-top-up', {
   as: 'unverified',
   path: '/bills?provider=yemen-mobile&accountNo=771234564&amount=1000',

@@ -1,7 +1,8 @@
 import path from 'node:path';
 
+import axios from 'axios';
 import { ExpoRoot } from 'expo-router';
-import { getMockContext, render, waitFor } from 'expo-router/testing-library';
+import { fireEvent, getMockContext, render, screen, waitFor } from 'expo-router/testing-library';
 
 import { queryClient } from '~/shared/api';
 import { setLanguage } from '~/shared/i18n';
@@ -41,4 +42,21 @@ export async function renderApp(url, { as, language = 'en' } = {}) {
 
   render(<ExpoRoot context={getMockContext(ROUTES_DIRECTORY)} location={url} />);
   await waitForRequests();
+}
+
+export function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+/** Delays each request that starts during `action` until `action` has ended. */
+export async function delayRequestsDuring(action) {
+  let releaseRequests;
+  const release = new Promise((resolve) => (releaseRequests = resolve));
+  const interceptorId = axios.interceptors.request.use((config) => release.then(() => config));
+  try {
+    await action();
+  } finally {
+    axios.interceptors.request.eject(interceptorId);
+    releaseRequests();
+  }
 }

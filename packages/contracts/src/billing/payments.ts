@@ -20,6 +20,8 @@ const accountSummarySchema = z.object({
   amountDue: z.int().nullable(),
   balance: z.int().nullable(),
   loan: z.int(),
+  /** The total of the caller's bill payments to the account that the provider has not confirmed. */
+  pendingAmount: z.int(),
 });
 export type AccountSummary = z.infer<typeof accountSummarySchema>;
 

@@ -41,6 +41,7 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactNode {
   const common = useCommonMessages();
   const insets = useSafeAreaInsets();
+  const { isRefetching } = query;
   const rows = useMemo(
     () => splitIntoRows(query.data ?? [], columnCount),
     [query.data, columnCount]
@@ -60,8 +61,11 @@ export function PagedList<Item>({
     );
   }
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  /** By default `fetchNextPage` cancels a refetch, and the list would miss its newest rows. */
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage) return;
+    if (isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (

@@ -32,11 +32,29 @@ function getAccount(accountNo) {
 
 describe('POST /bills/inquiry', () => {
   it('returns the amount due of a postpaid number', async () => {
-    expect(await getAccount('779000101')).toEqual({ amountDue: 2510, balance: null, loan: 0 });
+    expect(await getAccount('779000101')).toEqual({
+      amountDue: 2510,
+      balance: null,
+      loan: 0,
+      pendingAmount: 0,
+    });
   });
 
   it('returns the balance and loan of a prepaid number', async () => {
-    expect(await getAccount('779000104')).toEqual({ amountDue: null, balance: 104, loan: 200 });
+    expect(await getAccount('779000104')).toEqual({
+      amountDue: null,
+      balance: 104,
+      loan: 200,
+      pendingAmount: 0,
+    });
+  });
+
+  it('totals the caller’s pending payments to that number', async () => {
+    await payBill(payer, { accountNo: '779000103', amount: 100 });
+    server.biller.outcome = 'pending';
+    await payBill(payer, { accountNo: '779000103', amount: 700 });
+    await payBill(payer, { accountNo: '779000105', amount: 200 });
+    expect(await getAccount('779000103')).toMatchObject({ pendingAmount: 700 });
   });
 
   it('refuses a number that the provider does not know', async () => {

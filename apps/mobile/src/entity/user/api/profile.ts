@@ -10,13 +10,13 @@ import { clearSession, updateSessionUser, useSessionUser } from '~/shared/sessio
 export function useProfileRefresh(): { isRefreshing: boolean } {
   const language = useLanguage();
   const isSignedIn = useSessionUser() !== null;
-  const { data, isFetching, isFetchedAfterMount } = useEndpointQuery(
+  const { data, isFetching, isFetchedAfterMount, isSuccess } = useEndpointQuery(
     identityEndpoints.getProfile,
     {},
     { enabled: isSignedIn }
   );
   // A cached reply may be older than the stored user.
-  const user = isFetchedAfterMount ? data : undefined;
+  const user = isFetchedAfterMount && isSuccess ? data : undefined;
 
   useEffect(() => {
     if (!user) return;

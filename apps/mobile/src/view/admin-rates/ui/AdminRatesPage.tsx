@@ -54,6 +54,7 @@ export function AdminRatesPage(): ReactNode {
         <SubmitFooter
           label={t('publish')}
           action={publication}
+          disabled={ratesQuery.isFetching}
           onPress={form.handleSubmit((values) => publication.mutate(values))}
         />
       }>

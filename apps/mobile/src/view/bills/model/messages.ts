@@ -19,4 +19,13 @@ export const useMessages = defineMessages({
     ar: 'لسداد {{total}} لرقم {{provider}} {{number}}',
   },
   confirmBill: { en: 'Confirm and pay', ar: 'تأكيد السداد' },
+  pendingTitle: {
+    en: 'Your payment of {{amount}} is in progress',
+    ar: 'سدادك بمبلغ {{amount}} قيد التنفيذ',
+  },
+  pendingHint: {
+    en: 'You do not need to pay it again. If it fails, it returns to your wallet.',
+    ar: 'لا داعي لدفعه مرة أخرى. إن لم ينجح يعود المبلغ إلى محفظتك.',
+  },
+  payRemainder: { en: 'The rest of the amount due', ar: 'باقي المبلغ المستحق' },
 });

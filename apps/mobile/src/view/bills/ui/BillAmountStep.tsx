@@ -54,14 +54,16 @@ export function BillAmountStep({
   });
 
   const { provider, accountNo } = account;
-  const { amountDue, loan = 0 } = inquiry.summary ?? {};
-  const dueText = amountDue ? formatAmount(amountDue, 'YER') : '';
+  const { amountDue, loan = 0, pendingAmount = 0 } = inquiry.summary ?? {};
+  const unpaidAmount = (amountDue ?? 0) - pendingAmount;
+  const dueText = unpaidAmount > 0 ? formatAmount(unpaidAmount, 'YER') : '';
   const amountText = typedAmount ?? (amountDue === null ? repeatAmount : dueText);
   const amount = parseAmount(amountText, 'YER').value ?? 0;
   const isInRange = amount >= provider.minAmount && amount <= provider.maxAmount;
-  const suggestedAmounts = amountDue
-    ? [{ value: amountDue, label: t('payInFull') }]
-    : TOP_UP_AMOUNTS.map((value) => ({ value, label: formatAmount(value, 'YER') }));
+  const suggestedAmounts =
+    unpaidAmount > 0
+      ? [{ value: unpaidAmount, label: t(pendingAmount > 0 ? 'payRemainder' : 'payInFull') }]
+      : TOP_UP_AMOUNTS.map((value) => ({ value, label: formatAmount(value, 'YER') }));
 
   function submitPayment(): void {
     payment.mutate({
@@ -97,6 +99,13 @@ export function BillAmountStep({
         </>
       }>
       <AccountCard account={account} inquiry={inquiry} />
+      {pendingAmount > 0 && (
+        <Banner
+          tone="amber"
+          title={t('pendingTitle', { amount: formatMoney(pendingAmount) })}
+          message={t('pendingHint')}
+        />
+      )}
       {loan > 0 && (
         <Banner
           tone="amber"

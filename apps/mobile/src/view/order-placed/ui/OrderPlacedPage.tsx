@@ -12,13 +12,8 @@ import { useFormatters } from '~/shared/i18n';
 import { QueryView } from '~/shared/query';
 import { Button, Icon, Screen, Text } from '~/shared/ui';
 
+import { leaveCheckout } from '../model/leaveCheckout';
 import { useMessages } from '../model/messages';
-
-/** Going back from `path` must not show the emptied cart. */
-function openAboveStore(path: string): void {
-  router.dismissTo('/store');
-  router.push(path);
-}
 
 export function OrderPlacedPage(): ReactNode {
   const t = useMessages();
@@ -52,10 +47,10 @@ export function OrderPlacedPage(): ReactNode {
           {orders.length === 1 ? (
             <Button
               label={t('trackOrder')}
-              onPress={() => openAboveStore(`/orders/${firstOrder.id}`)}
+              onPress={() => leaveCheckout(`/orders/${firstOrder.id}`)}
             />
           ) : (
-            <Button label={orderText('myOrders')} onPress={() => openAboveStore('/orders')} />
+            <Button label={orderText('myOrders')} onPress={() => leaveCheckout('/orders')} />
           )}
           <Button
             label={t('continueShopping')}

@@ -45,10 +45,11 @@ export function RecipientStep({
   const language = useLanguage();
   const [isScanning, setIsScanning] = useState(false);
   const form = useZodForm(transferEndpoints.findRecipient.body, { phone: initialPhone });
-  const lookup = useEndpointMutation(transferEndpoints.findRecipient, { onSuccess: onFound });
+  const lookup = useEndpointMutation(transferEndpoints.findRecipient);
   const recentRecipients =
     useEndpointQuery(transferEndpoints.listRecentRecipients, {}).data?.items ?? [];
-  const submitPhone = form.handleSubmit((body) => lookup.mutate({ body }));
+  // A callback passed to `mutate` does not run after unmount, so it cannot replace a later choice.
+  const submitPhone = form.handleSubmit((body) => lookup.mutate({ body }, { onSuccess: onFound }));
 
   const submitInitialPhone = useEffectEvent(() => looksUpOnMount && submitPhone());
   useEffect(() => void submitInitialPhone(), []);

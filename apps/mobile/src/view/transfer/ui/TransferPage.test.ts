@@ -1,6 +1,14 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { formatPhone } from '@qamariya/contracts/text';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Share } from 'react-native';
 
-import { renderApp, sample } from '../../../../test/render-app';
+import {
+  delayRequestsDuring,
+  pressButton,
+  renderApp,
+  sample,
+  waitForRequests,
+} from '../../../../test/render-app';
 
 const timeout = 20_000;
 
@@ -11,10 +19,10 @@ async function startTransfer(amountText) {
 }
 
 async function confirmWithPin(pin) {
-  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  pressButton('Continue');
   await screen.findByText('Enter your PIN', {}, { timeout });
-  for (const digit of pin) fireEvent.press(screen.getByRole('button', { name: digit }));
-  fireEvent.press(screen.getByRole('button', { name: 'Confirm and transfer' }));
+  for (const digit of pin) pressButton(digit);
+  pressButton('Confirm and transfer');
 }
 
 it('opens the receipt after the correct PIN', async () => {
@@ -33,4 +41,41 @@ it('names the cause of an ambiguous amount', async () => {
   await startTransfer('50.000');
   expect(screen.getByText(/could mean thousands/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+});
+
+it('keeps a recent recipient that is chosen while a look-up is pending', async () => {
+  const recentPhone = formatPhone(sample.sessions.trader.user.phone);
+  await renderApp('/transfer', { as: 'regular' });
+  fireEvent.changeText(screen.getByLabelText('Phone number'), sample.sessions.courier.user.phone);
+
+  await delayRequestsDuring(async () => {
+    await act(async () => pressButton('Continue'));
+    fireEvent.press(screen.getByText(recentPhone));
+  });
+  await waitForRequests();
+
+  expect(screen.getByLabelText('Amount')).toBeOnTheScreen();
+  expect(screen.getByText(recentPhone, { exact: false })).toBeOnTheScreen();
+});
+
+describe('the receipt of a transfer', () => {
+  const { path } = sample.routes.find(({ route }) => route === '/transfers/[id]');
+
+  beforeEach(() => renderApp(path, { as: 'regular' }));
+
+  it('is shared as text', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+    pressButton('Share receipt');
+    pressButton('As text');
+    await waitForRequests();
+
+    expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('5,000') });
+  });
+
+  it('starts the same transfer again', async () => {
+    pressButton('Do it again');
+    await waitForRequests();
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('5,000');
+  });
 });
