@@ -1,15 +1,13 @@
 const path = require('node:path');
 
-const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+const { withSentryResolver } = require('@sentry/react-native/metro');
+const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 /** Builds the Metro configuration for an entry point in `projectRoot`. */
 module.exports = function createMetroConfig(projectRoot) {
-  const config = getSentryExpoConfig(projectRoot, {
-    includeWebReplay: false,
-    injectReleaseForWeb: false,
-    enableSourceContextInDevelopment: false,
-  });
+  const includeWebReplay = false;
+  const config = withSentryResolver(getDefaultConfig(projectRoot), includeWebReplay);
   // The browser's QR decoder is WebAssembly, served by the app instead of a CDN.
   config.resolver.assetExts.push('wasm');
   return withNativeWind(config, {
