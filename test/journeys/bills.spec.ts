@@ -1,3 +1,5 @@
+import { bundleEndpoints } from '@qamariya/contracts/billing';
+
 import {
   advanceClock,
   createAccount,
@@ -147,4 +149,22 @@ test('a provider and bundle that an operator adds go on sale', async ({ openApp,
   const customerPage = await openApp({ account: payer });
   await enterNumber(customerPage, 'Bundles', '56120');
   await expect(customerPage.getByRole('radio', { name: 'Fast' })).toContainText('9,000 YER');
+});
+
+test('the editor of a bundle opens with a price that changed after the list loaded', async ({
+  openApp,
+  server,
+}) => {
+  const operator = await getOperator(server);
+  const [bundle] = (await operator.call(bundleEndpoints.listManaged)).items;
+  const page = await openApp({ account: operator, path: '/admin/settings/bundles' });
+  await expect(getText(page, bundle.name.en)).toBeVisible();
+
+  await operator.call(bundleEndpoints.update, {
+    params: { id: bundle.id },
+    body: { ...bundle, price: 777 },
+  });
+  await getText(page, bundle.name.en).click();
+
+  await expect(getField(page, 'Price')).toHaveValue('777');
 });

@@ -1,6 +1,7 @@
 import type { Endpoint, EndpointReply } from '@qamariya/contracts/http';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useNavigationContainerRef } from 'expo-router';
+import { useEffect, useRef } from 'react';
 
 import { callEndpoint, type CallOptions } from './callEndpoint';
 import { refreshQueries } from './queryClient';
@@ -13,8 +14,11 @@ export type EndpointMutation<E extends Endpoint> = UseMutationResult<
 
 interface MutationCallbacks<E extends Endpoint> {
   onSuccess?: (reply: EndpointReply<E>, options: CallOptions<E>) => void;
-  /** Runs after `onSuccess`, unless the user has navigated since the request. Navigate here. */
-  onDone?: (reply: EndpointReply<E>) => void;
+  /**
+   * Runs after `onSuccess`, unless the caller has unmounted or the user has navigated since the
+   * request. Navigate, close a sheet or advance a step here.
+   */
+  onDone?: (reply: EndpointReply<E>, options: CallOptions<E>) => void;
   onError?: (error: Error, options: CallOptions<E>) => void;
 }
 
@@ -25,6 +29,14 @@ export function useEndpointMutation<E extends Endpoint>(
 ): EndpointMutation<E> {
   const navigation = useNavigationContainerRef();
   const serializeRoute = (): string => JSON.stringify(navigation.getCurrentRoute());
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   return useMutation({
     mutationFn: (options: CallOptions<E>) => callEndpoint(endpoint, options),
@@ -32,7 +44,7 @@ export function useEndpointMutation<E extends Endpoint>(
     onSuccess(reply, options, initialRoute) {
       const hasNavigated = serializeRoute() !== initialRoute;
       onSuccess?.(reply, options);
-      if (!hasNavigated) onDone?.(reply);
+      if (isMounted.current && !hasNavigated) onDone?.(reply, options);
     },
     onError,
     onSettled: () => void refreshQueries(),

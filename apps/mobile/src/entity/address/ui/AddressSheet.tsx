@@ -41,10 +41,10 @@ export function AddressSheet({ address, onSaved, onClose }: AddressSheetProps): 
     onSuccess(newAddress) {
       const items = [...savedAddresses.filter(({ id }) => id !== newAddress.id), newAddress];
       setEndpointData(addressEndpoints.list, {}, { items, nextCursor: null });
-      onSaved(newAddress);
     },
+    onDone: onSaved,
   });
-  const update = useEndpointMutation(addressEndpoints.update, { onSuccess: onSaved });
+  const update = useEndpointMutation(addressEndpoints.update, { onDone: onSaved });
   const submitAddress = handleSubmit((body) =>
     address ? update.mutate({ params: { id: address.id }, body }) : creation.mutate({ body })
   );

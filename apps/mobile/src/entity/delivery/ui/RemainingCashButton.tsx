@@ -22,10 +22,8 @@ function RemainingCashSheet({
   // Fixed when the sheet opens, so that a retry after a lost reply sends the same total.
   const [{ orderId, total, codCollected }] = useState(shortfall);
   const update = useEndpointMutation(orderEndpoints.update, {
-    onSuccess() {
-      showToast(t('restRecorded'));
-      onClose();
-    },
+    onSuccess: () => showToast(t('restRecorded')),
+    onDone: onClose,
   });
 
   return (

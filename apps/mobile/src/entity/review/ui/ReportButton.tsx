@@ -41,10 +41,8 @@ function ReportSheet({
   const form = useZodForm(reportEndpoints.create.body, { ...subject, note: '' });
   const closeSheet = useGuardedClose(form.formState.dirtyFields.note === true, onClose);
   const report = useEndpointMutation(reportEndpoints.create, {
-    onSuccess() {
-      showToast(t('sent'));
-      onClose();
-    },
+    onSuccess: () => showToast(t('sent')),
+    onDone: onClose,
   });
   const submitReport = form.handleSubmit((body) => report.mutate({ body }));
   const causes = REPORT_CAUSES.map((value) => ({

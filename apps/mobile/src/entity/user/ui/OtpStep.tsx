@@ -28,10 +28,10 @@ export function OtpStep({ position, sentCode, onResent, onChecked }: OtpStepProp
   const secondsUntilResend = getSecondsUntilResend(sentCode, now);
 
   const check = useEndpointMutation(identityEndpoints.checkOtp, {
-    onSuccess: ({ hasAccount }, { body }) => onChecked({ code: body.code, hasAccount }),
+    onDone: ({ hasAccount }, { body }) => onChecked({ code: body.code, hasAccount }),
   });
   const resend = useEndpointMutation(identityEndpoints.requestOtp, {
-    onSuccess() {
+    onDone() {
       onResent({ phone, sentAt: Date.now() });
       setCode('');
       check.reset();

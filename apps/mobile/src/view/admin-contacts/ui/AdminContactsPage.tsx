@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '~/shared/api';
 import { FormLocalizedField, FormTextField, useZodForm } from '~/shared/form';
 import { goBack } from '~/shared/lib';
-import { QueryView, SubmitFooter } from '~/shared/query';
+import { FormLoader, SubmitFooter } from '~/shared/query';
 import { Screen, showToast, Text, useCommonMessages } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
@@ -50,15 +50,9 @@ function ContactsForm({ contacts }: { contacts: Contacts }): ReactNode {
 export function AdminContactsPage(): ReactNode {
   const t = useMessages();
   const company = useEndpointQuery(settingsEndpoints.getCompany, {}, { persist: true });
-  if (!company.data) {
-    return (
-      <Screen title={t('contacts')}>
-        <QueryView query={company} />
-      </Screen>
-    );
-  }
-
-  // The key restarts the form when a refetch replaces stale cached contacts.
-  const contacts = company.data.contacts ?? EMPTY_CONTACTS;
-  return <ContactsForm key={JSON.stringify(contacts)} contacts={contacts} />;
+  return (
+    <FormLoader title={t('contacts')} query={company}>
+      {({ contacts }) => <ContactsForm contacts={contacts ?? EMPTY_CONTACTS} />}
+    </FormLoader>
+  );
 }

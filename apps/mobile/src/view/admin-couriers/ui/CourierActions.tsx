@@ -71,16 +71,18 @@ export function CourierActions({ courier }: { courier: Courier }): ReactNode {
   const closeSheet = (): void => setOpenSheet(undefined);
   const params = { id: courier.id };
 
-  function handleSuccess(): void {
-    closeSheet();
+  function handleSuccess(submittedSheet?: typeof openSheet): void {
+    if (openSheet === submittedSheet) closeSheet();
     showToast(common('saved'));
   }
   const limitChange = useEndpointMutation(courierEndpoints.setCashLimit, {
-    onSuccess: handleSuccess,
+    onSuccess: () => handleSuccess('limit'),
   });
-  const suspension = useEndpointMutation(courierEndpoints.suspend, { onSuccess: handleSuccess });
+  const suspension = useEndpointMutation(courierEndpoints.suspend, {
+    onSuccess: () => handleSuccess('suspension'),
+  });
   const reinstatement = useEndpointMutation(courierEndpoints.reinstate, {
-    onSuccess: handleSuccess,
+    onSuccess: () => handleSuccess(),
   });
 
   return (

@@ -23,10 +23,8 @@ function AssignmentSheet({ job, onClose }: JobSheetProps): ReactNode {
   const common = useCommonMessages();
   const [courierId, setCourierId] = useState(job.courierId);
   const assignment = useEndpointMutation(dispatchEndpoints.assign, {
-    onSuccess() {
-      showToast(t('assigned', { number: job.number }));
-      onClose();
-    },
+    onSuccess: () => showToast(t('assigned', { number: job.number })),
+    onDone: onClose,
   });
 
   return (

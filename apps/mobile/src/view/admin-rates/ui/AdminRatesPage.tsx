@@ -54,11 +54,12 @@ export function AdminRatesPage(): ReactNode {
         <SubmitFooter
           label={t('publish')}
           action={publication}
-          disabled={ratesQuery.isFetching}
+          disabled={ratesQuery.isFetching || ratesQuery.isRefetchError}
           onPress={form.handleSubmit((values) => publication.mutate(values))}
         />
       }>
-      {rates ? <RateTimestamp rates={rates} /> : <ErrorBanner error={error} />}
+      {rates && <RateTimestamp rates={rates} />}
+      <ErrorBanner error={error} />
       {rates?.isStale && <StaleRatesBanner />}
       {FOREIGN_CURRENCIES.map((currency) => (
         <Card key={currency} role="group" aria-label={CURRENCY_NAMES[currency][language]}>

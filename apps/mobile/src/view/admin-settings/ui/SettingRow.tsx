@@ -39,8 +39,8 @@ function SettingSheet({
     onSuccess(settings) {
       setEndpointData(settingsEndpoints.get, {}, settings);
       showToast(common('saved'));
-      onClose();
     },
+    onDone: onClose,
   });
   const submitForm = form.handleSubmit((values) =>
     update.mutate({ body: { [settingKey]: values.value } })

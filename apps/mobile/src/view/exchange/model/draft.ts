@@ -3,6 +3,12 @@ import { type Currency, currencySchema } from '@qamariya/contracts/money';
 
 import { formatAmountParam } from '~/entity/wallet';
 
+export interface QuoteInput {
+  fromCurrency: Currency;
+  fromAmount: number;
+  toCurrency: Currency;
+}
+
 export interface ExchangeDraft {
   amountText: string;
   fromCurrency: Currency;

@@ -21,7 +21,7 @@ import {
   useCommonMessages,
 } from '~/shared/ui';
 
-import { changeFromCurrency, type ExchangeDraft } from '../model/draft';
+import { changeFromCurrency, type ExchangeDraft, type QuoteInput } from '../model/draft';
 import { useMessages } from '../model/messages';
 import { RateRows } from './RateRows';
 
@@ -31,6 +31,7 @@ interface AmountStepProps {
   draft: ExchangeDraft;
   onChange: (draft: ExchangeDraft) => void;
   quoteRequest: EndpointMutation<typeof exchangeEndpoints.createQuote>;
+  onRequestQuote: (input: QuoteInput) => void;
 }
 
 export function AmountStep({
@@ -39,6 +40,7 @@ export function AmountStep({
   draft,
   onChange,
   quoteRequest,
+  onRequestQuote,
 }: AmountStepProps): ReactNode {
   const t = useMessages();
   const common = useCommonMessages();
@@ -74,7 +76,7 @@ export function AmountStep({
             label={common('continue')}
             action={quoteRequest}
             disabled={fromAmount === 0}
-            onPress={() => quoteRequest.mutate({ body })}
+            onPress={() => onRequestQuote(body)}
           />
         )
       }>

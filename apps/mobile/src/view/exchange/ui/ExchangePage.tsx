@@ -8,7 +8,12 @@ import { useEndpointMutation } from '~/shared/api';
 import { QueryView } from '~/shared/query';
 import { Screen } from '~/shared/ui';
 
-import { createDraft, type ExchangeDraft, type ExchangeParams } from '../model/draft';
+import {
+  createDraft,
+  type ExchangeDraft,
+  type ExchangeParams,
+  type QuoteInput,
+} from '../model/draft';
 import { useMessages } from '../model/messages';
 import { AmountStep } from './AmountStep';
 import { QuoteStep, type TimedQuote } from './QuoteStep';
@@ -21,10 +26,22 @@ export function ExchangePage(): ReactNode {
   const [editedDraft, setDraft] = useState<ExchangeDraft>();
   const draft = editedDraft ?? createDraft(params, wallets);
   const [quote, setQuote] = useState<TimedQuote>();
-  const quoteRequest = useEndpointMutation(exchangeEndpoints.createQuote, {
-    onSuccess: (reply) => setQuote({ ...reply, deadlineMs: Date.now() + QUOTE_LIFETIME_MS }),
-  });
+  const quoteRequest = useEndpointMutation(exchangeEndpoints.createQuote);
   const position = { title: t('title'), step: 1, stepCount: 2 };
+
+  function requestQuote(body: QuoteInput): void {
+    quoteRequest.mutate(
+      { body },
+      { onSuccess: (reply) => setQuote({ ...reply, deadlineMs: Date.now() + QUOTE_LIFETIME_MS }) }
+    );
+  }
+
+  /** The reset discards the reply to a pending request, which is for the previous draft. */
+  function editDraft(newDraft: ExchangeDraft): void {
+    quoteRequest.reset();
+    setQuote(undefined);
+    setDraft(newDraft);
+  }
 
   if (!rates.data)
     return (
@@ -38,17 +55,19 @@ export function ExchangePage(): ReactNode {
         position={position}
         rates={rates.data}
         draft={draft}
-        onChange={setDraft}
+        onChange={editDraft}
         quoteRequest={quoteRequest}
+        onRequestQuote={requestQuote}
       />
     );
   }
   return (
     <QuoteStep
       key={quote.quoteToken}
-      position={{ ...position, step: 2, onBack: () => setQuote(undefined) }}
+      position={{ ...position, step: 2, onBack: () => editDraft(draft) }}
       quote={quote}
       quoteRequest={quoteRequest}
+      onRequestQuote={requestQuote}
     />
   );
 }

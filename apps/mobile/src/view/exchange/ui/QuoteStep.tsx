@@ -23,6 +23,7 @@ import {
   useCommonMessages,
 } from '~/shared/ui';
 
+import type { QuoteInput } from '../model/draft';
 import { useMessages } from '../model/messages';
 import { RateRows } from './RateRows';
 
@@ -35,9 +36,15 @@ interface QuoteStepProps {
   position: StepPosition;
   quote: TimedQuote;
   quoteRequest: EndpointMutation<typeof exchangeEndpoints.createQuote>;
+  onRequestQuote: (input: QuoteInput) => void;
 }
 
-export function QuoteStep({ position, quote, quoteRequest }: QuoteStepProps): ReactNode {
+export function QuoteStep({
+  position,
+  quote,
+  quoteRequest,
+  onRequestQuote,
+}: QuoteStepProps): ReactNode {
   const t = useMessages();
   const common = useCommonMessages();
   const { formatMoney } = useFormatters();
@@ -75,7 +82,7 @@ export function QuoteStep({ position, quote, quoteRequest }: QuoteStepProps): Re
       <SubmitFooter
         label={t('renew')}
         action={{ error: quoteRequest.error ?? payment.error, isPending: quoteRequest.isPending }}
-        onPress={() => quoteRequest.mutate({ body: { fromCurrency, fromAmount, toCurrency } })}
+        onPress={() => onRequestQuote({ fromCurrency, fromAmount, toCurrency })}
       />
     );
 

@@ -22,10 +22,8 @@ export function ReplySheet({
     text: review.reply ?? '',
   });
   const { isDirty } = useFormState({ control });
-  const reply = useEndpointMutation(reviewEndpoints.reply);
-  const submitReply = handleSubmit((body) =>
-    reply.mutate({ params: { id: review.id }, body }, { onSuccess: onClose })
-  );
+  const reply = useEndpointMutation(reviewEndpoints.reply, { onDone: onClose });
+  const submitReply = handleSubmit((body) => reply.mutate({ params: { id: review.id }, body }));
 
   const handleClose = useGuardedClose(isDirty, onClose);
 

@@ -45,11 +45,10 @@ export function RecipientStep({
   const language = useLanguage();
   const [isScanning, setIsScanning] = useState(false);
   const form = useZodForm(transferEndpoints.findRecipient.body, { phone: initialPhone });
-  const lookup = useEndpointMutation(transferEndpoints.findRecipient);
+  const lookup = useEndpointMutation(transferEndpoints.findRecipient, { onDone: onFound });
   const recentRecipients =
     useEndpointQuery(transferEndpoints.listRecentRecipients, {}).data?.items ?? [];
-  // A callback passed to `mutate` does not run after unmount, so it cannot replace a later choice.
-  const submitPhone = form.handleSubmit((body) => lookup.mutate({ body }, { onSuccess: onFound }));
+  const submitPhone = form.handleSubmit((body) => lookup.mutate({ body }));
 
   const submitInitialPhone = useEffectEvent(() => looksUpOnMount && submitPhone());
   useEffect(() => void submitInitialPhone(), []);

@@ -23,8 +23,8 @@ export function SaveNumberSheet({
 }: SaveNumberSheetProps): ReactNode {
   const t = useMessages();
   const common = useCommonMessages();
-  const saving = useEndpointMutation(savedNumberEndpoints.save, { onSuccess: onClose });
-  const removal = useEndpointMutation(savedNumberEndpoints.remove, { onSuccess: onClose });
+  const saving = useEndpointMutation(savedNumberEndpoints.save, { onDone: onClose });
+  const removal = useEndpointMutation(savedNumberEndpoints.remove, { onDone: onClose });
   const form = useZodForm(savedNumberEndpoints.save.body, {
     provider: account.provider.id,
     accountNo: account.accountNo,

@@ -17,7 +17,7 @@ function ProofSheet({ job, onClose }: JobSheetProps): ReactNode {
   const t = useActionMessages();
   const [photoIds, setPhotoIds] = useState<string[]>([]);
   const [photoRef] = photoIds;
-  const submission = useEndpointMutation(jobEndpoints.submitProof, { onSuccess: onClose });
+  const submission = useEndpointMutation(jobEndpoints.submitProof, { onDone: onClose });
 
   return (
     <Sheet

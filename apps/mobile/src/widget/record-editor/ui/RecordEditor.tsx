@@ -1,10 +1,11 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { goBack } from '~/shared/lib';
-import { QueryView } from '~/shared/query';
+import { FormLoader, QueryView } from '~/shared/query';
 import { EmptyState, IconButton, Screen, SplitView, useLeaveGuard } from '~/shared/ui';
 
 import { EditorContext } from '../model/editorContext';
@@ -18,7 +19,7 @@ interface RecordEditorProps<Item> {
   /** Names the add button, such as "Add a branch". Without it, no record can be added. */
   addLabel?: string;
   /** The query of all records. */
-  query: { data: { items: readonly Item[] } | undefined; error: unknown; refetch: () => unknown };
+  query: UseQueryResult<{ items: readonly Item[] }>;
   /** Shown above the list, for example a filter. */
   header?: ReactNode;
   getRow: (record: Item) => RecordRow;
@@ -41,6 +42,13 @@ export function RecordEditor<Item>({
 
   const selectedRecord = query.data?.items.find((record) => getRow(record).id === selectedId);
   const isAdding = addLabel !== undefined && selectedId === NEW_RECORD_ID;
+  const editedId = selectedRecord && selectedId;
+  const { refetch } = query;
+
+  // Another operator may have changed the record since the list was loaded.
+  useEffect(() => {
+    if (editedId) void refetch();
+  }, [editedId, refetch]);
 
   function selectRecord(id?: string): void {
     if (id !== selectedId) void guardLeave(() => router.setParams({ record: id }));
@@ -62,7 +70,13 @@ export function RecordEditor<Item>({
       detail={
         selectedRecord || isAdding ? (
           <EditorContext key={selectedId} value={callbacks}>
-            {renderForm(selectedRecord)}
+            {isAdding ? (
+              renderForm(undefined)
+            ) : (
+              <FormLoader title={title} query={query} onBack={callbacks.onBack}>
+                {() => renderForm(selectedRecord)}
+              </FormLoader>
+            )}
           </EditorContext>
         ) : null
       }>
