@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -17,14 +18,17 @@ interface SplitViewProps {
 
 /** A list beside its selected item in a wide window, and one of the two on a phone. */
 export function SplitView({ children, detail, placeholder, hasItems }: SplitViewProps): ReactNode {
-  if (!useIsWide()) return detail ?? children;
+  const isWide = useIsWide();
+  // Both layouts share one tree, so that a resize does not remount a form and lose its input.
   return (
     <View className="flex-1 flex-row bg-white">
-      <View className="w-[360px]">{children}</View>
-      <View className="w-px bg-ink-100" />
-      <View className="flex-1 justify-center px-2">
-        {detail ?? (hasItems && <EmptyState title={placeholder} />)}
-      </View>
+      {(isWide || !detail) && <View className={isWide ? 'w-[360px]' : 'flex-1'}>{children}</View>}
+      {isWide && <View className="w-px bg-ink-100" />}
+      {(isWide || Boolean(detail)) && (
+        <View className={clsx('flex-1', isWide && 'justify-center px-2')}>
+          {detail ?? (hasItems && <EmptyState title={placeholder} />)}
+        </View>
+      )}
     </View>
   );
 }
