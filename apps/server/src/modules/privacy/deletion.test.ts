@@ -9,8 +9,11 @@ import { createId, runTransaction } from '#platform';
 import {
   advanceClock,
   createAccount,
+  createProduct,
   getBalance,
   getOperator,
+  placeOrder,
+  setOrderStatus,
   setUpTestServer,
   signIn,
   waitForJobs,
@@ -163,3 +166,13 @@ it(
     ]);
   }
 );
+
+it('names a closed shop in the language of the buyer’s activity', async () => {
+  const trader = await createAccount(server, { roles: ['trader'] });
+  const order = await placeOrder(relative, await createProduct(trader, { price: 500 }));
+  await setOrderStatus(relative, order, 'cancelled');
+  await operator.call(deletionQueue.approve, { params: await requestDeletion(trader) });
+
+  const { items } = await relative.call(activityEndpoints.list);
+  expect(items[0]).toMatchObject({ kind: 'purchase', counterparty: 'Closed account' });
+});
