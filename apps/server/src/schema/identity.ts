@@ -21,6 +21,8 @@ export const users = pgTable(
     id: uuid().primaryKey(),
     /** E.164. Empty once the account is closed. */
     phone: text().notNull(),
+    /** When a recovery last moved the account to another number. */
+    phoneChangedAt: timestampColumn(),
     /** Empty before registration is complete and once the account is closed. */
     fullName: text().notNull().default(''),
     /** `foldName(fullName)`, for search. */

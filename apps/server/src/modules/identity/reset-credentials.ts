@@ -10,16 +10,16 @@ import { findUserByPhone, type LockedUser } from './users';
 
 const DEBIT_HOLD_MS = DAY_MS;
 
-/** Replaces the PIN and the phone, ends every session, and holds debits for `DEBIT_HOLD_MS`. */
+/** Replaces the PIN, ends every session, and holds debits for `DEBIT_HOLD_MS`. */
 export function resetCredentials(
   tx: Transaction,
-  { userId, phone, pinHash }: { userId: string; phone: string; pinHash: string }
+  { userId, pinHash }: { userId: string; pinHash: string }
 ): void {
   const debitsHeldUntil = addMilliseconds(tx.now, DEBIT_HOLD_MS);
   tx.defer(
     tx
       .update(users)
-      .set({ phone, pinHash, failedPinCount: 0, pinLockedUntil: null, debitsHeldUntil })
+      .set({ pinHash, failedPinCount: 0, pinLockedUntil: null, debitsHeldUntil })
       .where(eq(users.id, userId))
   );
   tx.defer(tx.delete(sessions).where(eq(sessions.userId, userId)));
@@ -40,6 +40,6 @@ export function resetOperatorPin(
   return runTransaction(context, async (tx) => {
     const user = await findUserByPhone(tx, phone);
     if (!user?.roles.includes('operator')) throw new Error('No operator has this phone.');
-    resetCredentials(tx, { userId: user.id, phone, pinHash: await hashPin(context, pinDigest) });
+    resetCredentials(tx, { userId: user.id, pinHash: await hashPin(context, pinDigest) });
   });
 }

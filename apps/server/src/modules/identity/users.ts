@@ -137,6 +137,10 @@ export async function updateIdentity(
   );
 }
 
+export function changePhone(tx: Transaction, userId: string, phone: string): void {
+  tx.defer(tx.update(users).set({ phone, phoneChangedAt: tx.now }).where(eq(users.id, userId)));
+}
+
 export function grantRole(tx: Transaction, userId: string, role: Role): void {
   tx.defer(
     tx
@@ -160,6 +164,11 @@ export function selectUserName(userId: SQLWrapper, language: Language): SQL<stri
   const qualifiedUserId = sql`${userId}`;
   return sql`(select case when named.closed_at is null then named.full_name else ${CLOSED_ACCOUNT_NAME[language]} end
     from ${users} named where named.id = ${qualifiedUserId})`;
+}
+
+/** Builds a subquery for the time since which a user has had their current number. */
+export function selectPhoneAcquiredAt(userId: string): SQL<Date> {
+  return sql`(select coalesce(holder.phone_changed_at, holder.created_at) from ${users} holder where holder.id = ${userId})`;
 }
 
 /** Builds a condition on `users` that matches part of a name or of a phone number. */

@@ -3,6 +3,7 @@ import { recoveryRefusals } from '@qamariya/contracts/recovery';
 import { eq } from 'drizzle-orm';
 
 import {
+  changePhone,
   eraseProfile,
   findUserByPhone,
   type LockedUser,
@@ -49,6 +50,7 @@ async function claimPhone(tx: Transaction, user: LockedUser, newPhone: string): 
     await eraseProfile(tx, phoneOwner);
   }
   await redirectRemittances(tx, user, newPhone);
+  changePhone(tx, user.id, newPhone);
 }
 
 async function applyRecovery(

@@ -6,6 +6,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { resetOperatorPin } from '#modules/identity';
 import {
   advanceClock,
+  cancelRemittance,
   computePinDigest,
   createAccount,
   drawFace,
@@ -13,6 +14,7 @@ import {
   findAccount,
   getBalance,
   getOperator,
+  getRemittance,
   readSms,
   receiveRemittance,
   sendRemittance,
@@ -46,6 +48,11 @@ async function decideCase(endpoint, body) {
   const [params] = await listOpenCases();
   await operator.call(endpoint, { params, body });
   await advanceClock(server, 60);
+}
+
+async function recoverAccount() {
+  await submitRecovery(server, { phone: newPhone, newPin, lostAccount });
+  await decideCase(recoveryQueue.approve);
 }
 
 describe('a pending recovery', () => {
@@ -177,8 +184,7 @@ describe('a remittance that waited for the lost number', () => {
   beforeEach(async () => {
     const sender = await createAccount(server, { balances: { YER: 60_000 } });
     remittance = await sendRemittance(sender, { receiverPhone: account.phone });
-    await submitRecovery(server, { phone: newPhone, newPin, lostAccount });
-    await decideCase(recoveryQueue.approve);
+    await recoverAccount();
   });
 
   it('is credited to the recovered account', async () => {
@@ -195,6 +201,24 @@ describe('a remittance that waited for the lost number', () => {
   });
 });
 
+describe('a remittance that ended before the recovery', () => {
+  async function readAfterRecovery(receiverPhone) {
+    const sender = await createAccount(server, { balances: { YER: 60_000 } });
+    const remittance = await sendRemittance(sender, { receiverPhone });
+    await cancelRemittance(sender, remittance);
+    await recoverAccount();
+    return getRemittance(await findAccount(server, newPhone), remittance);
+  }
+
+  it('stays visible when it was sent to the lost number', async () => {
+    expect(await readAfterRecovery(account.phone)).toMatchObject({ direction: 'received' });
+  });
+
+  it('is hidden when it was sent to a former holder of the new number', async () => {
+    await expect(readAfterRecovery(newPhone)).rejects.toMatchObject({ status: 404 });
+  });
+});
+
 describe('a new number with an unfinished registration', () => {
   let unfinishedAccount;
 
@@ -202,11 +226,6 @@ describe('a new number with an unfinished registration', () => {
     unfinishedAccount = await signIn(server, { phone: newPhone, pinDigest: newPinDigest });
     await advanceClock(server, 60);
   });
-
-  async function recoverAccount() {
-    await submitRecovery(server, { phone: newPhone, newPin, lostAccount });
-    await decideCase(recoveryQueue.approve);
-  }
 
   it('is taken by the recovered account', async () => {
     await recoverAccount();

@@ -3,25 +3,18 @@ import type { RecentReceiver, remittanceEndpoints } from '@qamariya/contracts/re
 import { and, desc, eq, lt, ne, not } from 'drizzle-orm';
 
 import { selectBranchName } from '#modules/branches';
-import { getUser, selectUserName, type UserRow } from '#modules/identity';
+import { getUser, selectUserName } from '#modules/identity';
 import { buildPage, buildSinglePage, requireRow, type RouteRequest } from '#platform';
 import { remittances } from '#schema/remittances';
 
 import { remittanceFilters } from './filters';
 import { type CustomerView, presentToReceiver, presentToSender } from './present-remittance';
-import type { RemittanceRow } from './remittance-rows';
+import { buildFormerHolderFilter } from './receiver-filter';
 
 type Endpoints = typeof remittanceEndpoints;
 
 const RECENT_REMITTANCE_COUNT = 50;
 const RECENT_RECEIVER_COUNT = 4;
-
-/** A phone number can change hands, so its holder sees nothing that ended before they registered. */
-function isVisibleToReceiver(remittance: RemittanceRow, user: UserRow): boolean {
-  if (remittance.collectorId !== null) return remittance.collectorId === user.id;
-  const endedAt = remittance.paidAt ?? remittance.refundedAt;
-  return remittance.receiverPhone === user.phone && (endedAt === null || endedAt >= user.createdAt);
-}
 
 export async function getRemittance({
   context,
@@ -30,12 +23,13 @@ export async function getRemittance({
   language,
 }: RouteRequest<Endpoints['get' | 'cancel']>): Promise<CustomerView> {
   const { db } = context;
-  const { remittance, collectorName, payoutBranchName } = requireRow(
+  const { remittance, collectorName, payoutBranchName, isForFormerHolder } = requireRow(
     await db
       .select({
         remittance: remittances,
         collectorName: selectUserName(remittances.collectorId, language),
         payoutBranchName: selectBranchName(remittances.payoutBranchId, language),
+        isForFormerHolder: buildFormerHolderFilter(session.userId),
       })
       .from(remittances)
       .where(eq(remittances.id, params.id))
@@ -48,8 +42,13 @@ export async function getRemittance({
       payoutBranchName,
     };
   }
-  if (!isVisibleToReceiver(remittance, await getUser(db, session.userId)))
-    throw commonRefusals.notFound();
+
+  const user = await getUser(db, session.userId);
+  const isReceiver =
+    remittance.collectorId === null
+      ? remittance.receiverPhone === user.phone && !isForFormerHolder
+      : remittance.collectorId === user.id;
+  if (!isReceiver) throw commonRefusals.notFound();
   return { ...(await presentToReceiver(db, remittance, language)), payoutBranchName };
 }
 

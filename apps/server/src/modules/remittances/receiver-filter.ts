@@ -1,11 +1,11 @@
 import { isSameName, isShortenedName } from '@qamariya/contracts/text';
-import { and, eq, lt, notInArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, notInArray, type SQL, sql } from 'drizzle-orm';
 
+import { selectPhoneAcquiredAt } from '#modules/identity';
 import type { DataSubject, Executor } from '#platform';
-import { users } from '#schema/identity';
 import { remittances } from '#schema/remittances';
 
-const { id, receiverName, receiverPhone, paidAt, refundedAt } = remittances;
+const { id, receiverName, receiverPhone, paidAt, refundedAt, redirectedAt } = remittances;
 
 function isSamePerson(name: string, otherName: string): boolean {
   return (
@@ -15,10 +15,12 @@ function isSamePerson(name: string, otherName: string): boolean {
   );
 }
 
-/**
- * Matches the remittances addressed to `user`. A number can change hands, so a remittance that
- * ended before the account was opened must also carry the user's name.
- */
+/** Matches the remittances that ended before the user had their number, which can change hands. */
+export function buildFormerHolderFilter(userId: string): SQL<boolean | null> {
+  return sql`(${redirectedAt} is null and coalesce(${paidAt}, ${refundedAt}) < ${selectPhoneAcquiredAt(userId)})`;
+}
+
+/** Matches the remittances addressed to `user`. A former holder's must also carry the user's name. */
 export async function buildReceiverFilter(
   executor: Executor,
   user: DataSubject
@@ -27,8 +29,7 @@ export async function buildReceiverFilter(
   const earlierRows = await executor
     .select({ id, receiverName })
     .from(remittances)
-    .innerJoin(users, eq(users.id, user.id))
-    .where(and(hasUserPhone, lt(sql`coalesce(${paidAt}, ${refundedAt})`, users.createdAt)));
+    .where(and(hasUserPhone, buildFormerHolderFilter(user.id)));
   const excludedIds = earlierRows
     .filter((row) => !isSamePerson(row.receiverName, user.fullName))
     .map((row) => row.id);
