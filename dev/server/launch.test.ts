@@ -1,7 +1,7 @@
 import { DAY_MS } from '@qamariya/contracts/time';
 import { expect, it, vi } from 'vitest';
 
-import { setUpTestServer } from '#test';
+import { DAY_SECONDS, setUpTestServer } from '#test';
 
 import { restoreClock } from './clock-advances';
 import { ensureDatabase } from './database';
@@ -34,7 +34,7 @@ it('restores a clock that the console has advanced', async () => {
   await fetch(`${server.url}/dev/clock`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({ advanceSeconds: 86_400 }),
+    body: JSON.stringify({ advanceSeconds: DAY_SECONDS }),
   });
   const clock = new MovableClock();
   await restoreClock({ ...server, clock });

@@ -1,8 +1,9 @@
 import { advanceClock } from '../../dev/server/background-work';
 import { listLedgerErrors } from '../harness/ledger';
+import { HOUR_SECONDS } from '../harness/time';
 
 const MAX_SETTLING_ROUNDS = 10;
-const POLL_AGE_SECONDS = 7 * 3600;
+const POLL_AGE_SECONDS = 7 * HOUR_SECONDS;
 
 /** The rows that only a call with an idempotency key creates, by table. */
 const KEYED_ROW_FILTERS = {

@@ -4,20 +4,19 @@ import { adEndpoints } from '@qamariya/contracts/ads';
 import { cashEndpoints } from '@qamariya/contracts/cash-desk';
 import { courierCashEndpoints } from '@qamariya/contracts/delivery';
 import { refundEndpoints } from '@qamariya/contracts/refunds';
-import { transferEndpoints } from '@qamariya/contracts/transfers';
 
 import { submitAd } from '../harness/ads';
 import { acceptQuote, buyBundle, payBill, requestQuote } from '../harness/billing';
 import { createWithdrawal } from '../harness/cash-desk';
 import { deliverOrder, placeOrder, requestRefund, setOrderStatus } from '../harness/orders';
 import { cancelRemittance, receiveRemittance, sendRemittance } from '../harness/remittances';
+import { sendTransfer } from '../harness/transfers';
 import { retryUntilAnswered } from './retrying-client';
 
 // A flow makes a few movements. `recordAcknowledgement(table, reply, status)` records each one that succeeds.
 
 async function transferMoney({ payer, payee, amount, recordAcknowledgement }) {
-  const body = { phone: payee.phone, amount, currency: 'YER', pinDigest: payer.pinDigest };
-  recordAcknowledgement('transfers', await payer.call(transferEndpoints.create, { body }));
+  recordAcknowledgement('transfers', await sendTransfer(payer, payee, { amount }));
 }
 
 async function sendOnOwnNetwork({ payer, payee, amount, counter, random, recordAcknowledgement }) {

@@ -28,4 +28,5 @@ export * from './orders';
 export * from './remittances';
 export { readSignInCode, readSms } from './sms';
 export { setUpTestServer } from './test-server';
+export * from './time';
 export { sendTransfer } from './transfers';

@@ -17,6 +17,7 @@ import {
 } from '../browser';
 import { enterNumber } from '../browser/wallet';
 import { payBill } from '../harness/billing';
+import { DAY_SECONDS } from '../harness/time';
 
 let payer;
 
@@ -100,7 +101,7 @@ test('an operator refunds a payment that has been pending for a day', async ({
 }) => {
   server.biller.outcome = 'pending';
   await payBill(payer);
-  await advanceClock(server, 86_400);
+  await advanceClock(server, DAY_SECONDS);
 
   const page = await openApp({ account: await getOperator(server), path: '/admin/pending-bills' });
   await pressButton(page, /Yemen Mobile/);

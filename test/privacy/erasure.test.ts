@@ -6,7 +6,14 @@ import { getTableName } from 'drizzle-orm';
 import { unzipSync } from 'fflate';
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { advanceClock, callWithId, createAccount, getOperator, setUpTestServer } from '#test';
+import {
+  advanceClock,
+  callWithId,
+  createAccount,
+  getOperator,
+  REFUND_WINDOW_SECONDS,
+  setUpTestServer,
+} from '#test';
 
 import { dumpDatabase, findRows, listUserTables } from './database-dump';
 import { NOTE, PERSON } from './person';
@@ -20,7 +27,6 @@ import {
   withdrawAllBalances,
 } from './use-money';
 
-const REFUND_WINDOW_SECONDS = 3 * 86_400;
 const PERSONAL_VALUES = [
   ...PERSON.fullName.split(' '),
   PERSON.dob,

@@ -7,6 +7,7 @@ import {
   advanceClock,
   callWithId,
   createAccount,
+  DAY_SECONDS,
   signIn,
   startRecovery,
   submitApplication,
@@ -48,7 +49,7 @@ export async function changePhone({ server, person, operator }) {
   });
   const { items } = await operator.call(recoveryQueue.list);
   await callWithId(operator, recoveryQueue.approve, items[0], { reason: NOTE });
-  await advanceClock(server, 86_400);
+  await advanceClock(server, DAY_SECONDS);
   return signIn(server, { ...person, phone: newPhone }, device);
 }
 

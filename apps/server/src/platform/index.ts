@@ -29,6 +29,7 @@ export { buildPage, buildSinglePage, decodeCursor, encodeCursor } from './databa
 export { readSnapshot } from './database/snapshot';
 export { prepareStatement, requireRow } from './database/statements';
 export { getCreationKey, streamRows } from './database/stream-rows';
+export { buildSum } from './database/sum';
 export { buildTimeCursorFilter, buildTimePage, timeCursorSchema } from './database/time-paging';
 export {
   type Executor,

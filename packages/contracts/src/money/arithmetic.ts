@@ -3,7 +3,7 @@ export function divideHalfUp(dividend: bigint, divisor: bigint): number {
   return Number((dividend * 2n + divisor) / (divisor * 2n));
 }
 
-export function takeBasisPoints(amount: number, basisPoints: number): number {
+export function calculateShare(amount: number, basisPoints: number): number {
   return divideHalfUp(BigInt(amount) * BigInt(basisPoints), 10_000n);
 }
 
@@ -12,12 +12,12 @@ export function splitByBasisPoints(
   amount: number,
   basisPoints: number
 ): { share: number; remainder: number } {
-  const share = takeBasisPoints(amount, basisPoints);
+  const share = calculateShare(amount, basisPoints);
   return { share, remainder: amount - share };
 }
 
 export function calculateFee(amount: number, basisPoints: number, minimumFee: number): number {
-  return Math.max(takeBasisPoints(amount, basisPoints), minimumFee);
+  return Math.max(calculateShare(amount, basisPoints), minimumFee);
 }
 
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {

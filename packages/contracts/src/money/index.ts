@@ -1,9 +1,9 @@
 export {
   calculateFee,
+  calculateShare,
   divideHalfUp,
   splitByBasisPoints,
   sumBy,
-  takeBasisPoints,
 } from './arithmetic';
 export {
   amountSchema,

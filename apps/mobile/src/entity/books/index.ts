@@ -1,5 +1,5 @@
 export { useBooksMessages } from './model/messages';
-export { getPresetPeriod, useToday } from './model/periods';
+export { getPresetPeriod } from './model/periods';
 export { type Figure, FiguresCard } from './ui/FiguresCard';
 export { LedgerCheckRow } from './ui/LedgerCheckRow';
 export { PartnerBalances } from './ui/PartnerBalances';

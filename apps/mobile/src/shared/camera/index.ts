@@ -1,2 +1,3 @@
 export { QrScannerSheet } from './QrScannerSheet';
+export { ScanButton } from './ScanButton';
 export { useCameraAccess } from './useCameraAccess';

@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { useFormatters } from '~/shared/i18n';
+import { useToday } from '~/shared/lib';
 import { Button, IconButton, Text, Touchable } from '~/shared/ui';
 
 import { useMessages } from './messages';
@@ -83,15 +84,20 @@ function listYears(minDate: string, maxDate: string, today: string): string[] {
   return maxDate <= today ? years.reverse() : years;
 }
 
+function clampDate(date: string, minDate: string, maxDate: string): string {
+  if (date < minDate) return minDate;
+  return date > maxDate ? maxDate : date;
+}
+
 /** A month view. An empty value in a range of many years starts from a list of years. */
 export function Calendar({ onChange, ...range }: CalendarProps): ReactNode {
   const t = useMessages();
   const { formatDate } = useFormatters();
   const { value, minDate, maxDate } = range;
-  const today = dayjs().format('YYYY-MM-DD');
+  const today = useToday();
   const years = listYears(minDate, maxDate, today);
-  const [, clampedDate] = [minDate, value || today, maxDate].sort();
-  const [month, setMonth] = useState(dayjs(clampedDate).startOf('month'));
+  const initialDate = clampDate(value || today, minDate, maxDate);
+  const [month, setMonth] = useState(dayjs(initialDate).startOf('month'));
   const [view, setView] = useState<'year' | 'month' | 'day'>(
     !value && years.length > 3 ? 'year' : 'day'
   );

@@ -9,3 +9,4 @@ export { useIsWide } from './useIsWide';
 export { useNow } from './useNow';
 export { useReducedMotion } from './useReducedMotion';
 export { useSignedInAction } from './useSignedInAction';
+export { useToday } from './useToday';

@@ -17,10 +17,10 @@ export interface Notifier {
 
 const NotifierContext = createContext<Notifier | null>(null);
 
-/** An entry point wraps the app in this provider to hand in a `Notifier`. */
+/** An entry point wraps the app in this provider to inject a `Notifier`. */
 export const NotifierProvider = NotifierContext.Provider;
 
-/** Returns null when the entry point hands in no `Notifier`. */
+/** Returns null when the entry point injects no `Notifier`. */
 export function useNotifier(): Notifier | null {
   return useContext(NotifierContext);
 }

@@ -4,4 +4,3 @@ export { printSlip } from './model/printSlip';
 export { useTellerReceipt } from './model/useTellerReceipt';
 export { OperationList } from './ui/OperationList';
 export { RequireBranch } from './ui/RequireBranch';
-export { ScanButton } from './ui/ScanButton';

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import { type ActivitySource, type Holding, requireRow } from '#platform';
+import { type ActivitySource, buildSum, type Holding, requireRow } from '#platform';
 import { ads } from '#schema/ads';
 
 import { isAdOpen } from './ad-rows';
@@ -27,7 +27,7 @@ export const holdings: Holding[] = [
     async sumOpenItems(executor) {
       const { amount } = requireRow(
         await executor
-          .select({ amount: sql`coalesce(sum(${ads.budget}), 0)`.mapWith(Number) })
+          .select({ amount: buildSum(ads.budget) })
           .from(ads)
           .where(isAdOpen)
       );

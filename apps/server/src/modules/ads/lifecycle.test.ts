@@ -9,6 +9,7 @@ import {
   advanceClock,
   countOutcomes,
   createAccount,
+  DAY_SECONDS,
   getAd,
   getBalance,
   getOperator,
@@ -18,7 +19,7 @@ import {
   submitAd,
 } from '#test';
 
-const WEEK_SECONDS = 7 * 86_400;
+const WEEK_SECONDS = 7 * DAY_SECONDS;
 
 const server = setUpTestServer();
 let advertiser;

@@ -7,6 +7,7 @@ import { adViews } from '#schema/ads';
 import {
   advanceClock,
   createAccount,
+  DAY_SECONDS,
   getAd,
   getBalance,
   getOperator,
@@ -86,7 +87,7 @@ describe('POST /ads/reports', () => {
 
   it('keeps no record of a viewer after the day', async () => {
     await reportAd(viewers[0], await publishAd(server, advertiser));
-    await advanceClock(server, 86_400);
+    await advanceClock(server, DAY_SECONDS);
     expect(await server.context.db.$count(adViews)).toBe(0);
   });
 });

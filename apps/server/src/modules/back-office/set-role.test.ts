@@ -14,12 +14,11 @@ import {
   createAccount,
   createDeliveryFixture,
   getOperator,
+  REFUND_WINDOW_SECONDS,
   requestRefund,
   setUpTestServer,
   submitAd,
 } from '#test';
-
-const REFUND_WINDOW_SECONDS = 3 * 86_400;
 
 function setRole(actor, { id }, role, granted) {
   return actor.call(customerEndpoints.setRole, { params: { id }, body: { role, granted } });

@@ -11,6 +11,7 @@ import {
   computePinDigest,
   countOutcomes,
   createAccount,
+  DAY_SECONDS,
   getBalance,
   payBill,
   runConcurrently,
@@ -221,7 +222,7 @@ describe('the daily limit of an unverified user', () => {
 
   it('resets on the next day', async () => {
     await payBill(payer, { amount: 500_000 });
-    await advanceClock(server, 86_400);
+    await advanceClock(server, DAY_SECONDS);
     expect(await payBill(payer)).toMatchObject({ status: 'success' });
   });
 });

@@ -4,7 +4,7 @@ import type { Language } from '@qamariya/contracts/language';
 import { addMilliseconds, DAY_MS } from '@qamariya/contracts/time';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 
-import { type Executor, type Holding, requireRow, type RouteReply } from '#platform';
+import { buildSum, type Executor, type Holding, requireRow, type RouteReply } from '#platform';
 import { billPayments } from '#schema/billing';
 
 export type PaymentRow = typeof billPayments.$inferSelect;
@@ -17,7 +17,7 @@ export const pendingHolding: Holding = {
   sumOpenItems: (executor) =>
     executor
       .select({
-        amount: sql`coalesce(sum(${billPayments.amount}), 0)`.mapWith(Number),
+        amount: buildSum(billPayments.amount),
         currency: sql<'YER'>`'YER'`,
       })
       .from(billPayments)

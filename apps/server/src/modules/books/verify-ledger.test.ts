@@ -10,6 +10,7 @@ import {
   advanceClock,
   createAccount,
   createWithdrawal,
+  DAY_SECONDS,
   getOperator,
   setUpTestServer,
   waitForJobs,
@@ -121,8 +122,8 @@ describe('stored checks', () => {
 
   it('run once a day', async () => {
     const { length: earlierCount } = await listChecks();
-    await advanceClock(server, 86_400);
-    await advanceClock(server, 86_400);
+    await advanceClock(server, DAY_SECONDS);
+    await advanceClock(server, DAY_SECONDS);
     expect(await listChecks()).toHaveLength(earlierCount + 2);
   });
 
@@ -140,7 +141,7 @@ describe('stored checks', () => {
   it('alert the operators to a difference', async () => {
     const operator = await getOperator(server, 'secondOperator');
     await injectWalletDifference();
-    await advanceClock(server, 86_400);
+    await advanceClock(server, DAY_SECONDS);
     const { rows } = await server.context.db.execute(
       sql`select path from notices where user_id = ${operator.id}`
     );

@@ -14,6 +14,7 @@ import {
   countOutcomes,
   createAccount,
   createWithdrawal,
+  DAY_SECONDS,
   getBalance,
   getOperator,
   openCounter,
@@ -215,7 +216,7 @@ describe('a reversal', () => {
 });
 
 it('funds a development account with the maximum while rates are stale', async () => {
-  await advanceClock(server, 3 * 86_400);
+  await advanceClock(server, 3 * DAY_SECONDS);
   const account = await createAccount(server, { balances: { USD: MAX_AMOUNT } });
   expect(await getBalance(account, 'USD')).toBe(MAX_AMOUNT);
 });

@@ -10,6 +10,7 @@ import {
   countOutcomes,
   createAccount,
   createWithdrawal,
+  DAY_SECONDS,
   getBalance,
   openCounter,
   runConcurrently,
@@ -125,7 +126,7 @@ describe('returning the amount', () => {
   });
 
   it('happens at expiry', async () => {
-    await advanceClock(server, 86_400);
+    await advanceClock(server, DAY_SECONDS);
     expect(await getBalance(customer)).toBe(10_000);
   });
 

@@ -10,7 +10,13 @@ export { removeProduct } from './moderation';
 export { applyRatingChanges } from './ratings';
 export { buildProductSearch } from './search/conditions';
 export { getOwnShop, recordDeliveredOrder } from './shops';
-export { type CatalogLine, lockCartLines, readCartLines, returnStock, takeStock } from './stock';
+export {
+  type CatalogLine,
+  lockCartLines,
+  readCartLines,
+  releaseStock,
+  reserveStock,
+} from './stock';
 export { bulkLoadProducts } from './write-products';
 
 export const catalogFeature: Feature = { routes, queues: [queue], personalData };

@@ -9,6 +9,7 @@ import {
 import { buildSinglePage, defineRoute, type Route } from '#platform';
 
 import { listActiveCategories, listAllCategories, saveCategory } from './categories';
+import { changeSuspension } from './decide-shop';
 import { addFavourite, listFavouriteIds, listFavourites, removeFavourite } from './favourites';
 import { getProduct } from './get-product';
 import { getOwnProduct, listOwnProducts } from './inventory';
@@ -16,7 +17,6 @@ import { listProducts } from './list-products';
 import { createProduct, updateProduct } from './save-product';
 import { exportProducts } from './sheet/export-products';
 import { importProducts } from './sheet/import-products';
-import { changeSuspension } from './shop-queue';
 import { applyForShop, findOwnShop, getPublicShop, updateShop } from './shops';
 
 export const routes: Route[] = [

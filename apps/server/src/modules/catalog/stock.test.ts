@@ -6,7 +6,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { runTransaction } from '#platform';
 import { createAccount, createProduct, getStock, setUpTestServer } from '#test';
 
-import { lockCartLines, returnStock, takeStock } from './stock';
+import { lockCartLines, releaseStock, reserveStock } from './stock';
 
 const SIZES = [
   { name: 'S', price: 900, stock: 3 },
@@ -23,11 +23,11 @@ beforeAll(async () => {
 const lockLines = (lines) => runTransaction(server.context, (tx) => lockCartLines(tx, lines));
 const takeUnits = (product, qty, option) =>
   runTransaction(server.context, (tx) =>
-    takeStock(tx, [{ productId: product.id, optionId: option?.id, qty }])
+    reserveStock(tx, [{ productId: product.id, optionId: option?.id, qty }])
   );
 const returnUnits = (product, qty, option) =>
   runTransaction(server.context, (tx) =>
-    returnStock(tx, [{ productId: product.id, optionId: option?.id, qty }])
+    releaseStock(tx, [{ productId: product.id, optionId: option?.id, qty }])
   );
 const editProduct = ({ id }, body) =>
   trader.call(productEndpoints.update, { params: { id }, body });
@@ -68,7 +68,7 @@ describe('lockCartLines', () => {
   });
 });
 
-describe('takeStock and returnStock', () => {
+describe('reserveStock and releaseStock', () => {
   it('takes from one option and from the total', async () => {
     const product = await createProduct(trader, { options: SIZES });
     await takeUnits(product, 2, product.options[1]);

@@ -133,15 +133,15 @@ export function sortInLockOrder<Line extends { productId: string }>(
 }
 
 /** Reserves stock as a deferred write. Check the quantities against `lockCartLines` first. */
-export function takeStock(tx: Transaction, lines: readonly StockLine[]): void {
+export function reserveStock(tx: Transaction, lines: readonly StockLine[]): void {
   for (const { productId, optionId = null, qty } of sortInLockOrder(lines)) {
     tx.defer(subtractStock(tx, { productId, optionId, qty }));
   }
 }
 
 /** Puts stock back as a deferred write. It needs no earlier lock, and skips a removed option. */
-export function returnStock(tx: Transaction, lines: readonly StockLine[]): void {
-  takeStock(
+export function releaseStock(tx: Transaction, lines: readonly StockLine[]): void {
+  reserveStock(
     tx,
     lines.map((line) => ({ ...line, qty: -line.qty }))
   );

@@ -32,7 +32,7 @@ export function assertValidCash(order: OrderRow, codCollected: number): void {
 }
 
 /** Raises the `codCollected` of a delivered order. The increase becomes the courier's debt. */
-async function bookCollectedCash(
+async function postCollectedCash(
   tx: Transaction,
   order: OrderRow,
   codCollected: number
@@ -65,7 +65,7 @@ export async function deliverForCash(
     .from(exceptions)
     .where(and(matchReportedDelivery(order.id, getCourierId(order)), IS_PENDING));
   const codCollected = Math.max(reportedAmount, conflict?.amount ?? 0);
-  await bookCollectedCash(tx, await completeDelivery(tx, order), codCollected);
+  await postCollectedCash(tx, await completeDelivery(tx, order), codCollected);
   if (conflict) {
     closeExceptions(tx, eq(exceptions.id, conflict.id), 'apply_report');
     await reverseReportedCash(tx, conflict);
@@ -90,5 +90,5 @@ export async function recordRemainingCash(
   if (codCollected <= (order.codCollected ?? 0)) throw commonRefusals.invalidTransition();
   // A refund is locked before the trader's debt and wallet, as when it is paid.
   await repriceOpenRefund(tx, { ...order, codCollected });
-  await bookCollectedCash(tx, order, codCollected);
+  await postCollectedCash(tx, order, codCollected);
 }

@@ -8,7 +8,14 @@ import { and, eq, gte, inArray, sql } from 'drizzle-orm';
 
 import { assertVerified, lockUser } from '#modules/identity';
 import { getSettings } from '#modules/settings';
-import { type Context, createId, requireRow, type RouteRequest, runTransaction } from '#platform';
+import {
+  buildSum,
+  type Context,
+  createId,
+  requireRow,
+  type RouteRequest,
+  runTransaction,
+} from '#platform';
 import { couriers, trips } from '#schema/delivery';
 
 import { findCourier, lockCourier, updateCourier } from './courier-rows';
@@ -24,7 +31,7 @@ async function sumEarnings(
     await db
       .select({
         today: sql`coalesce(sum(${trips.earning}) filter (where ${isToday}), 0)`.mapWith(Number),
-        lastSevenDays: sql`coalesce(sum(${trips.earning}), 0)`.mapWith(Number),
+        lastSevenDays: buildSum(trips.earning),
       })
       .from(trips)
       .where(

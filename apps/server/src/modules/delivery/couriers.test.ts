@@ -22,6 +22,7 @@ import {
   getCourier,
   getMainBranch,
   getTracking,
+  HOUR_SECONDS,
   listJobs,
   runConcurrently,
   setDuty,
@@ -197,7 +198,7 @@ describe('after a cash delivery of 10,000 YER', () => {
   });
 
   it("leaves yesterday's pay out of today's earnings", async () => {
-    await advanceClock(server, 24 * 3600);
+    await advanceClock(server, 24 * HOUR_SECONDS);
     expect((await courier.call(courierEndpoints.getProfile)).earnings).toEqual({
       today: 0,
       lastSevenDays: 800,

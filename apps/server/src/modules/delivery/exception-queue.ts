@@ -1,15 +1,9 @@
-import {
-  type exceptionEndpoints,
-  type ExceptionKind,
-  exceptionQueue,
-  RESOLUTIONS,
-} from '@qamariya/contracts/delivery';
-import { type Language, type LocalizedText, localizeText } from '@qamariya/contracts/language';
+import { type ExceptionKind, exceptionQueue, RESOLUTIONS } from '@qamariya/contracts/delivery';
+import { type Language, type LocalizedText } from '@qamariya/contracts/language';
 import type { queueCaseSchema } from '@qamariya/contracts/queues';
 import { and, eq } from 'drizzle-orm';
 import type { z } from 'zod';
 
-import { recordAudit } from '#modules/audit';
 import { buildUserSearch, selectUserName } from '#modules/identity';
 import { buildNumberSearch } from '#modules/orders';
 import {
@@ -19,7 +13,7 @@ import {
   createQueue,
   summarizeCases,
 } from '#modules/queues';
-import { buildPage, type Queue, requireRow, type RouteRequest, runTransaction } from '#platform';
+import { buildPage, type Queue, requireRow } from '#platform';
 import { shops } from '#schema/catalog';
 import { deliveries, deliveryExceptions as exceptions } from '#schema/delivery';
 import { users } from '#schema/identity';
@@ -138,32 +132,3 @@ export const deliveryExceptionQueue: Queue = createQueue(exceptionQueue, {
       (resolution) => RESOLUTIONS[resolution].status === decision.status
     ),
 });
-
-export function chooseResolution({
-  context,
-  session,
-  params,
-  body,
-}: RouteRequest<typeof exceptionEndpoints.resolve>): Promise<Record<string, never>> {
-  const { resolution, reason, version } = body;
-  const operatorId = session.userId;
-  return runTransaction(context, async (tx) => {
-    const { subjectUserId } = await resolveException(
-      tx,
-      { id: params.id, operatorId, reason, version },
-      (candidate) => candidate === resolution
-    );
-    recordAudit(tx, {
-      operatorId,
-      action: `${exceptionQueue.name}.${resolution}`,
-      summary: localizeText(
-        (language) =>
-          `${exceptionQueue.title[language]}: ${RESOLUTIONS[resolution].label[language]}`
-      ),
-      subjectUserId,
-      refId: params.id,
-      detail: reason,
-    });
-    return {};
-  });
-}

@@ -1,6 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import type { Holding } from '#platform';
+import { buildSum, type Holding } from '#platform';
 import { couriers, deliveryExceptions as exceptions } from '#schema/delivery';
 
 import { IS_PENDING } from './exception-rows';
@@ -13,7 +13,7 @@ export const holdings: Holding[] = [
     sumOpenItems: (executor) =>
       executor
         .select({
-          amount: sql`coalesce(sum(-${couriers.cashInHand}), 0)`.mapWith(Number),
+          amount: buildSum(sql`-${couriers.cashInHand}`),
           currency,
         })
         .from(couriers),
@@ -22,7 +22,7 @@ export const holdings: Holding[] = [
     account: 'unmatched_cash',
     sumOpenItems: (executor) =>
       executor
-        .select({ amount: sql`coalesce(sum(${exceptions.amount}), 0)`.mapWith(Number), currency })
+        .select({ amount: buildSum(exceptions.amount), currency })
         .from(exceptions)
         .where(and(IS_PENDING, eq(exceptions.kind, 'conflict'))),
   },

@@ -3,7 +3,7 @@ import {
   dispatchEndpoints,
   jobEndpoints,
 } from '@qamariya/contracts/delivery';
-import { takeBasisPoints } from '@qamariya/contracts/money';
+import { calculateShare } from '@qamariya/contracts/money';
 import { COMMISSION_BASIS_POINTS, orderEndpoints } from '@qamariya/contracts/orders';
 import { refundEndpoints, refundQueue } from '@qamariya/contracts/refunds';
 import { eq, sum } from 'drizzle-orm';
@@ -114,7 +114,7 @@ const ACTIONS = {
     const amount = Math.min(PRICE, (order.codCollected ?? order.total) - previousAmount);
     refundedAmounts[order.id] = previousAmount + amount;
     model.buyerBalance += amount;
-    model.traderProceeds -= amount - takeBasisPoints(amount, COMMISSION_BASIS_POINTS);
+    model.traderProceeds -= amount - calculateShare(amount, COMMISSION_BASIS_POINTS);
   },
   async handInAtBranch({ model, operator, courier, amount }) {
     const branchId = (await getMainBranch(server)).id;

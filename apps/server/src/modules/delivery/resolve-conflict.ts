@@ -1,4 +1,4 @@
-import { formatMoney, takeBasisPoints } from '@qamariya/contracts/money';
+import { calculateShare, formatMoney } from '@qamariya/contracts/money';
 import { COMMISSION_BASIS_POINTS } from '@qamariya/contracts/orders';
 import { eq } from 'drizzle-orm';
 
@@ -43,7 +43,7 @@ export async function payTrader(
     ...order,
     total: amount,
     deliveryFee: amount - goodsAmount,
-    commission: takeBasisPoints(goodsAmount, COMMISSION_BASIS_POINTS),
+    commission: calculateShare(goodsAmount, COMMISSION_BASIS_POINTS),
   };
   const { proceeds } = await payProceeds(tx, sale, 'unmatched_cash');
   updateExceptions(tx, eq(exceptions.id, id), { payeeId: order.traderId, paidAmount: proceeds });

@@ -1,11 +1,18 @@
-import { listJobActions, type Resolution, RESOLUTIONS } from '@qamariya/contracts/delivery';
+import {
+  type exceptionEndpoints,
+  exceptionQueue,
+  listJobActions,
+  type Resolution,
+  RESOLUTIONS,
+} from '@qamariya/contracts/delivery';
 import { commonRefusals } from '@qamariya/contracts/http';
 import { isolateText, localizeText } from '@qamariya/contracts/language';
 import { eq } from 'drizzle-orm';
 
+import { recordAudit } from '#modules/audit';
 import { fundEscrow } from '#modules/orders';
 import { assertCanDecide, type Decision } from '#modules/queues';
-import { requireRow, type Transaction } from '#platform';
+import { requireRow, type RouteRequest, runTransaction, type Transaction } from '#platform';
 import { deliveryExceptions as exceptions } from '#schema/delivery';
 
 import { recordCashMovement, reverseReportedCash } from './cash-movements';
@@ -100,4 +107,33 @@ export async function resolveException(
     ar: `القرار بشأن الطلب ${number}: ${label.ar}${reasonSuffix.ar}`,
   });
   return { subjectUserId: exception.courierId };
+}
+
+export function chooseResolution({
+  context,
+  session,
+  params,
+  body,
+}: RouteRequest<typeof exceptionEndpoints.resolve>): Promise<Record<string, never>> {
+  const { resolution, reason, version } = body;
+  const operatorId = session.userId;
+  return runTransaction(context, async (tx) => {
+    const { subjectUserId } = await resolveException(
+      tx,
+      { id: params.id, operatorId, reason, version },
+      (candidate) => candidate === resolution
+    );
+    recordAudit(tx, {
+      operatorId,
+      action: `${exceptionQueue.name}.${resolution}`,
+      summary: localizeText(
+        (language) =>
+          `${exceptionQueue.title[language]}: ${RESOLUTIONS[resolution].label[language]}`
+      ),
+      subjectUserId,
+      refId: params.id,
+      detail: reason,
+    });
+    return {};
+  });
 }

@@ -4,7 +4,7 @@ import { consentEndpoints, deviceEndpoints, identityEndpoints } from '@qamariya/
 import { noticeEndpoints } from '@qamariya/contracts/notices';
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { advanceClock, createAccount, readSms, setUpTestServer, signIn } from '#test';
+import { advanceClock, createAccount, DAY_SECONDS, readSms, setUpTestServer, signIn } from '#test';
 
 const server = setUpTestServer();
 const device = {
@@ -92,7 +92,7 @@ describe('devices', () => {
   });
 
   it('expires a session after 90 days', async () => {
-    await advanceClock(server, 90 * 86_400);
+    await advanceClock(server, 90 * DAY_SECONDS);
     await expect(account.call(identityEndpoints.getProfile)).rejects.toMatchObject({ status: 401 });
   });
 });

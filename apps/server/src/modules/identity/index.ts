@@ -10,19 +10,17 @@ export { eraseProfile } from './personal-data';
 export { hashPin, runWithPin, verifySessionPin, verifyStoredPin } from './pin';
 export { updatePreferences } from './preferences';
 export { assertDebitsAllowed, resetCredentials, resetOperatorPin } from './reset-credentials';
-export { hasRole, isLastOperator, revokeRole } from './roles';
+export { grantRole, hasRole, isLastOperator, revokeRole } from './roles';
 export { createSession, findSession } from './sessions';
 export { consumeSignInCode, verifySignInCode } from './sign-in-codes';
+export { buildUserIdSearch, buildUserSearch } from './user-search';
 export {
   assertRegistered,
   assertVerified,
-  buildUserIdSearch,
-  buildUserSearch,
   changePhone,
   createUser,
   findUserByPhone,
   getUser,
-  grantRole,
   type LockedUser,
   lockUser,
   matchesPhone,

@@ -1,5 +1,5 @@
 import type { Role } from '@qamariya/contracts/http';
-import { and, arrayContains, eq, ne, type SQL, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, ne, not, type SQL, sql } from 'drizzle-orm';
 
 import type { Transaction } from '#platform';
 import { users } from '#schema/identity';
@@ -9,6 +9,15 @@ import { getUser } from './users';
 /** The first condition is that of the partial index `users_extra_roles_index`. */
 export function hasRole(role: Exclude<Role, 'subscriber'>): SQL {
   return sql`(cardinality(${users.roles}) > 1 and ${arrayContains(users.roles, [role])})`;
+}
+
+export function grantRole(tx: Transaction, userId: string, role: Role): void {
+  tx.defer(
+    tx
+      .update(users)
+      .set({ roles: sql`array_append(${users.roles}, ${role})` })
+      .where(and(eq(users.id, userId), not(arrayContains(users.roles, [role]))))
+  );
 }
 
 export function revokeRole(tx: Transaction, userId: string, role: Role): void {

@@ -1,31 +1,18 @@
-import { commonRefusals, type Role } from '@qamariya/contracts/http';
+import { commonRefusals } from '@qamariya/contracts/http';
 import {
   CLOSED_ACCOUNT_NAME,
   identityRefusals,
   type userSchema,
 } from '@qamariya/contracts/identity';
 import type { Language } from '@qamariya/contracts/language';
-import { foldName, getPhoneCountry, normalizeDigits, parsePhone } from '@qamariya/contracts/text';
-import {
-  and,
-  arrayContains,
-  eq,
-  isNull,
-  like,
-  not,
-  type SQL,
-  sql,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { foldName, getPhoneCountry } from '@qamariya/contracts/text';
+import { and, eq, isNull, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { z } from 'zod';
 
 import { createId, type Executor, prepareStatement, requireRow, type Transaction } from '#platform';
 import { users } from '#schema/identity';
 
 export type UserRow = z.output<typeof userSchema>;
-
-/** Fewer digits may be a valid fixed line, and also part of a mobile number. */
-const MOBILE_DIGIT_COUNT = 9;
 
 const profileColumns = {
   id: users.id,
@@ -141,15 +128,6 @@ export function changePhone(tx: Transaction, userId: string, phone: string): voi
   tx.defer(tx.update(users).set({ phone, phoneChangedAt: tx.now }).where(eq(users.id, userId)));
 }
 
-export function grantRole(tx: Transaction, userId: string, role: Role): void {
-  tx.defer(
-    tx
-      .update(users)
-      .set({ roles: sql`array_append(${users.roles}, ${role})` })
-      .where(and(eq(users.id, userId), not(arrayContains(users.roles, [role]))))
-  );
-}
-
 export function assertRegistered(user: Pick<UserRow, 'fullName'>): void {
   if (user.fullName === '') throw identityRefusals.registrationIncomplete();
 }
@@ -169,23 +147,4 @@ export function selectUserName(userId: SQLWrapper, language: Language): SQL<stri
 /** Builds a subquery for the time since which a user has had their current number. */
 export function selectPhoneAcquiredAt(userId: string): SQL<Date> {
   return sql`(select coalesce(holder.phone_changed_at, holder.created_at) from ${users} holder where holder.id = ${userId})`;
-}
-
-/** Builds a condition on `users` that matches part of a name or of a phone number. */
-export function buildUserSearch(searchText: string | undefined): SQL | undefined {
-  if (!searchText) return undefined;
-  const phoneDigits = /^\+?0*(\d+)$/.exec(normalizeDigits(searchText).replace(/[\s-]/g, ''))?.[1];
-  if (phoneDigits) {
-    const phone = phoneDigits.length >= MOBILE_DIGIT_COUNT ? parsePhone(searchText) : undefined;
-    return phone ? matchesPhone(phone) : like(users.phone, `%${phoneDigits}%`);
-  }
-
-  // Punctuation folds to an empty string, which every name contains.
-  const words = searchText.split(/\s+/).map(foldName).filter(Boolean);
-  return words.length === 0 ? sql`false` : like(users.foldedName, `%${words.join('%')}%`);
-}
-
-/** Builds the same search on a column of user ids. Unlike a join, it can use an index inside an OR. */
-export function buildUserIdSearch(userId: SQLWrapper, searchText: string): SQL {
-  return sql`${userId} = any(array(select ${users.id} from ${users} where ${buildUserSearch(searchText)}))`;
 }

@@ -1,8 +1,8 @@
 import { type Account, type EntryKind, ledgerRefusals } from '@qamariya/contracts/ledger';
 import type { Currency } from '@qamariya/contracts/money';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
-import { createId, type Executor, requireRow, type Transaction } from '#platform';
+import { buildSum, createId, type Executor, requireRow, type Transaction } from '#platform';
 import { ledgerEntries } from '#schema/ledger';
 
 export interface Entry {
@@ -51,7 +51,7 @@ export async function sumAccount(
 ): Promise<number> {
   const { balance } = requireRow(
     await executor
-      .select({ balance: sql`coalesce(sum(${ledgerEntries.amount}), 0)`.mapWith(Number) })
+      .select({ balance: buildSum(ledgerEntries.amount) })
       .from(ledgerEntries)
       .where(
         and(

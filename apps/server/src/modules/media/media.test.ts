@@ -8,6 +8,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import {
   advanceClock,
   createAccount,
+  DAY_SECONDS,
   drawFace,
   drawIdCard,
   drawVideo,
@@ -111,7 +112,7 @@ describe('private files', () => {
 
   it('deletes an abandoned upload after two days', async () => {
     const { id } = await uploadPhoto(idCard);
-    await advanceClock(server, 2 * 86_400);
+    await advanceClock(server, 2 * DAY_SECONDS);
     expect(await readdir(server.options.fileDirectory)).not.toContain(id);
   });
 });

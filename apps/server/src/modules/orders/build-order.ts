@@ -1,5 +1,5 @@
 import type { ManagedRoute } from '@qamariya/contracts/coverage';
-import { takeBasisPoints } from '@qamariya/contracts/money';
+import { calculateShare } from '@qamariya/contracts/money';
 import { COMMISSION_BASIS_POINTS, sumLines } from '@qamariya/contracts/orders';
 
 import { createId, generateCode } from '#platform';
@@ -39,7 +39,7 @@ export function buildOrder(
     traderId: shop.ownerId,
     items: lines,
     total,
-    commission: takeBasisPoints(goodsTotal, COMMISSION_BASIS_POINTS),
+    commission: calculateShare(goodsTotal, COMMISSION_BASIS_POINTS),
     escrowAmount: isPrepaid ? total : 0,
     handoverCode: isPrepaid ? generateCode(HANDOVER_CODE_LENGTH) : null,
     origin: route.origin,

@@ -2,7 +2,7 @@ import { MAX_AMOUNT, sumBy } from '@qamariya/contracts/money';
 import { type LineChange, type orderEndpoints, orderRefusals } from '@qamariya/contracts/orders';
 import { addMilliseconds, HOUR_MS } from '@qamariya/contracts/time';
 
-import { lockCartLines, takeStock } from '#modules/catalog';
+import { lockCartLines, reserveStock } from '#modules/catalog';
 import { getDeliveryRoute } from '#modules/coverage';
 import type { LockedUser } from '#modules/identity';
 import { assertExpectedTotal, authorizeDebit, postEntries, runIdempotent } from '#modules/ledger';
@@ -41,7 +41,7 @@ function assertCartUnchanged(changes: LineChange[]): void {
 
 function placeOrder(tx: Transaction, order: NamedOrder): void {
   tx.deferInsert(orders, [order]);
-  takeStock(tx, order.items);
+  reserveStock(tx, order.items);
   notifyOrderStatus(tx, order, 'buyer');
   if (order.payMethod === 'cod') return;
   postEntries(tx, {

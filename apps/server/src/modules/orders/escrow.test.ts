@@ -8,6 +8,7 @@ import {
   advanceClock,
   createAccount,
   createProduct,
+  DAY_SECONDS,
   deliverOrder,
   getBalance,
   getOperator,
@@ -18,8 +19,6 @@ import {
 } from '#test';
 
 import { personalData } from './personal-data';
-
-const DAY_SECONDS = 86_400;
 
 const server = setUpTestServer();
 let courier;

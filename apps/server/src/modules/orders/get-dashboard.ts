@@ -3,7 +3,7 @@ import { DASHBOARD_DAY_COUNT, isOrderOpen, type ShopDashboard } from '@qamariya/
 import { addDays, getAdenDate, getAdenDayStart } from '@qamariya/contracts/time';
 import { and, count, desc, eq, gte, type SQL, sql } from 'drizzle-orm';
 
-import { type Context, type Database, requireRow } from '#platform';
+import { buildSum, type Context, type Database, requireRow } from '#platform';
 import { products, shops } from '#schema/catalog';
 import { orders } from '#schema/orders';
 import { refunds } from '#schema/refunds';
@@ -59,7 +59,7 @@ function listBestSellers(
 
 async function sumRefunds(db: Database, traderId: string, since: Date): Promise<number> {
   const rows = await db
-    .select({ amount: sql`coalesce(sum(${refunds.traderShare}), 0)`.mapWith(Number) })
+    .select({ amount: buildSum(refunds.traderShare) })
     .from(refunds)
     .where(
       and(

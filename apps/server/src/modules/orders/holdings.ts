@@ -2,13 +2,13 @@ import type { Money } from '@qamariya/contracts/money';
 import { type SQL, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
-import type { Executor, Holding } from '#platform';
+import { buildSum, type Executor, type Holding } from '#platform';
 import { orders, traderDebts } from '#schema/orders';
 
 function sumRials(executor: Executor, table: PgTable, amount: SQL): Promise<Money[]> {
   return executor
     .select({
-      amount: sql`coalesce(sum(${amount}), 0)`.mapWith(Number),
+      amount: buildSum(amount),
       currency: sql<'YER'>`'YER'`,
     })
     .from(table);

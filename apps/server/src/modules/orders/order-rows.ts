@@ -1,5 +1,5 @@
 import { normalizeDigits } from '@qamariya/contracts/text';
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { type Column, eq, type SQL, sql } from 'drizzle-orm';
 
 import { prepareStatement, requireRow, type Transaction } from '#platform';
 import { orders } from '#schema/orders';
@@ -11,10 +11,13 @@ export const IS_OPEN = sql`${orders.status} not in ('delivered', 'cancelled')`;
 export const IS_NOT_CANCELLED = sql`${orders.status} <> 'cancelled'`;
 export const IS_UNSETTLED = sql`${IS_NOT_CANCELLED} and ${orders.settledAt} is null`;
 
-/** Builds a condition on the order number. Returns `undefined` unless `searchText` is a number. */
-export function buildNumberSearch(searchText = ''): SQL | undefined {
+/** Builds a condition on an order number. Returns `undefined` unless `searchText` is a number. */
+export function buildNumberSearch(
+  searchText = '',
+  column: Column = orders.number
+): SQL | undefined {
   const digits = /^#?(\d{1,15})$/.exec(normalizeDigits(searchText))?.[1];
-  return digits === undefined ? undefined : eq(orders.number, Number(digits));
+  return digits === undefined ? undefined : eq(column, Number(digits));
 }
 
 const selectForUpdate = prepareStatement((db) =>

@@ -13,6 +13,7 @@ import {
   getOperator,
   getOrder,
   getStock,
+  HOUR_SECONDS,
   placeOrder,
   prepareOrder,
   runConcurrently,
@@ -20,8 +21,6 @@ import {
   setUpTestServer,
   TEST_ADDRESS,
 } from '#test';
-
-const HOUR_SECONDS = 3600;
 
 const server = setUpTestServer();
 let buyer;

@@ -7,7 +7,7 @@ import {
 import { getNextState } from '@qamariya/contracts/state-machine';
 import { addMilliseconds, DAY_MS } from '@qamariya/contracts/time';
 
-import { recordDeliveredOrder, returnStock } from '#modules/catalog';
+import { recordDeliveredOrder, releaseStock } from '#modules/catalog';
 import { getSettings } from '#modules/settings';
 import type { Transaction } from '#platform';
 
@@ -76,7 +76,7 @@ export async function transitionOrder(
 
   if (changedOrder.status === 'cancelled') {
     // Products are locked before the buyer's wallet, as in a checkout.
-    returnStock(tx, order.items);
+    releaseStock(tx, order.items);
     return refundEscrow(tx, changedOrder);
   }
   if (changedOrder.status === 'delivered') recordDeliveredOrder(tx, order.shopId);

@@ -7,6 +7,7 @@ import {
   advanceClock,
   cancelRemittance,
   createAccount,
+  DAY_SECONDS,
   getBalance,
   getManualPartner,
   getOperator,
@@ -153,7 +154,7 @@ describe.each(['down', 'garbled'])('with a partner that is %s', (mode) => {
 
   it('never refunds on silence', async () => {
     await cancelRemittance(sender, remittance);
-    await advanceClock(server, 40 * 86_400);
+    await advanceClock(server, 40 * DAY_SECONDS);
     expect(await getStatus()).toBe('sent');
   });
 

@@ -6,6 +6,7 @@ import {
   cancelRemittance,
   countOutcomes,
   createAccount,
+  DAY_SECONDS,
   getBalance,
   getManualPartner,
   getOperator,
@@ -72,7 +73,7 @@ describe('sending through a partner', () => {
 
   it('does not expire', async () => {
     await advanceSteps(2);
-    await advanceClock(server, 31 * 86_400);
+    await advanceClock(server, 31 * DAY_SECONDS);
     expect(await getRemittance(sender, remittance)).toMatchObject({ status: 'available' });
   });
 });

@@ -12,12 +12,16 @@ import {
   createProduct,
   getBalance,
   getOperator,
+  HOUR_SECONDS,
   placeOrder,
+  sendTransfer,
   setOrderStatus,
   setUpTestServer,
   signIn,
   waitForJobs,
 } from '#test';
+
+const FIRST_TRANSFER = { idempotencyKey: 'first', note: 'For Salem' };
 
 const server = setUpTestServer();
 let account;
@@ -34,13 +38,6 @@ beforeEach(async () => {
 
 function requestDeletion({ call, pinDigest } = account) {
   return call(deletionEndpoints.create, { body: { pinDigest } });
-}
-
-function sendTransfer({ call, pinDigest }, { phone }, idempotencyKey) {
-  return call(transferEndpoints.create, {
-    body: { phone, amount: 100, currency: 'YER', note: 'For Salem', pinDigest },
-    idempotencyKey,
-  });
 }
 
 const approveRequest = () => operator.call(deletionQueue.approve, { params: request });
@@ -97,7 +94,7 @@ describe('an approved request with a balance', () => {
   });
 
   it('waits while the balance remains', async () => {
-    await advanceClock(server, 3600);
+    await advanceClock(server, HOUR_SECONDS);
     expect(await getStage()).toBe('approved');
   });
 
@@ -119,7 +116,7 @@ describe('a closed account', () => {
   let transfer;
 
   beforeEach(async () => {
-    transfer = await sendTransfer(relative, account, 'first');
+    transfer = await sendTransfer(relative, account, FIRST_TRANSFER);
     await sendTransfer(account, relative);
     await approveRequest();
     await waitForJobs(server);
@@ -134,7 +131,10 @@ describe('a closed account', () => {
   });
 
   it("is redacted in other users' stored replies", async () => {
-    expect(await sendTransfer(relative, account, 'first')).toEqual({ ...transfer, note: '' });
+    expect(await sendTransfer(relative, account, FIRST_TRANSFER)).toEqual({
+      ...transfer,
+      note: '',
+    });
   });
 
   it('frees its number for an account with no history', async () => {

@@ -9,12 +9,14 @@ import {
   cancelRemittance,
   computePinDigest,
   createAccount,
+  DAY_SECONDS,
   drawFace,
   drawVideo,
   findAccount,
   getBalance,
   getOperator,
   getRemittance,
+  HOUR_SECONDS,
   readSms,
   receiveRemittance,
   sendRemittance,
@@ -115,7 +117,7 @@ describe('an approved PIN recovery', () => {
   });
 
   it('allows debits after 24 hours', async () => {
-    await advanceClock(server, 86_400);
+    await advanceClock(server, DAY_SECONDS);
     await expect(sendTransfer(await signInWithNewPin(), operator)).resolves.toMatchObject({
       amount: 100,
     });
@@ -156,7 +158,7 @@ describe('starting a recovery', () => {
 
   it('expires the challenge after an hour', async () => {
     const challenge = await startRecovery(server, { phone: account.phone, newPin });
-    await advanceClock(server, 3600);
+    await advanceClock(server, HOUR_SECONDS);
     await expect(uploadVideo(challenge)).rejects.toMatchObject({ code: 'recovery_expired' });
   });
 });

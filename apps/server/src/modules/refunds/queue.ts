@@ -2,12 +2,11 @@ import type { Language } from '@qamariya/contracts/language';
 import { formatMoney } from '@qamariya/contracts/money';
 import type { CaseStatus, queueCaseSchema } from '@qamariya/contracts/queues';
 import { refundQueue, type RefundStatus } from '@qamariya/contracts/refunds';
-import { normalizeDigits } from '@qamariya/contracts/text';
 import { and, eq, ne, or, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 
 import { buildUserIdSearch, buildUserSearch } from '#modules/identity';
-import { presentOrder } from '#modules/orders';
+import { buildNumberSearch, presentOrder } from '#modules/orders';
 import {
   assertCanDecide,
   buildCaseFilter,
@@ -56,9 +55,9 @@ function buildCase(
 /** Matches an order number, or part of the buyer's name or phone. */
 function buildSearch(searchText: string | undefined): SQL | undefined {
   if (!searchText) return undefined;
-  const digits = normalizeDigits(searchText);
-  if (!/^\d{1,15}$/.test(digits)) return buildUserSearch(searchText);
-  return or(eq(refunds.orderNumber, Number(digits)), buildUserIdSearch(refunds.buyerId, digits));
+  const numberSearch = buildNumberSearch(searchText, refunds.orderNumber);
+  if (!numberSearch) return buildUserSearch(searchText);
+  return or(numberSearch, buildUserIdSearch(refunds.buyerId, searchText));
 }
 
 export const queue: Queue = createQueue(refundQueue, {

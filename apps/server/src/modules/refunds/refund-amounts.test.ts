@@ -1,4 +1,4 @@
-import { takeBasisPoints } from '@qamariya/contracts/money';
+import { calculateShare } from '@qamariya/contracts/money';
 import { sumLines } from '@qamariya/contracts/orders';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
@@ -13,7 +13,7 @@ const partAmounts = fc.array(
 /** Refunds an order in parts of `amounts` and returns the commission reversed with each. */
 function refundInParts(amounts) {
   const items = amounts.map((price) => ({ qty: 1, price }));
-  const order = { items, commission: takeBasisPoints(sumLines(items), 300) };
+  const order = { items, commission: calculateShare(sumLines(items), 300) };
   const reversals = amounts.map((amount, index) =>
     calculateCommissionReversal(order, sumLines(items.slice(0, index)), amount)
   );

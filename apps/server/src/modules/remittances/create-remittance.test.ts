@@ -8,6 +8,7 @@ import {
   cancelRemittance,
   countOutcomes,
   createAccount,
+  DAY_SECONDS,
   generateUnregisteredPhone,
   getBalance,
   getRemittance,
@@ -19,8 +20,6 @@ import {
   setUpTestServer,
   sumRemittanceEntries,
 } from '#test';
-
-const DAY_SECONDS = 86_400;
 
 const server = setUpTestServer();
 let sender;

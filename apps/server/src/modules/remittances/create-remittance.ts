@@ -1,4 +1,4 @@
-import { calculateFee, takeBasisPoints } from '@qamariya/contracts/money';
+import { calculateFee, calculateShare } from '@qamariya/contracts/money';
 import {
   OWN_NETWORK_COUNTRY,
   type remittanceEndpoints,
@@ -35,7 +35,7 @@ async function quoteRemittance(
   const partner = await getActivePartner(tx, partnerId);
   if (!partner.countries.includes(country)) throw remittanceRefusals.countryNotServed();
   return {
-    fee: takeBasisPoints(amount, partner.feeBasisPoints),
+    fee: calculateShare(amount, partner.feeBasisPoints),
     isPartnerConnected: partner.apiUrl !== null,
   };
 }

@@ -9,9 +9,11 @@ import {
   cancelRemittance,
   countOutcomes,
   createAccount,
+  DAY_SECONDS,
   getBalance,
   getOperator,
   getRemittance,
+  HOUR_SECONDS,
   listRemittanceNotices,
   receiveRemittance,
   runConcurrently,
@@ -182,7 +184,7 @@ describe('another account', () => {
     await expect(receiveRemittance(other, remittance)).rejects.toMatchObject({
       code: 'rate_limited',
     });
-    await advanceClock(server, 3600);
+    await advanceClock(server, HOUR_SECONDS);
     expect(await receiveRemittance(other, remittance)).toHaveProperty('voucher');
   });
 });
@@ -243,7 +245,7 @@ describe('the daily limit of an unverified receiver', () => {
 
   it('starts again the next day', async () => {
     await receiveAmount(500_000);
-    await advanceClock(server, 86_400);
+    await advanceClock(server, DAY_SECONDS);
     expect(await receiveRemittance(receiver, remittance)).toMatchObject({ status: 'paid' });
   });
 });

@@ -10,6 +10,7 @@ import {
   advanceClock,
   countOutcomes,
   createAccount,
+  DAY_SECONDS,
   drawIdCard,
   getOperator,
   setUpTestServer,
@@ -124,7 +125,7 @@ describe('drafts', () => {
 
   it('deletes the files of an abandoned draft, but not the registration photo', async () => {
     await saveItems({ selfie: await uploadPhoto() });
-    await advanceClock(server, 14 * 86_400);
+    await advanceClock(server, 14 * DAY_SECONDS);
     const { items } = await applicant.call(privacyEndpoints.listFiles);
     expect(items.map(({ item }) => item)).toEqual(['front']);
   });

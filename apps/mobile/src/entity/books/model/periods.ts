@@ -1,16 +1,9 @@
 import type { Period } from '@qamariya/contracts/books';
-import { addDays, getAdenDate, MINUTE_MS } from '@qamariya/contracts/time';
+import { addDays } from '@qamariya/contracts/time';
 import dayjs from 'dayjs';
-
-import { useNow } from '~/shared/lib';
 
 export const PERIOD_PRESETS = ['thisMonth', 'lastMonth', 'lastQuarter', 'lastYear'] as const;
 export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
-
-/** Returns the current Asia/Aden date. */
-export function useToday(): string {
-  return getAdenDate(new Date(useNow(MINUTE_MS)));
-}
 
 function getMonthStart(date: string): string {
   return `${date.slice(0, 7)}-01`;

@@ -3,9 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { SelectField } from '~/shared/form';
+import { useToday } from '~/shared/lib';
 
 import { useBooksMessages } from '../model/messages';
-import { getPresetPeriod, PERIOD_PRESETS, type PeriodPreset, useToday } from '../model/periods';
+import { getPresetPeriod, PERIOD_PRESETS, type PeriodPreset } from '../model/periods';
 import { ReportDateField } from './ReportDateField';
 
 const CHOICES = [...PERIOD_PRESETS, 'custom'] as const;

@@ -2,8 +2,7 @@ import { addDays } from '@qamariya/contracts/time';
 import type { ReactNode } from 'react';
 
 import { DateField } from '~/shared/form';
-
-import { useToday } from '../model/periods';
+import { useToday } from '~/shared/lib';
 
 const SELECTABLE_DAY_COUNT = 3650;
 

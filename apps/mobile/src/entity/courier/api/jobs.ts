@@ -53,7 +53,7 @@ export function useJobs({ enabled = true } = {}): { query: JobsQuery; jobs: Loca
   return { query, jobs };
 }
 
-/** Returns the cash of deliveries that the server has not heard of yet. */
+/** Sums `codCollected` over the unsent reports. */
 export function useUnsentCash(): number {
   return sumBy(useQueuedReports().unsentReports, getReportedCash);
 }

@@ -39,17 +39,26 @@ export function savePayment(payment: SavedPayment): Promise<void> {
   return durableStorage.setItem(getStorageKey(payment.userId), JSON.stringify(payment));
 }
 
-export function markUnresolved(payment: SavedPayment | null): void {
+export function markUnresolved(payment: SavedPayment): void {
   usePendingPaymentStore.setState({ unresolved: payment, isSheetOpen: true });
+}
+
+function clearUnresolved(): void {
+  usePendingPaymentStore.setState({ unresolved: null });
+}
+
+export function setRecoverySheetOpen(isSheetOpen: boolean): void {
+  usePendingPaymentStore.setState({ isSheetOpen });
 }
 
 export async function deletePayment(payment: SavedPayment): Promise<void> {
   await durableStorage.removeItem(getStorageKey(payment.userId));
-  markUnresolved(null);
+  clearUnresolved();
 }
 
 /** Loads the payment that `userId` left unresolved before a restart or a sign-out. */
 export async function restorePayment(userId: string | undefined): Promise<void> {
   const json = userId && (await durableStorage.getItem(getStorageKey(userId)));
-  markUnresolved(json ? (JSON.parse(json) as SavedPayment) : null);
+  if (json) markUnresolved(JSON.parse(json) as SavedPayment);
+  else clearUnresolved();
 }

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
-import { isRefusal, queryClient } from '~/shared/api';
+import { isRefusal, refreshQueries } from '~/shared/api';
 import { useSessionUser } from '~/shared/session';
 
 import {
@@ -12,6 +12,7 @@ import {
   markUnresolved,
   type SavedPayment,
   savePayment,
+  setRecoverySheetOpen,
   usePendingPaymentStore,
 } from './pendingPayments';
 import type { PinPromptText } from './pinPrompt';
@@ -50,9 +51,12 @@ async function saveAndSend(payment: SavedPayment, pinDigest?: string): Promise<u
   try {
     return await sendPayment(payment, pinDigest);
   } catch (error) {
-    if (!isRefusal(error)) return markUnresolved(payment);
-    await deletePayment(payment);
-    throw error;
+    if (isRefusal(error)) {
+      await deletePayment(payment);
+      throw error;
+    }
+    markUnresolved(payment);
+    return undefined;
   }
 }
 
@@ -93,14 +97,14 @@ export function usePayment<E extends Endpoint>(
   const submission = useMutation({
     mutationFn: submitPayment,
     // A refusal may come from a changed fee, price or balance, so the screen's figures are refetched.
-    onError: () => void queryClient.invalidateQueries(),
+    onError: () => void refreshQueries(),
     onSettled: () => usePendingPaymentStore.setState({ isSubmitting: false }),
   });
 
   /** A user has one saved payment, so no other starts until its outcome is known. */
   function startPayment(...mutateArguments: Parameters<Payment<E>['mutate']>): void {
     const { unresolved, isSubmitting } = usePendingPaymentStore.getState();
-    if (unresolved) return markUnresolved(unresolved);
+    if (unresolved) return setRecoverySheetOpen(true);
     if (isSubmitting) return;
 
     usePendingPaymentStore.setState({ isSubmitting: true });

@@ -11,13 +11,10 @@ import { useMessages } from '../model/messages';
 import {
   restorePayment,
   type SavedPayment,
+  setRecoverySheetOpen,
   usePendingPaymentStore,
 } from '../model/pendingPayments';
 import { usePaymentRecovery } from '../model/usePaymentRecovery';
-
-function setSheetOpen(isSheetOpen: boolean): void {
-  usePendingPaymentStore.setState({ isSheetOpen });
-}
 
 function RecoverySheet({ payment }: { payment: SavedPayment }): ReactNode {
   const t = useMessages();
@@ -29,7 +26,7 @@ function RecoverySheet({ payment }: { payment: SavedPayment }): ReactNode {
     <Sheet
       title={canDecide ? t('notReceived') : t('checking')}
       subtitle={payment.description}
-      onClose={() => setSheetOpen(false)}
+      onClose={() => setRecoverySheetOpen(false)}
       footer={
         canDecide && (
           <>
@@ -63,7 +60,7 @@ export function PaymentRecoverySheet(): ReactNode {
 
   useEffect(() => void restorePayment(userId), [userId]);
   useEffect(() => {
-    if (isOnline) setSheetOpen(true);
+    if (isOnline) setRecoverySheetOpen(true);
   }, [isOnline]);
 
   return isSheetOpen && unresolved && unresolved.userId === userId ? (

@@ -2,7 +2,7 @@ import { identityEndpoints } from '@qamariya/contracts/identity';
 import type { Language } from '@qamariya/contracts/language';
 import { useEffect } from 'react';
 
-import { callEndpoint, queryClient, useEndpointQuery } from '~/shared/api';
+import { callEndpoint, refreshQueries, useEndpointQuery } from '~/shared/api';
 import { setLanguage, useLanguage } from '~/shared/i18n';
 import { clearSession, updateSessionUser, useSessionUser } from '~/shared/session';
 
@@ -34,7 +34,7 @@ export function useProfileRefresh(): { isRefreshing: boolean } {
 export async function changeLanguage(language: Language): Promise<void> {
   await setLanguage(language);
   // Replies hold text in the language of their request.
-  await queryClient.invalidateQueries();
+  await refreshQueries();
 }
 
 /** Signs out on this device at once, even when the server cannot be told. */

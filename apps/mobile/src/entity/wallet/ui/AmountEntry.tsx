@@ -33,6 +33,11 @@ interface AmountEntryProps {
   onSubmit?: () => unknown;
 }
 
+/** `0.` is not an amount, but more typing can make it one. */
+function isZeroPrefix(text: string): boolean {
+  return /^[0.٠٫]*$/.test(text);
+}
+
 /** The large amount input of a paying step, with the balance and any parse error below it. */
 export function AmountEntry({
   value,
@@ -80,7 +85,7 @@ export function AmountEntry({
           {CURRENCY_SYMBOLS[currency][language]}
         </Text>
       </View>
-      {error && /[^0.٠٫]/.test(value) ? (
+      {error && !isZeroPrefix(value) ? (
         <Text role="alert" variant="small" tone="ruby" align="center">
           {error[language]}
         </Text>

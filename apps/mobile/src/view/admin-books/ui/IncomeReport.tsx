@@ -4,16 +4,11 @@ import type { Currency } from '@qamariya/contracts/money';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import {
-  FiguresCard,
-  getPresetPeriod,
-  PeriodField,
-  useBooksMessages,
-  useToday,
-} from '~/entity/books';
+import { FiguresCard, getPresetPeriod, PeriodField, useBooksMessages } from '~/entity/books';
 import { useEndpointQuery } from '~/shared/api';
 import { CurrencyChips } from '~/shared/form';
 import { useFormatters, useLanguage } from '~/shared/i18n';
+import { useToday } from '~/shared/lib';
 import { OfflineBanner, QueryView } from '~/shared/query';
 import { Amount, Card, DetailRow, EmptyState, Text } from '~/shared/ui';
 

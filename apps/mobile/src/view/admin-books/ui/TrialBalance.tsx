@@ -4,10 +4,11 @@ import Scale from 'lucide-react-native/icons/scale';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { type Figure, FiguresCard, ReportDateField, useToday } from '~/entity/books';
+import { type Figure, FiguresCard, ReportDateField } from '~/entity/books';
 import { useEndpointQuery } from '~/shared/api';
 import { CurrencyChips } from '~/shared/form';
 import { useLanguage } from '~/shared/i18n';
+import { useToday } from '~/shared/lib';
 import { OfflineBanner, QueryView } from '~/shared/query';
 import { Banner, EmptyState, useCommonMessages } from '~/shared/ui';
 

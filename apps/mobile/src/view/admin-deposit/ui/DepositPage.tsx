@@ -3,11 +3,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { useEndpointMutation } from '~/shared/api';
+import { ScanButton } from '~/shared/camera';
 import { FormField, PhoneField, useZodForm } from '~/shared/form';
 import type { QrLink } from '~/shared/qr';
 import { SubmitFooter } from '~/shared/query';
 import { StepScreen, useCommonMessages } from '~/shared/ui';
-import { RequireBranch, ScanButton } from '~/widget/cash-desk';
+import { RequireBranch } from '~/widget/cash-desk';
 
 import { useMessages } from '../model/messages';
 import { DepositAmountStep, type DepositDraft } from './DepositAmountStep';

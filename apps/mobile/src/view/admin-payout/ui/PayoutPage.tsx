@@ -4,11 +4,12 @@ import type { ReactNode } from 'react';
 
 import { PAYOUT_PATH } from '~/entity/cash-operation';
 import { useEndpointMutation } from '~/shared/api';
+import { ScanButton } from '~/shared/camera';
 import { FormTextField, useZodForm } from '~/shared/form';
 import type { QrLink } from '~/shared/qr';
 import { SubmitFooter } from '~/shared/query';
 import { StepScreen, useCommonMessages } from '~/shared/ui';
-import { RequireBranch, ScanButton } from '~/widget/cash-desk';
+import { RequireBranch } from '~/widget/cash-desk';
 
 import { useMessages } from '../model/messages';
 import { PayeeStep } from './PayeeStep';

@@ -1,7 +1,7 @@
 import { rateEndpoints, rateRefusals, type RateSnapshot } from '@qamariya/contracts/rates';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { callEndpoint, hasRefusalCode, isRefusal, queryClient } from '~/shared/api';
+import { callEndpoint, hasRefusalCode, isRefusal, refreshQueries } from '~/shared/api';
 import { requestConfirmation, showToast } from '~/shared/ui';
 
 import { useMessages } from './messages';
@@ -35,7 +35,7 @@ export function usePublishRates(
       if (!rates) return;
       onPublished(rates);
       showToast(t('published'));
-      void queryClient.invalidateQueries();
+      void refreshQueries();
     },
   });
 }

@@ -8,11 +8,12 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Printer from 'lucide-react-native/icons/printer';
 import { type ReactNode, useState } from 'react';
 
-import { type Figure, FiguresCard, ReportDateField, useToday } from '~/entity/books';
+import { type Figure, FiguresCard, ReportDateField } from '~/entity/books';
 import { useBranchMessages } from '~/entity/branch';
 import { useEndpointQuery } from '~/shared/api';
 import { CurrencyChips } from '~/shared/form';
 import { useFormatters, useLanguage } from '~/shared/i18n';
+import { useToday } from '~/shared/lib';
 import { QueryView } from '~/shared/query';
 import { Banner, Button, IconButton, Screen, Text, useCommonMessages } from '~/shared/ui';
 import { OperationList, printSlip, RequireBranch } from '~/widget/cash-desk';

@@ -24,29 +24,24 @@ import {
 import { useMessages } from '../model/messages';
 import { ProductForm } from './ProductForm';
 
-/** The options of `mutate` that show `message` and leave the form, unless the user already left. */
-function createExitCallbacks(message: string): { onSuccess: () => void } {
-  return {
-    onSuccess() {
-      showToast(message);
-      goBack('/shop/products');
-    },
-  };
+function leaveForm(): void {
+  goBack('/shop/products');
 }
 
 export function NewProductPage(): ReactNode {
   const t = useMessages();
   const common = useCommonMessages();
   const [requestId] = useState(() => randomUUID());
-  const creation = useEndpointMutation(productEndpoints.create);
+  const creation = useEndpointMutation(productEndpoints.create, {
+    onSuccess: () => showToast(common('saved')),
+    onDone: leaveForm,
+  });
   return (
     <ProductForm
       title={t('add')}
       submitLabel={t('publish')}
       action={creation}
-      onSubmit={(body) =>
-        creation.mutate({ body: { ...body, requestId } }, createExitCallbacks(common('saved')))
-      }
+      onSubmit={(body) => creation.mutate({ body: { ...body, requestId } })}
     />
   );
 }
@@ -56,8 +51,14 @@ function ProductEditor({ product }: { product: OwnProduct }): ReactNode {
   const shopText = useShopMessages();
   const common = useCommonMessages();
   const language = useLanguage();
-  const update = useEndpointMutation(productEndpoints.update);
-  const archival = useEndpointMutation(productEndpoints.archive);
+  const update = useEndpointMutation(productEndpoints.update, {
+    onSuccess: () => showToast(common('saved')),
+    onDone: leaveForm,
+  });
+  const archival = useEndpointMutation(productEndpoints.archive, {
+    onSuccess: () => showToast(t('deleted')),
+    onDone: leaveForm,
+  });
   const params = { id: product.id };
 
   async function archiveProduct(): Promise<void> {
@@ -67,7 +68,7 @@ function ProductEditor({ product }: { product: OwnProduct }): ReactNode {
       confirmLabel: t('delete'),
       destructive: true,
     });
-    if (isConfirmed) archival.mutate({ params }, createExitCallbacks(t('deleted')));
+    if (isConfirmed) archival.mutate({ params });
   }
 
   if (product.removalReason) {
@@ -103,12 +104,7 @@ function ProductEditor({ product }: { product: OwnProduct }): ReactNode {
       }
       submitLabel={product.active ? common('save') : t('restore')}
       action={update}
-      onSubmit={(body) =>
-        update.mutate(
-          { params, body: { ...body, active: true } },
-          createExitCallbacks(common('saved'))
-        )
-      }>
+      onSubmit={(body) => update.mutate({ params, body: { ...body, active: true } })}>
       <ErrorBanner error={archival.error} />
       {!product.active && <Banner tone="amber" message={t('archivedNotice')} />}
     </ProductForm>

@@ -48,15 +48,13 @@ export function ReviewForm({
 
   const save = useEndpointMutation(reviewEndpoints.save, {
     onSuccess: () => showToast(t('published')),
+    onDone: () => goBack(`/orders/${orderId}`),
   });
   const submitReviews = handleSubmit(({ items }) =>
-    save.mutate(
-      {
-        params: { id: orderId },
-        body: { items: items.filter(({ rating }) => rating !== UNRATED) },
-      },
-      { onSuccess: () => goBack(`/orders/${orderId}`) }
-    )
+    save.mutate({
+      params: { id: orderId },
+      body: { items: items.filter(({ rating }) => rating !== UNRATED) },
+    })
   );
 
   return (

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { queryClient } from '~/shared/api';
+import { refreshQueries } from '~/shared/api';
 import { type PushMessage, useNotifier } from '~/shared/notifier';
 import { useSessionUser } from '~/shared/session';
 import { showToast } from '~/shared/ui';
@@ -9,10 +9,10 @@ import { showToast } from '~/shared/ui';
 function handleMessage({ text, path }: PushMessage): void {
   showToast(text, () => router.navigate(path));
   // A message means that data has changed on the server.
-  void queryClient.invalidateQueries();
+  void refreshQueries();
 }
 
-/** Shows the messages of the handed-in `Notifier`, if there is one, while a user is signed in. */
+/** Shows the messages of the injected `Notifier`, if there is one, while a user is signed in. */
 export function usePushMessages(): void {
   const notifier = useNotifier();
   const userId = useSessionUser()?.id;

@@ -1,7 +1,7 @@
 import { noticeEndpoints } from '@qamariya/contracts/notices';
 import { useEffect, useRef } from 'react';
 
-import { queryClient, useEndpointQuery } from '~/shared/api';
+import { refreshQueries, useEndpointQuery } from '~/shared/api';
 
 const POLL_INTERVAL_MS = 15_000;
 
@@ -18,7 +18,7 @@ export function NoticeWatcher(): null {
     const previousId = previousIdRef.current;
     previousIdRef.current = newestId;
     const isFirstReply = previousId === undefined;
-    if (!isFirstReply && newestId && newestId !== previousId) void queryClient.invalidateQueries();
+    if (!isFirstReply && newestId && newestId !== previousId) void refreshQueries();
   }, [newestId]);
 
   return null;

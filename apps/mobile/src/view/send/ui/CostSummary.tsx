@@ -1,5 +1,5 @@
 import { isolateLtr } from '@qamariya/contracts/language';
-import { formatBasisPoints, takeBasisPoints } from '@qamariya/contracts/money';
+import { calculateShare, formatBasisPoints } from '@qamariya/contracts/money';
 import type { ReactNode } from 'react';
 
 import { Amount, Card, DetailRow, Divider, useCommonMessages } from '~/shared/ui';
@@ -11,7 +11,7 @@ export function CostSummary({ quote }: { quote: Quote }): ReactNode {
   const t = useMessages();
   const common = useCommonMessages();
   const { amount, currency, fee, total, feeBasisPoints, firstName } = quote;
-  const isMinimumFee = fee > takeBasisPoints(amount, feeBasisPoints);
+  const isMinimumFee = fee > calculateShare(amount, feeBasisPoints);
   const rate = isMinimumFee ? t('minimumFee') : isolateLtr(formatBasisPoints(feeBasisPoints));
 
   return (

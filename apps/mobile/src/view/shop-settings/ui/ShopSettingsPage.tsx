@@ -50,10 +50,9 @@ function SettingsForm({ shop }: { shop: Shop }): ReactNode {
   const { isDirty } = useFormState({ control });
   const update = useEndpointMutation(shopEndpoints.update, {
     onSuccess: () => showToast(common('saved')),
+    onDone: () => goBack('/shop'),
   });
-  const submitChanges = handleSubmit((body) =>
-    update.mutate({ body }, { onSuccess: () => goBack('/shop') })
-  );
+  const submitChanges = handleSubmit((body) => update.mutate({ body }));
 
   return (
     <Screen

@@ -2,16 +2,11 @@ import { STATEMENT_LABELS, statementEndpoints } from '@qamariya/contracts/books'
 import type { Currency } from '@qamariya/contracts/money';
 import { type ReactNode, useState } from 'react';
 
-import {
-  FiguresCard,
-  getPresetPeriod,
-  PeriodField,
-  useBooksMessages,
-  useToday,
-} from '~/entity/books';
+import { FiguresCard, getPresetPeriod, PeriodField, useBooksMessages } from '~/entity/books';
 import { useEndpointList, useEndpointQuery } from '~/shared/api';
 import { CurrencyChips } from '~/shared/form';
 import { useFormatters, useLanguage } from '~/shared/i18n';
+import { useToday } from '~/shared/lib';
 import { PagedList, QueryView } from '~/shared/query';
 import { EmptyState, Screen, SkeletonCard } from '~/shared/ui';
 

@@ -7,7 +7,6 @@ export const useMessages = defineMessages({
     en: 'Free and instant, to any Qamariya subscriber.',
     ar: 'فوري ومجاني لأي مشترك في قمرية.',
   },
-  scan: { en: 'Scan QR', ar: 'مسح رمز QR' },
   myQr: { en: 'My QR', ar: 'باركودي' },
   recent: { en: 'Recent recipients', ar: 'حوّلت إليهم مؤخراً' },
   amountQuestion: { en: 'How much?', ar: 'كم تريد أن تحوّل؟' },

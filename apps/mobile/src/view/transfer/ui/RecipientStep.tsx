@@ -3,13 +3,12 @@ import { formatPhone } from '@qamariya/contracts/text';
 import { type Recipient, transferEndpoints } from '@qamariya/contracts/transfers';
 import { router } from 'expo-router';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 
 import { useEndpointMutation, useEndpointQuery } from '~/shared/api';
-import { QrScannerSheet } from '~/shared/camera';
+import { ScanButton } from '~/shared/camera';
 import { FormField, PhoneField, useZodForm } from '~/shared/form';
 import { useLanguage } from '~/shared/i18n';
 import type { QrLink } from '~/shared/qr';
@@ -43,7 +42,6 @@ export function RecipientStep({
   const t = useMessages();
   const common = useCommonMessages();
   const language = useLanguage();
-  const [isScanning, setIsScanning] = useState(false);
   const form = useZodForm(transferEndpoints.findRecipient.body, { phone: initialPhone });
   const lookup = useEndpointMutation(transferEndpoints.findRecipient, { onDone: onFound });
   const recentRecipients =
@@ -69,14 +67,7 @@ export function RecipientStep({
         {(field) => <PhoneField {...field} onSubmitEditing={() => void submitPhone()} />}
       </FormField>
       <View className="flex-row gap-2">
-        <Button
-          label={t('scan')}
-          icon={ScanLine}
-          variant="secondary"
-          compact
-          className="grow"
-          onPress={() => setIsScanning(true)}
-        />
+        <ScanButton paths={['/transfer']} className="grow" onScan={handleScan} />
         <Button
           label={t('myQr')}
           icon={QrCode}
@@ -98,13 +89,6 @@ export function RecipientStep({
             />
           ))}
         </Section>
-      )}
-      {isScanning && (
-        <QrScannerSheet
-          paths={['/transfer']}
-          onScan={handleScan}
-          onClose={() => setIsScanning(false)}
-        />
       )}
     </StepScreen>
   );

@@ -1,4 +1,5 @@
 import type { PayeeIdType } from '@qamariya/contracts/cash-desk';
+import { DOCUMENT_TYPE_NAMES } from '@qamariya/contracts/verification';
 
 import { defineMessages } from '~/shared/i18n';
 
@@ -17,12 +18,11 @@ export const useMessages = defineMessages({
   customer: { en: 'Customer', ar: 'العميل' },
   teller: { en: 'Teller', ar: 'الموظف' },
   decider: { en: 'Second operator', ar: 'الموظف الثاني' },
-  scan: { en: 'Scan QR', ar: 'مسح رمز QR' },
 });
 
 export const usePayeeIdLabels = defineMessages<PayeeIdType>({
-  national_id: { en: 'National ID', ar: 'بطاقة شخصية' },
-  passport: { en: 'Passport', ar: 'جواز سفر' },
+  national_id: DOCUMENT_TYPE_NAMES.national_id,
+  passport: DOCUMENT_TYPE_NAMES.passport,
   family_card: { en: 'Family card', ar: 'بطاقة عائلية' },
-  residence: { en: 'Residence permit', ar: 'إقامة' },
+  residence: DOCUMENT_TYPE_NAMES.residence_permit,
 });

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 
-import { queryClient } from '~/shared/api';
+import { refreshQueries } from '~/shared/api';
 import { useIsWide } from '~/shared/lib';
 import { SubmitFooter } from '~/shared/query';
 import { Screen, showToast, useCommonMessages, useUnsavedInput } from '~/shared/ui';
@@ -37,7 +37,7 @@ export function RecordForm<Input extends FieldValues, Output>({
     mutationFn: (values: Output) => onSave(values),
     async onSuccess() {
       // The list is refetched first, so that a form that is reopened starts from the saved values.
-      await queryClient.invalidateQueries();
+      await refreshQueries();
       showToast(common('saved'));
     },
   });

@@ -5,7 +5,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { runTransaction } from '#platform';
 import { createAccount, createProduct, getStock, setUpTestServer } from '#test';
 
-import { takeStock } from '../stock';
+import { reserveStock } from '../stock';
 
 const ARABIC_SHEET = [
   'الصنف;المقاس;السعر;الكمية;القسم',
@@ -137,7 +137,7 @@ describe('an exported sheet', () => {
     const product = await createProduct(trader, { stock: 10 });
     const sheet = await exportSheet();
     await runTransaction(server.context, (tx) =>
-      takeStock(tx, [{ productId: product.id, qty: 4 }])
+      reserveStock(tx, [{ productId: product.id, qty: 4 }])
     );
     await importSheet(sheet.replace(',10,', ',30,'));
     expect(await getStock(trader, product)).toBe(26);

@@ -1,18 +1,21 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactNode, useState } from 'react';
 
-import { QrScannerSheet } from '~/shared/camera';
+import { defineMessages } from '~/shared/i18n';
 import type { QrLink } from '~/shared/qr';
 import { Button } from '~/shared/ui';
 
-import { useMessages } from '../model/messages';
+import { QrScannerSheet } from './QrScannerSheet';
+
+const useMessages = defineMessages({ scan: { en: 'Scan QR', ar: 'مسح رمز QR' } });
 
 interface ScanButtonProps {
   paths: readonly string[];
   onScan: (link: QrLink) => void;
+  className?: string;
 }
 
-export function ScanButton(scanner: ScanButtonProps): ReactNode {
+export function ScanButton({ className, ...scanner }: ScanButtonProps): ReactNode {
   const t = useMessages();
   const [isScanning, setIsScanning] = useState(false);
   return (
@@ -22,6 +25,7 @@ export function ScanButton(scanner: ScanButtonProps): ReactNode {
         icon={ScanLine}
         variant="secondary"
         compact
+        className={className}
         onPress={() => setIsScanning(true)}
       />
       {isScanning && <QrScannerSheet {...scanner} onClose={() => setIsScanning(false)} />}
