@@ -1,5 +1,6 @@
 import {
   type Attempt,
+  ATTEMPT_REASONS,
   CASH_MOVEMENT_KINDS,
   COURIER_STATUSES,
   EXCEPTION_KINDS,
@@ -144,6 +145,8 @@ export const deliveryExceptions = pgTable(
     /** The missing cash of `short_cash`, or the reported cash of a `conflict`. */
     amount: amountColumn().notNull().default(0),
     reportedAction: text({ enum: REPORTED_ACTIONS }),
+    /** The reason of the last failed attempt that a `conflict` reported. */
+    attemptReason: text({ enum: ATTEMPT_REASONS }),
     photoRef: uuid(),
     isDisputed: boolean().notNull().default(false),
     status: text({ enum: CASE_STATUSES }).notNull().default('pending'),

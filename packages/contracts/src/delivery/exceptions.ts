@@ -42,6 +42,10 @@ export const RESOLUTIONS = {
     status: 'approved',
     label: { en: 'Pay the cash to the trader', ar: 'دفع المبلغ للتاجر' },
   },
+  cover_shortfall: {
+    status: 'approved',
+    label: { en: 'Cover the missing cash', ar: 'تغطية النقص من هذا المبلغ' },
+  },
   refund_buyer: {
     status: 'approved',
     label: { en: 'Refund the buyer', ar: 'إعادة المبلغ للمشتري' },

@@ -54,7 +54,7 @@ export const activitySources: ActivitySource[] = [
   {
     ...conflictPayout,
     kind: 'refund_received',
-    filter: sql`${exceptions.resolution} = 'refund_buyer'`,
+    filter: sql`${exceptions.resolution} in ('refund_buyer', 'cover_shortfall')`,
     selectCounterparty: (language) =>
       sql`(select ${buildShopName(language)} from ${shops} where ${shops.id} = (select ${orders.shopId} ${fromOrder}))`,
   },

@@ -3,7 +3,7 @@ import { commonRefusals } from '@qamariya/contracts/http';
 import { formatMoney } from '@qamariya/contracts/money';
 import { and, eq } from 'drizzle-orm';
 
-import { fundEscrow, type OrderRow } from '#modules/orders';
+import { type EscrowFunding, fundEscrow, type OrderRow } from '#modules/orders';
 import { repriceOpenRefund } from '#modules/refunds';
 import type { Transaction } from '#platform';
 import { deliveryExceptions as exceptions } from '#schema/delivery';
@@ -31,6 +31,19 @@ export function assertValidCash(order: OrderRow, codCollected: number): void {
   if (codCollected > order.total) throw deliveryRefusals.cashExceedsDue({ cashDue: order.total });
 }
 
+/** Funds the escrow of a delivered order, and opens, updates or closes its `short_cash` exception. */
+export async function applyBuyerCash(
+  tx: Transaction,
+  order: OrderRow,
+  funding: EscrowFunding
+): Promise<void> {
+  const orderId = order.id;
+  const amount = getShortfall(await fundEscrow(tx, order, funding));
+  if (amount > 0)
+    saveException(tx, { kind: 'short_cash', courierId: getCourierId(order), orderId, amount });
+  else closeExceptions(tx, matchOpenException(orderId, 'short_cash'), 'cash_recorded');
+}
+
 /** Raises the `codCollected` of a delivered order. The increase becomes the courier's debt. */
 async function postCollectedCash(
   tx: Transaction,
@@ -41,13 +54,7 @@ async function postCollectedCash(
   const orderId = order.id;
   const amount = codCollected - (order.codCollected ?? 0);
   if (amount > 0) recordCashMovement(tx, { kind: 'collection', courierId, orderId, amount });
-
-  const shortfall = getShortfall(
-    await fundEscrow(tx, order, { source: 'collected_cash', courierId, amount })
-  );
-  if (shortfall > 0)
-    saveException(tx, { kind: 'short_cash', courierId, orderId, amount: shortfall });
-  else closeExceptions(tx, matchOpenException(orderId, 'short_cash'), 'cash_recorded');
+  await applyBuyerCash(tx, order, { source: 'collected_cash', courierId, amount });
 }
 
 /**

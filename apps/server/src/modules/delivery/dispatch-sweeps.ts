@@ -14,10 +14,12 @@ import { orders } from '#schema/orders';
 
 import { dispatchJobs, listOnDutyCouriers, unassignJob } from './dispatch';
 import {
+  getCourierId,
   getJobStage,
   IS_UNASSIGNED,
   type JobRows,
   lockAvailableJobs,
+  notifyCourier,
   updateDelivery,
 } from './job-rows';
 
@@ -81,6 +83,15 @@ export async function dispatchWaitingOrders(
   }
 }
 
+function unassignOffDutyCourier(tx: Transaction, job: JobRows): JobRows {
+  const { number } = job.order;
+  notifyCourier(tx, getCourierId(job.order), {
+    en: `Order ${number} is no longer your job, because you went off duty before picking it up`,
+    ar: `لم يعد الطلب ${number} من مهامك، لأنك أصبحت غير متاح قبل استلامه`,
+  });
+  return unassignJob(tx, job, { canReturn: true });
+}
+
 /** An on-duty courier keeps an overdue job until another courier can take it. */
 async function reassignOverdueBatch(tx: Transaction): Promise<number> {
   const dueJobs = await lockAvailableJobs(tx, lte(deliveries.reassignAt, tx.now), BATCH_SIZE);
@@ -97,7 +108,7 @@ async function reassignOverdueBatch(tx: Transaction): Promise<number> {
     if (getJobStage(job) !== 'assigned') updateDelivery(tx, job, { reassignAt: null });
     else if (onDutyCouriers.some(({ id }) => id === job.order.courierId))
       overdueJobs.push(updateDelivery(tx, job, { reassignAt: retryAt }));
-    else overdueJobs.push(unassignJob(tx, job, { canReturn: true }));
+    else overdueJobs.push(unassignOffDutyCourier(tx, job));
   }
   await dispatchJobs(tx, overdueJobs);
   return dueJobs.length;

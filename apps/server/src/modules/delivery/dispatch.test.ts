@@ -4,6 +4,7 @@ import {
   dispatchEndpoints,
   jobEndpoints,
 } from '@qamariya/contracts/delivery';
+import { noticeEndpoints } from '@qamariya/contracts/notices';
 import { and, eq } from 'drizzle-orm';
 import { beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
@@ -178,6 +179,11 @@ describe('declined and overdue jobs', () => {
       await setDuty(courier, false);
       await advanceClock(server, PICKUP_TIMEOUT_SECONDS);
       await vi.waitUntil(async () => (await getCourierId(order)) === null);
+    });
+
+    it('is named in a notice to that courier', async () => {
+      const { items } = await courier.call(noticeEndpoints.list);
+      expect(items[0].text).toContain(`Order ${order.number} is no longer your job`);
     });
 
     it('returns when the courier goes on duty', async () => {

@@ -25,7 +25,7 @@ export function saveException(
   tx: Transaction,
   exception: Pick<
     typeof exceptions.$inferInsert,
-    'kind' | 'orderId' | 'courierId' | 'amount' | 'reportedAction' | 'photoRef'
+    'kind' | 'orderId' | 'courierId' | 'amount' | 'reportedAction' | 'attemptReason' | 'photoRef'
   >
 ): void {
   tx.defer(

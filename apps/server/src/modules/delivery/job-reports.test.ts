@@ -2,6 +2,7 @@ import { activityEndpoints } from '@qamariya/contracts/activity';
 import {
   courierCashEndpoints,
   dispatchEndpoints,
+  exceptionQueue,
   jobEndpoints,
 } from '@qamariya/contracts/delivery';
 import { deletionEndpoints } from '@qamariya/contracts/privacy';
@@ -40,6 +41,12 @@ function reportAttempt(body, options) {
 async function reportPickupAndDelivery(account = courier) {
   await callWithId(account, jobEndpoints.reportPickup, order);
   return callWithId(account, jobEndpoints.reportCashDelivery, order, { codCollected: order.total });
+}
+
+async function assignToNewCourier() {
+  const newCourier = await createCourier(server);
+  await callWithId(operator, dispatchEndpoints.assign, order, { courierId: newCourier.id });
+  return newCourier;
 }
 
 async function getCashInHand() {
@@ -125,9 +132,7 @@ describe('reports for a current job', () => {
 describe('reports for a job that moved to another courier', () => {
   beforeEach(async () => {
     order = await fixture.createReadyOrder();
-    await callWithId(operator, dispatchEndpoints.assign, order, {
-      courierId: (await createCourier(server)).id,
-    });
+    await assignToNewCourier();
     await reportPickupAndDelivery();
   });
 
@@ -162,6 +167,40 @@ describe('reports for a job that moved to another courier', () => {
     }
   );
 });
+
+it('starts the return when an operator applies a late refusal', async () => {
+  order = await fixture.createReadyOrder();
+  await assignToNewCourier();
+  await reportAttempt({ reason: 'refused' });
+  await resolveException(operator, order, 'apply_report');
+  expect(await getTracking(trader, order)).toMatchObject({ stage: 'returning' });
+});
+
+describe.each([0, 4000])(
+  'covering the shortfall after another courier collected %i',
+  (codCollected) => {
+    beforeEach(async () => {
+      order = await fixture.createPickedUpOrder('cod');
+      await setOrderStatus(await assignToNewCourier(), order, 'delivered', { codCollected });
+      await reportPickupAndDelivery();
+      const conflict = (await listOpenExceptions(operator, order)).find(
+        ({ details }) => details.kind === 'conflict'
+      );
+      await callWithId(operator, exceptionQueue.approve, conflict);
+    });
+
+    it('pays the trader and refunds the excess', async () => {
+      expect([await getBalance(trader), await getBalance(buyer)]).toEqual([
+        9700,
+        900_000 + codCollected,
+      ]);
+    });
+
+    it('closes the short-cash exception too', async () => {
+      expect(await listOpenExceptions(operator, order)).toEqual([]);
+    });
+  }
+);
 
 describe('reports for a cancelled job', () => {
   beforeEach(async () => {

@@ -1,4 +1,5 @@
 import {
+  type AttemptInput,
   type jobEndpoints,
   listJobActions,
   type ReportedAction,
@@ -29,6 +30,7 @@ interface Report {
   action: ReportedAction;
   /** Set for a cash delivery. */
   codCollected?: number;
+  attemptReason?: AttemptInput['reason'];
   apply: (tx: Transaction, job: JobRows) => Promise<unknown> | void;
 }
 
@@ -37,7 +39,7 @@ async function recordConflict(
   tx: Transaction,
   order: OrderRow,
   courierId: string,
-  { action, codCollected: amount = 0 }: Report
+  { action: reportedAction, codCollected: amount = 0, attemptReason }: Report
 ): Promise<void> {
   const orderId = order.id;
   const isReportedDelivery = and(
@@ -46,7 +48,14 @@ async function recordConflict(
   );
   if ((await tx.$count(exceptions, isReportedDelivery)) > 0) return;
 
-  saveException(tx, { kind: 'conflict', orderId, courierId, reportedAction: action, amount });
+  saveException(tx, {
+    kind: 'conflict',
+    orderId,
+    courierId,
+    reportedAction,
+    amount,
+    attemptReason,
+  });
   notifyCourier(tx, courierId, {
     en: `Order ${order.number} changed before your update arrived. Our staff will review it`,
     ar: `تغيّر وضع الطلب ${order.number} قبل وصول تحديثك. سيراجعه موظفونا`,
@@ -115,6 +124,7 @@ export function reportAttempt(
 ): Promise<ReportReply> {
   return processReport(request, {
     action: 'record_attempt',
+    attemptReason: request.body.reason,
     apply: (tx, job) => recordAttempt(tx, job, request.body),
   });
 }

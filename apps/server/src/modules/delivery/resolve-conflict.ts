@@ -5,14 +5,15 @@ import { eq } from 'drizzle-orm';
 import { lockUser } from '#modules/identity';
 import { postEntries } from '#modules/ledger';
 import { type OrderRow, payProceeds } from '#modules/orders';
+import { repriceOpenRefund } from '#modules/refunds';
 import type { Transaction } from '#platform';
 import { deliveryExceptions as exceptions, trips } from '#schema/delivery';
 
-import { deliverForCash } from './cash-delivery';
+import { applyBuyerCash, deliverForCash, getShortfall } from './cash-delivery';
 import { assignJob } from './dispatch';
 import { type ExceptionRow, updateExceptions } from './exception-rows';
-import { type JobRows, notifyOrderParties } from './job-rows';
-import { payCourier, pickUpJob } from './job-steps';
+import { getJobStage, type JobRows, notifyOrderParties } from './job-rows';
+import { payCourier, pickUpJob, recordAttempt } from './job-steps';
 
 /** Gives an open job back to the courier who reported it, and takes the reported steps. */
 export async function applyReport(
@@ -21,9 +22,13 @@ export async function applyReport(
   job: JobRows
 ): Promise<void> {
   const assignedJob = await assignJob(tx, job, conflict.courierId);
-  const { order } =
+  const pickedUpJob =
     assignedJob.order.status === 'ready' ? await pickUpJob(tx, assignedJob) : assignedJob;
-  if (conflict.reportedAction === 'deliver') await deliverForCash(tx, order, conflict.amount);
+  if (conflict.reportedAction === 'deliver') {
+    await deliverForCash(tx, pickedUpJob.order, conflict.amount);
+  } else if (conflict.attemptReason !== null && getJobStage(pickedUpJob) === 'in_transit') {
+    recordAttempt(tx, pickedUpJob, { reason: conflict.attemptReason, note: '' });
+  }
 }
 
 /** Pays for goods that reached the buyer although their order was cancelled, as for a delivery. */
@@ -47,11 +52,16 @@ export async function payTrader(
   };
   const { proceeds } = await payProceeds(tx, sale, 'unmatched_cash');
   updateExceptions(tx, eq(exceptions.id, id), { payeeId: order.traderId, paidAmount: proceeds });
-  const text = {
+  const traderText = {
     en: `Order ${order.number} was delivered despite its cancellation, so check your stock`,
     ar: `سُلّم الطلب ${order.number} رغم إلغائه، فراجع كمية المخزون`,
   };
-  notifyOrderParties(tx, order, text, [order.traderId]);
+  const buyerText = {
+    en: `Order ${order.number} reached you despite its cancellation. We passed your payment to the shop`,
+    ar: `وصلك الطلب ${order.number} رغم إلغائه، وحوّلنا ما دفعته إلى المتجر`,
+  };
+  notifyOrderParties(tx, order, traderText, [order.traderId]);
+  notifyOrderParties(tx, order, buyerText, [order.buyerId]);
 }
 
 export async function refundBuyer(
@@ -75,4 +85,18 @@ export async function refundBuyer(
     ar: `أُضيف إلى محفظتك ${formatMoney(amount, 'YER', 'ar')} عن الطلب ${order.number}. هذا هو المبلغ الذي دفعته للمندوب`,
   };
   notifyOrderParties(tx, order, text, [order.buyerId]);
+}
+
+/** Pays the shortfall that another courier left from the reported cash, and refunds any excess. */
+export async function coverShortfall(
+  tx: Transaction,
+  conflict: ExceptionRow,
+  order: OrderRow
+): Promise<void> {
+  const amount = Math.min(conflict.amount, getShortfall(order));
+  await repriceOpenRefund(tx, { ...order, codCollected: (order.codCollected ?? 0) + amount });
+  await applyBuyerCash(tx, order, { source: 'late_report', amount });
+
+  const excess = conflict.amount - amount;
+  if (excess > 0) await refundBuyer(tx, { ...conflict, amount: excess }, order);
 }

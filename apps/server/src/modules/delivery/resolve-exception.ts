@@ -15,11 +15,12 @@ import { assertCanDecide, type Decision } from '#modules/queues';
 import { requireRow, type RouteRequest, runTransaction, type Transaction } from '#platform';
 import { deliveryExceptions as exceptions } from '#schema/delivery';
 
+import { getShortfall } from './cash-delivery';
 import { recordCashMovement, reverseReportedCash } from './cash-movements';
 import { closeExceptions, type ExceptionRow } from './exception-rows';
 import { getJobStage, type JobRows, lockJob, notifyCourier, updateDelivery } from './job-rows';
 import { completeDelivery } from './job-steps';
-import { applyReport, payTrader, refundBuyer } from './resolve-conflict';
+import { applyReport, coverShortfall, payTrader, refundBuyer } from './resolve-conflict';
 
 export function listResolutions(
   { kind, status, amount }: ExceptionRow,
@@ -35,6 +36,7 @@ export function listResolutions(
   );
   if (canReassign) return ['apply_report', 'dismiss_report'];
   if (amount === 0) return ['dismiss_report'];
+  if (getShortfall(order) > 0) return ['cover_shortfall', 'dismiss_report'];
   return order.status === 'cancelled'
     ? ['pay_trader', 'refund_buyer', 'dismiss_report']
     : ['refund_buyer', 'dismiss_report'];
@@ -62,6 +64,8 @@ async function applyResolution(
       return applyReport(tx, exception, job);
     case 'pay_trader':
       return payTrader(tx, exception, order);
+    case 'cover_shortfall':
+      return coverShortfall(tx, exception, order);
     case 'refund_buyer':
       return refundBuyer(tx, exception, order);
     case 'dismiss_report':

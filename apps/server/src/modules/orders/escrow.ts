@@ -76,33 +76,38 @@ export async function payTraderIfDue(tx: Transaction, order: OrderRow): Promise<
   });
 }
 
-type EscrowFunding = { amount: number } & (
-  { source: 'collected_cash' | 'courier_charge'; courierId: string } | { source: 'company_loss' }
+const FUNDING_SOURCES = {
+  collected_cash: { account: 'courier_cash', isPaidByBuyer: true },
+  late_report: { account: 'unmatched_cash', isPaidByBuyer: true },
+  courier_charge: { account: 'courier_cash', isPaidByBuyer: false },
+  company_loss: { account: 'losses', isPaidByBuyer: false },
+} as const;
+
+export type EscrowFunding = { amount: number } & (
+  | { source: 'collected_cash' | 'courier_charge'; courierId: string }
+  | { source: 'late_report' | 'company_loss'; courierId?: never }
 );
 
 /**
- * Moves `amount` into the escrow of a cash order, from a courier's cash account or from the
- * company's losses, and pays the trader if that completes the total of a delivered order. Only
- * `collected_cash` counts towards `codCollected`.
+ * Moves `amount` into the escrow of a cash order, and pays the trader if that completes the total of
+ * a delivered order. Only what the buyer paid counts towards `codCollected`.
  */
 export function fundEscrow(
   tx: Transaction,
   order: OrderRow,
-  funding: EscrowFunding
+  { source, courierId, amount }: EscrowFunding
 ): Promise<OrderRow> {
-  const { amount } = funding;
+  const { account, isPaidByBuyer } = FUNDING_SOURCES[source];
   postEntries(tx, {
     kind: 'cash_collection',
     refId: order.id,
     currency: 'YER',
     entries: [
-      funding.source === 'company_loss'
-        ? { account: 'losses', amount: -amount }
-        : { account: 'courier_cash', ownerId: funding.courierId, amount: -amount },
+      { account, ownerId: courierId, amount: -amount },
       { account: 'order_escrow', amount },
     ],
   });
-  const collectedAmount = funding.source === 'collected_cash' ? amount : 0;
+  const collectedAmount = isPaidByBuyer ? amount : 0;
   const fundedOrder = updateOrder(tx, order, {
     escrowAmount: order.escrowAmount + amount,
     codCollected: (order.codCollected ?? 0) + collectedAmount,

@@ -6,7 +6,7 @@ import { holdings } from './holdings';
 import { personalData } from './personal-data';
 import { routes } from './routes';
 
-export { fundEscrow, payProceeds } from './escrow';
+export { type EscrowFunding, fundEscrow, payProceeds } from './escrow';
 export {
   buildNumberSearch,
   IS_UNSETTLED,

@@ -51,6 +51,10 @@ export const RESOLUTION_EFFECTS: Partial<Record<Resolution, LocalizedText>> = {
     en: 'The buyer keeps the goods. The trader gets the cash less commission, delivery and any debt, and the courier is paid.',
     ar: 'تبقى البضاعة مع المشتري، ويستلم التاجر المبلغ بعد خصم العمولة والتوصيل وأي دين عليه، ويستلم المندوب أجرته.',
   },
+  cover_shortfall: {
+    en: 'The cash pays what the order still lacks. Any excess goes to the buyer’s wallet.',
+    ar: 'يُسدَّد من المبلغ ما ينقص الطلب، ويُضاف ما زاد إلى محفظة المشتري.',
+  },
   refund_buyer: {
     en: 'The cash goes to the buyer’s wallet.',
     ar: 'يُضاف المبلغ إلى محفظة المشتري.',

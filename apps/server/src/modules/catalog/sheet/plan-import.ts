@@ -87,8 +87,9 @@ function selectPreviousPrice(
   row: ProductRow
 ): ProductChanges['previousPrice'] {
   if (appliedRows.some(({ value }) => value.price <= row.price)) return undefined;
+  if (row.previousPrice !== undefined) return row.previousPrice;
   const hasAppliedPrice = appliedRows.some(({ value }) => value.previousPrice !== undefined);
-  return row.previousPrice ?? (hasAppliedPrice ? null : undefined);
+  return hasAppliedPrice ? null : undefined;
 }
 
 function buildChanges(draft: Draft, row: ProductRow): ProductChanges {

@@ -78,6 +78,15 @@ describe('importing', () => {
     expect(await listProducts()).toMatchObject([{ price: 5000, previousPrice: 6000 }]);
   });
 
+  it.each([
+    ['removes', '0', null],
+    ['keeps', '', 6000],
+  ])('%s the earlier price for the cell "%s"', async (_effect, cell, previousPrice) => {
+    await importSheet('Name,Price,Stock,Old price\nHoney,5000,5,6000');
+    await importSheet(`Name,Price,Stock,Old price\nHoney,5000,5,${cell}`);
+    expect(await listProducts()).toMatchObject([{ previousPrice }]);
+  });
+
   it('takes a sheet of the maximum size', async () => {
     const rows = Array.from({ length: MAX_SHEET_ROWS }, (_, index) => `Cup ${index},100,1`);
     expect((await importSheet(['Name,Price,Stock', ...rows].join('\n'))).counts.create).toBe(
