@@ -2,6 +2,7 @@ const path = require('node:path');
 
 const { version } = require('./package.json');
 const colors = require('./src/shared/theme/colors.json');
+const withTextMeasurement = require('./with-text-measurement');
 
 const NATIVE_TEXTS = {
   en: {
@@ -57,10 +58,10 @@ module.exports = ({ projectRoot }) => {
       adaptiveIcon: { foregroundImage: resolveAsset('adaptive-icon.png'), backgroundColor },
       // Cached balances and unresolved payments must not be copied to a cloud backup.
       allowBackup: false,
-      // Expo's template and libraries add these. WRITE_EXTERNAL_STORAGE stays, because
-      // `launchCameraAsync` requires it on Android 9 and earlier.
+      // Expo's template and libraries add these.
       blockedPermissions: [
         'READ_EXTERNAL_STORAGE',
+        'WRITE_EXTERNAL_STORAGE',
         'ACCESS_WIFI_STATE',
         'USE_BIOMETRIC',
         'USE_FINGERPRINT',
@@ -71,6 +72,7 @@ module.exports = ({ projectRoot }) => {
     web: { output: 'single', favicon: resolveAsset('favicon.png') },
     experiments: { baseUrl: '/app' },
     plugins: [
+      withTextMeasurement,
       ['expo-router', { asyncRoutes: { web: 'production', default: false }, sitemap: false }],
       [
         'expo-splash-screen',

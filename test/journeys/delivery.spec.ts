@@ -2,7 +2,6 @@ import { courierQueue } from '@qamariya/contracts/delivery';
 
 import {
   capturePrintedHtml,
-  chooseFile,
   createAccount,
   drawCameraFrame,
   drawIdCard,
@@ -222,7 +221,8 @@ test('a new courier applies, goes on duty and delivers with a photo', async ({
   await setDuty(courier, false);
   const order = await fixture.createReadyOrder('wallet');
   const applicant = await createAccount(server);
-  const page = await openApp({ account: applicant, path: '/courier' });
+  const cameraImage = await drawCameraFrame(await drawIdCard('1'));
+  const page = await openApp({ account: applicant, path: '/courier', cameraImage });
   await page.getByRole('checkbox', { name: 'Sana’a City' }).click();
   await pressButton(page, 'Send application');
   await expect(getText(page, 'We are reviewing your application')).toBeVisible();
@@ -233,7 +233,8 @@ test('a new courier applies, goes on duty and delivers with a photo', async ({
   await pressButton(page, 'Picked up');
   await pressButton(page, 'Confirm delivery');
   await pressButton(page, 'The buyer has no code');
-  await chooseFile(page, 'Add photo', await drawIdCard('1'));
+  await pressButton(page, 'Add photo');
+  await pressButton(page, 'Take photo');
   await pressButton(page, 'Send the photo');
   await expect(getText(page, 'To be confirmed')).toBeVisible();
 

@@ -26,6 +26,7 @@ function findExceptionPath(title) {
   };
 }
 
+const NO_CODE = ['The buyer has no code', 'المشتري لا يملك الرمز'];
 const DELIVER = ['Confirm delivery', 'تأكيد التسليم'];
 const FIRST_ORDER = [/^Order \d+/, /^الطلب \d+/];
 const isPostponed = (job) => job.stage === 'in_transit' && job.attempts.length > 0;
@@ -82,7 +83,11 @@ defineScreen('courier-job', postponedJob);
 defineScreen('courier-code', { ...postponedJob, prepare: pressInOrder(DELIVER) });
 defineScreen('courier-proof', {
   ...postponedJob,
-  prepare: pressInOrder(DELIVER, ['The buyer has no code', 'المشتري لا يملك الرمز']),
+  prepare: pressInOrder(DELIVER, NO_CODE),
+});
+defineScreen('courier-proof-camera', {
+  ...postponedJob,
+  prepare: pressInOrder(DELIVER, NO_CODE, ['Add photo', 'إضافة صورة']),
 });
 defineScreen('courier-hand-in-receipt', {
   as: 'courier',

@@ -1,10 +1,10 @@
 import { formatPhone } from '@qamariya/contracts/text';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Platform, RefreshControl } from 'react-native';
 
 import { buildQrLink } from '~/shared/qr';
 
-import { renderApp, sample, waitForRequests } from './render-app';
+import { delayRequestsDuring, renderApp, sample, waitForRequests } from './render-app';
 
 const { phone } = sample.sessions.abroad.user;
 
@@ -31,6 +31,22 @@ it('replaces the recipient of an open transfer with that of a QR link', async ()
 
   expect(screen.getByText(formatPhone(phone), { exact: false })).toBeOnTheScreen();
 });
+
+it.each(['/', '/activity'])(
+  'shows the pull-to-refresh spinner of %s until the reply',
+  async (path) => {
+    const getControl = () => screen.UNSAFE_getByType(RefreshControl);
+    await renderApp(path, { as: 'regular' });
+
+    await delayRequestsDuring(async () => {
+      await act(async () => getControl().props.onRefresh());
+      expect(getControl().props.refreshing).toBe(true);
+    });
+    await waitForRequests();
+
+    expect(getControl().props.refreshing).toBe(false);
+  }
+);
 
 if (Platform.OS === 'android') {
   it('returns to the previous step on the back button', async () => {

@@ -3,6 +3,7 @@ import path from 'node:path';
 import axios from 'axios';
 import { ExpoRoot } from 'expo-router';
 import { fireEvent, getMockContext, render, screen, waitFor } from 'expo-router/testing-library';
+import { I18nManager } from 'react-native';
 
 import { queryClient } from '~/shared/api';
 import { setLanguage } from '~/shared/i18n';
@@ -38,6 +39,7 @@ export async function renderApp(url, { as, language = 'en' } = {}) {
   queryClient.clear();
   if (as) startSession(sample.sessions[as]);
   else clearSession();
+  I18nManager.isRTL = language === 'ar';
   await setLanguage(language);
 
   render(<ExpoRoot context={getMockContext(ROUTES_DIRECTORY)} location={url} />);
@@ -59,4 +61,20 @@ export async function delayRequestsDuring(action) {
     axios.interceptors.request.eject(interceptorId);
     releaseRequests();
   }
+}
+
+/** Fails the next request to `endpointPath` as a lost connection does, before or after the server gets it. */
+export function dropNextRequest(endpointPath, { reachesServer }) {
+  const interceptorId = axios.interceptors.request.use((config) => {
+    if (!config.url.endsWith(endpointPath)) return config;
+    axios.interceptors.request.eject(interceptorId);
+    const sendRequest = axios.getAdapter(config.adapter);
+    return {
+      ...config,
+      async adapter(request) {
+        if (reachesServer) await sendRequest(request);
+        throw new Error('The connection was lost');
+      },
+    };
+  });
 }

@@ -23,11 +23,11 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
 }));
 jest.mock('expo-secure-store', () => {
-  const { getItem, setItem, removeItem } = require('@react-native-async-storage/async-storage');
+  const keychain = new Map();
   return {
-    getItemAsync: getItem,
-    setItemAsync: (key, value) => setItem(key, value),
-    deleteItemAsync: removeItem,
+    getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
+    setItemAsync: async (key, value) => keychain.set(key, value),
+    deleteItemAsync: async (key) => keychain.delete(key),
   };
 });
 jest.mock('expo-crypto', () => {

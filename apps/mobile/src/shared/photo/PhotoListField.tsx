@@ -5,7 +5,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { defineMessages } from '~/shared/i18n';
@@ -13,7 +13,8 @@ import { useErrorMessage } from '~/shared/query';
 import { colors } from '~/shared/theme';
 import { FieldFrame, Icon, IconButton, ProgressBar, Text, Touchable } from '~/shared/ui';
 
-import { pickPhotos, takePhoto } from './localPhoto';
+import { CameraSheet, type PhotoLoader } from './CameraSheet';
+import { pickPhotos } from './localPhoto';
 import { Photo, PrivatePhoto } from './Photo';
 import { usePhotoUploads } from './usePhotoUploads';
 
@@ -73,9 +74,11 @@ export function PhotoListField({
     onChange(fileIds);
   });
   const freeCount = maxCount - value.length - uploads.length;
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
   const picker = useMutation({
-    mutationFn: () => (source === 'camera' ? takePhoto() : pickPhotos(freeCount)),
+    mutationFn: (loadPhotos: PhotoLoader) => loadPhotos(),
     onSuccess: (photos) => void addPhotos(photos),
+    onSettled: () => setIsCameraOpen(false),
   });
   const uploadError = useErrorMessage(uploads.find((upload) => upload.error)?.error);
   const UploadedPhoto = visibility === 'public' ? Photo : PrivatePhoto;
@@ -85,6 +88,11 @@ export function PhotoListField({
   useEffect(() => {
     onPendingChange?.(isPending);
   }, [onPendingChange, isPending]);
+
+  function openPhotoSource(): void {
+    if (source === 'camera') setIsCameraOpen(true);
+    else picker.mutate(() => pickPhotos(freeCount));
+  }
 
   return (
     <FieldFrame {...frame} error={picker.isError ? t('unreadable') : (uploadError ?? frame.error)}>
@@ -144,7 +152,7 @@ export function PhotoListField({
         {freeCount > 0 && (
           <Touchable
             disabled={isPreparing}
-            onPress={picker.mutate}
+            onPress={openPhotoSource}
             className={clsx(TILE_CLASS_NAME, 'items-center justify-center gap-1 bg-brand-50')}>
             {isPreparing ? (
               <ActivityIndicator aria-hidden color={colors.brand[600]} />
@@ -157,6 +165,9 @@ export function PhotoListField({
           </Touchable>
         )}
       </View>
+      {isCameraOpen && (
+        <CameraSheet title={frame.label} picker={picker} onClose={() => setIsCameraOpen(false)} />
+      )}
     </FieldFrame>
   );
 }

@@ -1,10 +1,6 @@
 import { MAX_PHOTO_BYTES } from '@qamariya/contracts/media';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import {
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
-} from 'expo-image-picker';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import type { UploadFile } from '~/shared/api';
 import { presentSystemScreen } from '~/shared/lib';
@@ -63,12 +59,4 @@ export async function pickPhotos(maxCount = 1): Promise<LocalPhoto[]> {
     })
   );
   return compressPhotos(assets?.slice(0, maxCount) ?? []);
-}
-
-/** Opens the system camera for one photo, or the gallery when camera access is denied. */
-export async function takePhoto(): Promise<LocalPhoto[]> {
-  const { granted } = await requestCameraPermissionsAsync();
-  if (!granted) return pickPhotos();
-  const { assets } = await presentSystemScreen(() => launchCameraAsync({ mediaTypes: 'images' }));
-  return compressPhotos(assets ?? []);
 }

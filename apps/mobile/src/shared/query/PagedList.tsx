@@ -4,7 +4,13 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, SkeletonRows, SkeletonTiles, useCommonMessages } from '~/shared/ui';
+import {
+  Button,
+  SkeletonRows,
+  SkeletonTiles,
+  useCommonMessages,
+  usePullToRefresh,
+} from '~/shared/ui';
 
 import { OfflineBanner } from './OfflineBanner';
 import { QueryView } from './QueryView';
@@ -41,6 +47,7 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactNode {
   const common = useCommonMessages();
   const insets = useSafeAreaInsets();
+  const refreshProps = usePullToRefresh(query.refetch);
   const { isRefetching } = query;
   const rows = useMemo(
     () => splitIntoRows(query.data ?? [], columnCount),
@@ -76,8 +83,7 @@ export function PagedList<Item>({
       drawDistance={columnCount > 1 ? GRID_DRAW_DISTANCE : undefined}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
-      onRefresh={() => void query.refetch()}
-      refreshing={false}
+      {...refreshProps}
       keyboardShouldPersistTaps="handled"
       // A list without buttons must still scroll by keyboard.
       tabIndex={0}

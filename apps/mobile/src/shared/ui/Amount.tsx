@@ -46,7 +46,7 @@ export function Amount({
         variant={SYMBOL_VARIANTS[variant] ?? 'caption'}
         tone={props.tone}
         weight="semibold"
-        style={{ lineHeight: getLineHeight(variant) }}>
+        style={{ lineHeight: getLineHeight(variant, props.adjustsFontSizeToFit) }}>
         {CURRENCY_SYMBOLS[currency][language]}
       </Text>
     </Text>

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { BACKGROUND_CLASSES, type Tone } from '~/shared/theme';
 
@@ -24,10 +24,15 @@ export function Banner({
   trailing,
 }: BannerProps): ReactNode {
   const textTone = tone === 'ink' ? 'muted' : tone;
+  const isError = tone === 'ruby';
+  useEffect(() => {
+    if (isError) AccessibilityInfo.announceForAccessibility(message);
+  }, [isError, message]);
+
   return (
     <View
-      role={tone === 'ruby' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? undefined : 'polite'}
       className={clsx(
         'flex-row items-center gap-3 rounded-xl px-3.5 py-2.5',
         BACKGROUND_CLASSES[tone]

@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ErrorText } from './ErrorText';
 import { Icon, type IconComponent } from './Icon';
 import { useCommonMessages } from './messages';
 import { Text } from './Text';
@@ -42,11 +43,7 @@ export function FieldFrame({
         {label}
       </Text>
       {children}
-      {error !== undefined && (
-        <Text role="alert" aria-live="polite" variant="small" tone="ruby">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <ErrorText>{error}</ErrorText>}
       {error === undefined && hint !== undefined && (
         <Text variant="caption" tone="muted">
           {hint}

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DirectionView } from './DirectionView';
+import { ErrorText } from './ErrorText';
 import { Icon } from './Icon';
 import { useControlMessages } from './messages';
 import { Text } from './Text';
@@ -58,11 +59,7 @@ export function PinPad({ value, onChange, onSubmit, error, disabled }: PinPadPro
         ))}
       </View>
       <View className="min-h-7 justify-center">
-        {error !== undefined && (
-          <Text role="alert" aria-live="assertive" variant="small" tone="ruby" align="center">
-            {error}
-          </Text>
-        )}
+        {error !== undefined && <ErrorText align="center">{error}</ErrorText>}
       </View>
       <View className="flex-row flex-wrap justify-end">
         {DIGITS.map((digit) => (

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAwareScrollView, KeyboardStickyView } from '~/shared/keyboard';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { usePullToRefresh } from './usePullToRefresh';
 
 const COLUMN_CLASSES = {
   phone: 'w-full max-w-[480px] self-center',
@@ -22,7 +23,7 @@ export interface ScreenProps extends Partial<ScreenHeaderProps> {
   /** The main action. It stays above the keyboard. */
   footer?: ReactNode;
   /** Enables pull to refresh. */
-  onRefresh?: () => unknown;
+  onRefresh?: () => Promise<unknown>;
   onScroll?: (offsetY: number) => void;
   children: ReactNode;
 }
@@ -40,6 +41,7 @@ export function Screen({
   ...header
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const refreshProps = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
@@ -64,9 +66,7 @@ export function Screen({
           onScroll={onScroll && ((event) => onScroll(event.nativeEvent.contentOffset.y))}
           scrollEventThrottle={16}
           contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 12 : bottomPadding }}
-          refreshControl={
-            onRefresh && <RefreshControl refreshing={false} onRefresh={() => onRefresh()} />
-          }>
+          refreshControl={onRefresh && <RefreshControl {...refreshProps} />}>
           <View className={clsx(column, 'grow gap-4 px-5')}>{children}</View>
         </KeyboardAwareScrollView>
       ) : (

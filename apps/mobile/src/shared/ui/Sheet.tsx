@@ -1,6 +1,7 @@
+import { clsx } from 'clsx';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Fragment, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardAvoidingView } from '~/shared/keyboard';
@@ -9,6 +10,7 @@ import { Entrance } from './Entrance';
 import { IconButton } from './Icon';
 import { useCommonMessages } from './messages';
 import { Overlay } from './Overlay';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 // Third-party and animated views take no `className`.
@@ -39,6 +41,8 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const t = useCommonMessages();
   const insets = useSafeAreaInsets();
+  const Content = scroll ? SheetScrollView : Fragment;
+  const bottomPadding = Math.max(insets.bottom, 20);
 
   return (
     <Overlay label={title} onClose={onClose}>
@@ -50,21 +54,18 @@ export function Sheet({
       />
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the bottom inset.
+        keyboardVerticalOffset={12 - bottomPadding}
         style={[styles.container, { paddingTop: insets.top + 16 }]}>
         <Entrance offsetY={80} style={styles.sheet}>
-          <View
-            className="shrink rounded-t-3xl bg-white"
-            style={{ paddingBottom: Math.max(insets.bottom, 20) }}>
-            <View className="gap-0.5 px-5 pb-3 pt-6">
-              <Text role="heading" variant="heading" align="center" className="px-8">
-                {title}
-              </Text>
-              {subtitle !== undefined && (
-                <Text variant="small" tone="muted" align="center">
-                  {subtitle}
-                </Text>
-              )}
-            </View>
+          <View className="shrink rounded-t-3xl bg-white" style={{ paddingBottom: bottomPadding }}>
+            <Text
+              role="heading"
+              variant="heading"
+              align="center"
+              className={clsx('mx-[52px] mt-6', subtitle === undefined && 'mb-3')}>
+              {title}
+            </Text>
             <View className="absolute end-2 top-4">
               <IconButton
                 icon={X}
@@ -74,15 +75,18 @@ export function Sheet({
                 onPress={onClose}
               />
             </View>
-            {scroll ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-4 px-5 py-1">
-                {children}
-              </ScrollView>
-            ) : (
-              children
-            )}
+            <Content>
+              {subtitle !== undefined && (
+                <Text
+                  variant="small"
+                  tone="muted"
+                  align="center"
+                  className={clsx(!scroll && 'px-5 pb-3 pt-1')}>
+                  {subtitle}
+                </Text>
+              )}
+              {children}
+            </Content>
             {footer ? <View className="gap-2 px-5 pt-3">{footer}</View> : null}
           </View>
         </Entrance>

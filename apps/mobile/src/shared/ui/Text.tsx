@@ -14,14 +14,17 @@ import {
   type ForegroundTone,
 } from '~/shared/theme';
 
+// Android clips text to its line box, and the dots of a final ي hang below the font's descent.
+const EXTRA_LEADING = Platform.OS === 'android' ? 2 : 0;
+
 const VARIANTS = {
   display: { fontSize: 36, lineHeight: 50, weight: 'bold', maxScale: 1.1 },
   title: { fontSize: 28, lineHeight: 45, weight: 'bold', maxScale: 1.2 },
   heading: { fontSize: 20, lineHeight: 32, weight: 'semibold', maxScale: 1.4 },
-  label: { fontSize: 16, lineHeight: 24, weight: 'semibold', maxScale: 1.6 },
-  body: { fontSize: 16, lineHeight: 24, weight: 'regular', maxScale: 1.6 },
-  small: { fontSize: 14, lineHeight: 21, weight: 'regular', maxScale: 1.6 },
-  caption: { fontSize: 12, lineHeight: 18, weight: 'regular', maxScale: 1.6 },
+  label: { fontSize: 16, lineHeight: 24 + EXTRA_LEADING, weight: 'semibold', maxScale: 1.6 },
+  body: { fontSize: 16, lineHeight: 24 + EXTRA_LEADING, weight: 'regular', maxScale: 1.6 },
+  small: { fontSize: 14, lineHeight: 21 + EXTRA_LEADING, weight: 'regular', maxScale: 1.6 },
+  caption: { fontSize: 12, lineHeight: 18 + EXTRA_LEADING, weight: 'regular', maxScale: 1.6 },
 } as const;
 
 const DIRECTION_MARKS = { ltr: '\u200e', rtl: '\u200f' };
@@ -38,8 +41,12 @@ export interface TextProps extends NativeTextProps {
   ltr?: boolean;
 }
 
-export function getLineHeight(variant: TextVariant): number {
-  return VARIANTS[variant].lineHeight;
+/** With a fixed line height, a rounding error makes iOS shrink fitted text to its minimum size. */
+export function getLineHeight(
+  variant: TextVariant,
+  adjustsFontSizeToFit = false
+): number | undefined {
+  return adjustsFontSizeToFit && Platform.OS === 'ios' ? undefined : VARIANTS[variant].lineHeight;
 }
 
 function resolveAlignment(align: Alignment, isRtl: boolean): TextStyle['textAlign'] {
@@ -61,13 +68,13 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const isRtl = useIsRtl();
-  const { fontSize, lineHeight, weight: defaultWeight, maxScale } = VARIANTS[variant];
+  const { fontSize, weight: defaultWeight, maxScale } = VARIANTS[variant];
   const direction = isRtl && !ltr ? 'rtl' : 'ltr';
   // Android ignores `writingDirection` and takes the direction from the first letter or mark.
   const needsDirectionMark = isRtl && Platform.OS === 'android';
   const textStyle: TextStyle = {
     fontSize,
-    lineHeight,
+    lineHeight: getLineHeight(variant, props.adjustsFontSizeToFit),
     fontFamily: FONT_FAMILIES[weight ?? defaultWeight],
     color: FOREGROUND_COLORS[tone],
     textAlign: resolveAlignment(align, isRtl),

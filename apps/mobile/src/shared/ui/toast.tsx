@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastProps } from 'react-native-toast-message';
 
@@ -34,7 +34,6 @@ function ToastBar({ message, onOpen }: ToastContent): ReactNode {
     <Entrance offsetY={-8} style={{ width: '100%', maxWidth: 480 }} pointerEvents="box-none">
       <View
         role="status"
-        aria-live="polite"
         pointerEvents="box-none"
         className="mx-5 flex-row items-center rounded-xl bg-ink-900">
         <View pointerEvents="none" className="flex-1 px-5 py-3">
@@ -67,6 +66,7 @@ function showLatestToast(): void {
 /** Confirms an action briefly. A failure belongs beside its cause, in an `ErrorBanner`. */
 export function showToast(message: string, onOpen?: () => void): void {
   latestToast = { content: { message, onOpen }, expiresAt: Date.now() + DURATION_MS };
+  AccessibilityInfo.announceForAccessibility(message);
   showLatestToast();
 }
 

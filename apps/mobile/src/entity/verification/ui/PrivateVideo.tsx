@@ -8,7 +8,7 @@ import { callEndpoint } from '~/shared/api';
 import { useErrorMessage } from '~/shared/query';
 import { deleteTemporaryFiles, writeTemporaryVideo } from '~/shared/temporary-files';
 import { colors } from '~/shared/theme';
-import { Icon, Text, Touchable } from '~/shared/ui';
+import { ErrorText, Icon, Touchable } from '~/shared/ui';
 import { VideoPlayer } from '~/shared/video';
 
 import { useMessages } from '../model/messages';
@@ -43,9 +43,9 @@ export function PrivateVideo({ id, label }: { id: string; label: string }): Reac
             <Icon icon={CirclePlay} size={40} tone="white" />
           )}
           {errorMessage !== undefined && (
-            <Text role="alert" variant="caption" tone="white" align="center">
+            <ErrorText variant="caption" tone="white" align="center">
               {errorMessage}
-            </Text>
+            </ErrorText>
           )}
         </Touchable>
       )}

@@ -10,7 +10,7 @@ import { TextInput, View } from 'react-native';
 import { CurrencyChips } from '~/shared/form';
 import { useFormatters, useLanguage } from '~/shared/i18n';
 import { colors, FONT_FAMILIES } from '~/shared/theme';
-import { Text, useCommonMessages, useInputTextStyle } from '~/shared/ui';
+import { ErrorText, getKeypadProps, Text, useCommonMessages, useInputTextStyle } from '~/shared/ui';
 
 import { useBalance, useWallets } from '../api/useWallets';
 import { useMessages } from '../model/messages';
@@ -66,7 +66,7 @@ export function AmountEntry({
         <TextInput
           aria-label={common('amount')}
           autoFocus
-          inputMode="decimal"
+          {...getKeypadProps('decimal')}
           allowFontScaling={false}
           placeholder="0"
           placeholderTextColor={colors.ink[400]}
@@ -86,9 +86,7 @@ export function AmountEntry({
         </Text>
       </View>
       {error && !isZeroPrefix(value) ? (
-        <Text role="alert" variant="small" tone="ruby" align="center">
-          {error[language]}
-        </Text>
+        <ErrorText align="center">{error[language]}</ErrorText>
       ) : (
         <Text variant="small" tone={isOverBalance ? 'amber' : 'muted'} align="center">
           {balance === undefined || !showsBalance

@@ -38,7 +38,7 @@ interface ProductScreenProps {
   latestReviews: readonly Review[];
   /** When `product` was loaded, in epoch milliseconds. */
   updatedAt: number;
-  onRefresh: () => unknown;
+  onRefresh: () => Promise<unknown>;
 }
 
 export function ProductScreen({

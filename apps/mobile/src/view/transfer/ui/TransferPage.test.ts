@@ -1,9 +1,12 @@
 import { formatPhone } from '@qamariya/contracts/text';
+import { onlineManager } from '@tanstack/react-query';
+import { getLocales } from 'expo-localization';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { Share } from 'react-native';
+import { AccessibilityInfo, Platform, Share } from 'react-native';
 
 import {
   delayRequestsDuring,
+  dropNextRequest,
   pressButton,
   renderApp,
   sample,
@@ -18,11 +21,15 @@ async function startTransfer(amountText) {
   fireEvent.changeText(await screen.findByLabelText('Amount', {}, { timeout }), amountText);
 }
 
-async function confirmWithPin(pin) {
-  pressButton('Continue');
+async function enterPin(pin) {
   await screen.findByText('Enter your PIN', {}, { timeout });
   for (const digit of pin) pressButton(digit);
   pressButton('Confirm and transfer');
+}
+
+async function confirmWithPin(pin) {
+  pressButton('Continue');
+  await enterPin(pin);
 }
 
 it('opens the receipt after the correct PIN', async () => {
@@ -35,6 +42,12 @@ it('keeps the PIN sheet open after a wrong PIN', async () => {
   await startTransfer('150');
   await confirmWithPin('0000');
   expect(await screen.findByText(/Wrong PIN/, {}, { timeout })).toBeOnTheScreen();
+});
+
+it('tells a screen reader about an invalid amount', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  await startTransfer('12,50');
+  expect(announce).toHaveBeenCalledWith(expect.stringContaining('Use a point'));
 });
 
 it('names the cause of an ambiguous amount', async () => {
@@ -56,6 +69,46 @@ it('keeps a recent recipient that is chosen while a look-up is pending', async (
 
   expect(screen.getByLabelText('Amount')).toBeOnTheScreen();
   expect(screen.getByText(recentPhone, { exact: false })).toBeOnTheScreen();
+});
+
+if (Platform.OS === 'ios') {
+  it('offers a keypad with a point in a region that writes a decimal comma', async () => {
+    const [locale] = getLocales();
+    getLocales.mockReturnValue([{ ...locale, decimalSeparator: ',' }]);
+    await startTransfer('150');
+    getLocales.mockReturnValue([locale]);
+    expect(screen.getByLabelText('Amount')).toHaveProp('keyboardType', 'numbers-and-punctuation');
+  });
+}
+
+describe('a transfer whose connection is lost', () => {
+  async function sendAndLoseConnection(options) {
+    await startTransfer('150');
+    dropNextRequest('/transfers', options);
+    await confirmWithPin(sample.pin);
+    await screen.findByText('Checking your payment', {}, { timeout });
+    act(() => onlineManager.setOnline(true));
+  }
+
+  it('opens the receipt when only the reply was lost', async () => {
+    await sendAndLoseConnection({ reachesServer: true });
+    expect(await screen.findByText(/Transferred to/, {}, { timeout })).toBeOnTheScreen();
+  });
+
+  it('can be sent again when the request was lost', async () => {
+    await sendAndLoseConnection({ reachesServer: false });
+    await screen.findByText('Your payment has not reached us', {}, { timeout });
+    pressButton('Try again');
+    await enterPin(sample.pin);
+    expect(await screen.findByText(/Transferred to/, {}, { timeout })).toBeOnTheScreen();
+  });
+
+  it('can be cancelled when the request was lost', async () => {
+    await sendAndLoseConnection({ reachesServer: false });
+    await screen.findByText('Your payment has not reached us', {}, { timeout });
+    pressButton('Cancel this payment');
+    expect(await screen.findByText(/Nothing was paid/, {}, { timeout })).toBeOnTheScreen();
+  });
 });
 
 describe('the receipt of a transfer', () => {

@@ -9,9 +9,9 @@ import {
   Button,
   Card,
   DetailRow,
+  ErrorText,
   IconButton,
   Skeleton,
-  Text,
   useCommonMessages,
 } from '~/shared/ui';
 
@@ -27,9 +27,9 @@ function InquiryError({ inquiry }: { inquiry: Inquiry }): ReactNode {
   const canRetry = !inquiry.isUnknownAccount;
   return (
     <View className="flex-row items-center gap-2">
-      <Text role="alert" variant="small" tone={canRetry ? 'amber' : 'ruby'} className="flex-1">
-        {message}
-      </Text>
+      <ErrorText tone={canRetry ? 'amber' : 'ruby'} className="flex-1">
+        {message ?? ''}
+      </ErrorText>
       {canRetry && (
         <Button label={common('retry')} variant="neutral" compact onPress={inquiry.refetch} />
       )}

@@ -1,15 +1,19 @@
 import { CameraView } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import CameraIcon from 'lucide-react-native/icons/camera';
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode } from 'react';
 
-import { useCameraAccess } from '~/shared/camera';
-import { Banner, Button, type StepPosition, StepScreen } from '~/shared/ui';
+import {
+  CameraUnavailable,
+  PhotoSourceButtons,
+  useCameraMessages,
+  usePhotoCamera,
+  Viewfinder,
+} from '~/shared/camera';
+import { Banner, type StepPosition, StepScreen } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
 import type { PhotoSource } from '../model/useCapturedPhoto';
-import { CameraUnavailable, Viewfinder } from './Viewfinder';
 
 export type PhotoSubject = 'front' | 'back' | 'passport' | 'selfie';
 
@@ -26,13 +30,9 @@ const pickFromGallery: PhotoSource = async () => {
 
 export function PhotoCamera({ position, subject, capture }: PhotoCameraProps): ReactNode {
   const t = useMessages();
-  const camera = useRef<CameraView>(null);
-  const { status, markUnavailable } = useCameraAccess();
-  const [isReady, setIsReady] = useState(false);
-  const hasCamera = status !== 'unavailable';
+  const cameraText = useCameraMessages();
+  const camera = usePhotoCamera();
   const isSelfie = subject === 'selfie';
-
-  const takePicture: PhotoSource = async () => camera.current?.takePictureAsync();
 
   return (
     <StepScreen
@@ -42,37 +42,22 @@ export function PhotoCamera({ position, subject, capture }: PhotoCameraProps): R
       footer={
         <>
           {capture.isError && <Banner tone="ruby" message={t('photoFailed')} />}
-          {hasCamera && (
-            <Button
-              label={t('takePhoto')}
-              icon={CameraIcon}
-              disabled={!isReady}
-              loading={capture.isPending}
-              onPress={() => capture.mutate(takePicture)}
-            />
-          )}
-          <Button
-            label={t('chooseFromGallery')}
-            variant={hasCamera ? 'secondary' : 'primary'}
-            disabled={capture.isPending}
-            onPress={() => capture.mutate(pickFromGallery)}
+          <PhotoSourceButtons
+            camera={camera}
+            isPending={capture.isPending}
+            onTakePhoto={() => capture.mutate(camera.takePicture)}
+            onOpenGallery={() => capture.mutate(pickFromGallery)}
           />
         </>
       }>
-      {hasCamera ? (
+      {camera.status === 'unavailable' ? (
+        <CameraUnavailable message={cameraText('photoFallback')} />
+      ) : (
         <Viewfinder guide={isSelfie ? 'face' : 'card'}>
-          {status === 'granted' && (
-            <CameraView
-              ref={camera}
-              style={{ flex: 1 }}
-              facing={isSelfie ? 'front' : 'back'}
-              onCameraReady={() => setIsReady(true)}
-              onMountError={markUnavailable}
-            />
+          {camera.status === 'granted' && (
+            <CameraView {...camera.viewProps} facing={isSelfie ? 'front' : 'back'} />
           )}
         </Viewfinder>
-      ) : (
-        <CameraUnavailable title={t('cameraUnavailable')} message={t('photoFallback')} />
       )}
       <Banner icon={Lock} message={`${t(`${subject}Purpose`)} ${t('protection')}`} />
     </StepScreen>

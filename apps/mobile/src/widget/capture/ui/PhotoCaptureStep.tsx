@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 
+import { Viewfinder } from '~/shared/camera';
 import { SubmitFooter } from '~/shared/query';
 import { Button, ProgressBar, type StepPosition, StepScreen } from '~/shared/ui';
 
@@ -8,7 +9,6 @@ import { useMessages } from '../model/messages';
 import { useCapturedPhoto } from '../model/useCapturedPhoto';
 import { PhotoAdvice } from './PhotoAdvice';
 import { PhotoCamera, type PhotoSubject } from './PhotoCamera';
-import { Viewfinder } from './Viewfinder';
 
 interface PhotoCaptureStepProps {
   position: StepPosition;

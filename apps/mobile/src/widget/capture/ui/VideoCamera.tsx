@@ -5,6 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import VideoIcon from 'lucide-react-native/icons/video';
 import { type ReactNode, useRef, useState } from 'react';
 
+import { CameraUnavailable, useCameraMessages, Viewfinder } from '~/shared/camera';
 import { adoptTemporaryFile } from '~/shared/temporary-files';
 import { Badge, Banner, Button, type StepPosition, StepScreen } from '~/shared/ui';
 import { type RecorderHandle, VideoRecorder } from '~/shared/video';
@@ -12,7 +13,6 @@ import { type RecorderHandle, VideoRecorder } from '~/shared/video';
 import { useMessages } from '../model/messages';
 import { useVideoRecording } from '../model/useVideoRecording';
 import { SpokenDigits } from './SpokenDigits';
-import { CameraUnavailable, Viewfinder } from './Viewfinder';
 
 const SIZE_LIMIT = { megabytes: MAX_VIDEO_BYTES / 1_000_000 };
 
@@ -39,6 +39,7 @@ interface VideoCameraProps {
 }
 
 export function VideoCamera({ step, spokenDigits, onCaptured }: VideoCameraProps): ReactNode {
+  const cameraText = useCameraMessages();
   const t = useMessages();
   const recorder = useRef<RecorderHandle>(null);
   const [status, setStatus] = useState<'starting' | 'ready' | 'unavailable'>('starting');
@@ -88,7 +89,7 @@ export function VideoCamera({ step, spokenDigits, onCaptured }: VideoCameraProps
           )}
           {hasCamera && recordButton}
           <Button
-            label={t('chooseFromGallery')}
+            label={cameraText('chooseFromGallery')}
             variant={hasCamera ? 'secondary' : 'primary'}
             disabled={capture.isPending}
             onPress={() => capture.mutate(pickFromGallery)}
@@ -112,10 +113,7 @@ export function VideoCamera({ step, spokenDigits, onCaptured }: VideoCameraProps
           )}
         </Viewfinder>
       ) : (
-        <CameraUnavailable
-          title={t('cameraUnavailable')}
-          message={t('videoFallback', SIZE_LIMIT)}
-        />
+        <CameraUnavailable message={t('videoFallback', SIZE_LIMIT)} />
       )}
       <Banner icon={Lock} message={`${t('videoPurpose')} ${t('protection')}`} />
     </StepScreen>

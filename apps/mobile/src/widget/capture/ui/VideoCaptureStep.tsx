@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import type { UploadFile } from '~/shared/api';
+import { Viewfinder } from '~/shared/camera';
 import { SubmitFooter } from '~/shared/query';
 import { deleteTemporaryFiles } from '~/shared/temporary-files';
 import { Button, ProgressBar, type StepPosition, StepScreen } from '~/shared/ui';
@@ -11,7 +12,6 @@ import { VideoPlayer } from '~/shared/video';
 import { useMessages } from '../model/messages';
 import { SpokenDigits } from './SpokenDigits';
 import { VideoCamera } from './VideoCamera';
-import { Viewfinder } from './Viewfinder';
 
 interface VideoCaptureStepProps {
   position: StepPosition;

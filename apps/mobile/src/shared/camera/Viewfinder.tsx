@@ -5,6 +5,8 @@ import { View } from 'react-native';
 
 import { Icon, Text } from '~/shared/ui';
 
+import { useCameraMessages } from './messages';
+
 const GUIDE_CLASSES = {
   card: 'h-[68%] w-[86%] rounded-2xl',
   face: 'h-[84%] w-[52%] rounded-full',
@@ -30,18 +32,13 @@ export function Viewfinder({
   );
 }
 
-export function CameraUnavailable({
-  title,
-  message,
-}: {
-  title: string;
-  message: string;
-}): ReactNode {
+export function CameraUnavailable({ message }: { message: string }): ReactNode {
+  const t = useCameraMessages();
   return (
     <View className="min-h-52 items-center justify-center gap-2 rounded-3xl bg-ink-900 p-6">
       <Icon icon={CameraOff} size={36} tone="mint" />
       <Text variant="label" tone="white" align="center">
-        {title}
+        {t('cameraUnavailable')}
       </Text>
       <Text variant="small" tone="mint" align="center">
         {message}
