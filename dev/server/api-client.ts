@@ -10,7 +10,10 @@ import {
   type RefusalBody,
 } from '@qamariya/contracts/http';
 import type { Language } from '@qamariya/contracts/language';
-import { FormData, request } from 'undici';
+import { Agent, FormData, request } from 'undici';
+
+/** The global dispatcher may be that of Node's own undici, which hangs on this package's `FormData`. */
+const dispatcher = new Agent();
 
 export type CallOptions<E extends Endpoint> = EndpointInput<E> & {
   file?: Uint8Array;
@@ -72,6 +75,7 @@ export function createApiClient(
     const url = `${baseUrl}${buildPath(endpoint.path, params)}?${new URLSearchParams(listDefinedFields(query)).toString()}`;
     // `request` needs a fraction of the CPU time of `fetch`.
     const response = await request(url, {
+      dispatcher,
       method: endpoint.method,
       headers: {
         ...extraHeaders,
