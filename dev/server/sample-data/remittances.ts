@@ -14,7 +14,7 @@ type RemittanceBody = Wire<typeof remittanceEndpoints.create.body>;
 type RemittanceFields = Partial<RemittanceBody> &
   Pick<RemittanceBody, 'receiverName' | 'receiverPhone' | 'amount'>;
 
-const MOTHER_BILL_ACCOUNT = { receiverName: 'آمنة محمد العمري', receiverPhone: '+967712345601' };
+const MOTHER = { receiverName: 'آمنة محمد العمري', receiverPhone: '+967712345601' };
 const LANDLORD = {
   receiverName: 'عبدالكريم ناجي السنباني',
   receiverPhone: '+967712345602',
@@ -99,7 +99,7 @@ async function loadOwnNetwork(
     regular.call(remittanceEndpoints.cancel, { params: { id } })
   );
 
-  await sendRemittance(server, 21.4, regular, { ...MOTHER_BILL_ACCOUNT, amount: 50_000 });
+  await sendRemittance(server, 21.4, regular, { ...MOTHER, amount: 50_000 });
   await sendRemittance(server, 0.8, abroad, { ...toRegular, amount: 25_000, purpose: 'gift' });
 }
 
@@ -153,7 +153,7 @@ async function loadInbound(
     receiverPhone: regular.phone,
     amount: 100_000,
   };
-  const toMother = { ...common, ...MOTHER_BILL_ACCOUNT, reference: 'BN-48377', amount: 75_000 };
+  const toMother = { ...common, ...MOTHER, reference: 'BN-48377', amount: 75_000 };
 
   const collected = await server.clock.runInPast(100 * HOUR_MS, () =>
     operator.call(inboundEndpoints.create, { body: toRegular })

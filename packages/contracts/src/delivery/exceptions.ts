@@ -4,6 +4,7 @@ import { defineEndpoint, emptySchema, idParamsSchema, idSchema, type Wire } from
 import type { LocalizedText } from '../language';
 import { ORDER_STATUSES } from '../orders';
 import { defineQueue } from '../queues';
+import { ATTEMPT_REASONS } from './attempts';
 
 export const EXCEPTION_KINDS = ['short_cash', 'proof_photo', 'conflict'] as const;
 export type ExceptionKind = (typeof EXCEPTION_KINDS)[number];
@@ -75,6 +76,7 @@ export const exceptionQueue = defineQueue({
     /** The missing cash of `short_cash`, or the reported cash of a `conflict`. */
     amount: z.int(),
     reportedAction: z.enum(REPORTED_ACTIONS).nullable(),
+    attemptReason: z.enum(ATTEMPT_REASONS).nullable(),
     photoRef: idSchema.nullable(),
     isDisputed: z.boolean(),
     resolution: resolutionSchema.nullable(),

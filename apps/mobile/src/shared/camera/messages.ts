@@ -8,4 +8,8 @@ export const useCameraMessages = defineMessages({
     en: 'Allow it in your settings, or choose a photo from your gallery.',
     ar: 'اسمح باستخدامها من الإعدادات، أو اختر صورة من المعرض.',
   },
+  photoFailed: {
+    en: 'We could not read this photo. Try another',
+    ar: 'تعذّرت قراءة هذه الصورة. جرّب صورة أخرى',
+  },
 });

@@ -8,6 +8,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
+import { useCameraMessages } from '~/shared/camera';
 import { defineMessages } from '~/shared/i18n';
 import { useErrorMessage } from '~/shared/query';
 import { colors } from '~/shared/theme';
@@ -26,10 +27,6 @@ const useMessages = defineMessages({
   moveEarlier: { en: 'Move photo earlier', ar: 'تقديم الصورة' },
   retry: { en: 'Upload again', ar: 'إعادة الرفع' },
   uploading: { en: 'Uploading photo', ar: 'جارٍ رفع الصورة' },
-  unreadable: {
-    en: 'This file is not a photo that we can read',
-    ar: 'تعذّرت قراءة هذا الملف كصورة',
-  },
 });
 
 interface PhotoListFieldProps {
@@ -63,6 +60,7 @@ export function PhotoListField({
   ...frame
 }: PhotoListFieldProps): ReactNode {
   const t = useMessages();
+  const cameraText = useCameraMessages();
   // Two uploads can finish before the next render.
   const latestValue = useRef(value);
   useEffect(() => {
@@ -95,7 +93,9 @@ export function PhotoListField({
   }
 
   return (
-    <FieldFrame {...frame} error={picker.isError ? t('unreadable') : (uploadError ?? frame.error)}>
+    <FieldFrame
+      {...frame}
+      error={picker.isError ? cameraText('photoFailed') : (uploadError ?? frame.error)}>
       <View className="flex-row flex-wrap gap-2">
         {value.map((id, index) => (
           <View key={id}>

@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useId } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { create } from 'zustand';
 
 import { useIsRtl } from '~/shared/i18n';
 import { useIsSystemScreenOpen } from '~/shared/lib';
@@ -15,10 +16,24 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+const useOverlayStack = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/** Returns whether a later overlay is open above the calling one. */
+function useIsCovered(): boolean {
+  const id = useId();
+  useEffect(() => {
+    useOverlayStack.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () =>
+      useOverlayStack.setState(({ ids }) => ({ ids: ids.filter((otherId) => otherId !== id) }));
+  }, [id]);
+  return useOverlayStack(({ ids }) => ids.slice(0, -1).includes(id));
+}
+
 /** A full-window modal layer that can open above another one. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   const direction = useIsRtl() ? 'rtl' : 'ltr';
   const isSystemScreenOpen = useIsSystemScreenOpen();
+  const isCovered = useIsCovered();
   useEffect(() => {
     // In a browser the modal moves the focus itself, and this would undo a field's `autoFocus`.
     if (Platform.OS !== 'web') Keyboard.dismiss();
@@ -47,6 +62,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={isCovered}
       onRequestClose={onClose}>
       <DirectionView direction={direction} className="flex-1">
         {children}

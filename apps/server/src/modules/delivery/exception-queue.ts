@@ -112,6 +112,7 @@ export const deliveryExceptionQueue: Queue = createQueue(exceptionQueue, {
         orderId,
         amount,
         reportedAction,
+        attemptReason: exception.attemptReason,
         photoRef,
         isDisputed,
         resolution,

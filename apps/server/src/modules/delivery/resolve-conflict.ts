@@ -12,7 +12,13 @@ import { deliveryExceptions as exceptions, trips } from '#schema/delivery';
 import { applyBuyerCash, deliverForCash, getShortfall } from './cash-delivery';
 import { assignJob } from './dispatch';
 import { type ExceptionRow, updateExceptions } from './exception-rows';
-import { getJobStage, type JobRows, notifyOrderParties } from './job-rows';
+import {
+  getCourierId,
+  getJobStage,
+  type JobRows,
+  notifyCourier,
+  notifyOrderParties,
+} from './job-rows';
 import { payCourier, pickUpJob, recordAttempt } from './job-steps';
 
 /** Gives an open job back to the courier who reported it, and takes the reported steps. */
@@ -93,9 +99,16 @@ export async function coverShortfall(
   conflict: ExceptionRow,
   order: OrderRow
 ): Promise<void> {
+  // Payments lock a user before any wallet.
+  await lockUser(tx, order.buyerId);
   const amount = Math.min(conflict.amount, getShortfall(order));
   await repriceOpenRefund(tx, { ...order, codCollected: (order.codCollected ?? 0) + amount });
   await applyBuyerCash(tx, order, { source: 'late_report', amount });
+  const text = {
+    en: `The buyer of order ${order.number} paid ${formatMoney(amount, 'YER', 'en')} of the missing cash to another courier. Do not collect it again`,
+    ar: `دفع مشتري الطلب ${order.number} مبلغ ${formatMoney(amount, 'YER', 'ar')} من النقص لمندوب آخر، فلا تحصّله مرة أخرى`,
+  };
+  notifyCourier(tx, getCourierId(order), text, '/courier/cash');
 
   const excess = conflict.amount - amount;
   if (excess > 0) await refundBuyer(tx, { ...conflict, amount: excess }, order);

@@ -1,4 +1,8 @@
-import { type ExceptionDetails, RESOLUTIONS } from '@qamariya/contracts/delivery';
+import {
+  ATTEMPT_REASON_TEXTS,
+  type ExceptionDetails,
+  RESOLUTIONS,
+} from '@qamariya/contracts/delivery';
 import { formatPhone } from '@qamariya/contracts/text';
 import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
@@ -22,7 +26,7 @@ export function ExceptionFacts({ details }: { details: ExceptionDetails }): Reac
   const orderText = useOrderMessages();
   const language = useLanguage();
   const { formatMoney } = useFormatters();
-  const { kind, amount, reportedAction, photoRef, resolution } = details;
+  const { kind, amount, reportedAction, attemptReason, photoRef, resolution } = details;
 
   return (
     <>
@@ -41,13 +45,18 @@ export function ExceptionFacts({ details }: { details: ExceptionDetails }): Reac
         )}
         <DetailRow label={t('orderStatus')}>{orderText(details.orderStatus)}</DetailRow>
         <DetailRow label={common('total')}>{formatMoney(details.total)}</DetailRow>
-        {kind === 'short_cash' && (
+        {(kind === 'short_cash' || details.resolutions.includes('cover_shortfall')) && (
           <DetailRow label={orderText('cashCollected')}>
             {formatMoney(details.codCollected)}
           </DetailRow>
         )}
         {reportedAction && (
           <DetailRow label={t('reportedAction')}>{deliveryText(reportedAction)}</DetailRow>
+        )}
+        {reportedAction === 'record_attempt' && attemptReason && (
+          <DetailRow label={common('reason')}>
+            {ATTEMPT_REASON_TEXTS[attemptReason][language]}
+          </DetailRow>
         )}
         {amount > 0 && resolution !== 'cash_recorded' && (
           <DetailRow label={t(kind === 'conflict' ? 'reportedCash' : 'missing')} emphasized>

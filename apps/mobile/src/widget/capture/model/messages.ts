@@ -55,10 +55,6 @@ export const useMessages = defineMessages({
     en: 'Allow the camera and microphone in your settings, or choose an MP4, MOV or WebM video of up to {{megabytes}} MB.',
     ar: 'اسمح بالكاميرا والميكروفون من الإعدادات، أو اختر فيديو بصيغة MP4 أو MOV أو WebM لا يتجاوز {{megabytes}} ميجابايت.',
   },
-  photoFailed: {
-    en: 'We could not read this photo. Try another',
-    ar: 'تعذّرت قراءة هذه الصورة. جرّب صورة أخرى',
-  },
   videoFailed: {
     en: 'We could not read this video. Try another',
     ar: 'تعذّرت قراءة هذا الفيديو. جرّب فيديو آخر',

@@ -41,7 +41,7 @@ export function PhotoCamera({ position, subject, capture }: PhotoCameraProps): R
       hint={t(`${subject}Hint`)}
       footer={
         <>
-          {capture.isError && <Banner tone="ruby" message={t('photoFailed')} />}
+          {capture.isError && <Banner tone="ruby" message={cameraText('photoFailed')} />}
           <PhotoSourceButtons
             camera={camera}
             isPending={capture.isPending}
