@@ -43,7 +43,7 @@ export async function enterPin(page, pin = TEST_PIN) {
 }
 
 export async function chooseNewPin(page, pin) {
-  await expect(getText(page, 'Choose a PIN')).toBeVisible();
+  await expect(getText(page, 'Choose a new PIN')).toBeVisible();
   await enterPin(page, pin);
   await expect(getText(page, 'Repeat the PIN')).toBeVisible();
   await enterPin(page, pin);

@@ -60,7 +60,7 @@ test('a deletion requested at the public address completes once the balance is z
 
   const operatorPage = await openApp({ account: operator, path: '/admin/deletion-requests' });
   await pressButton(operatorPage, /Salem Nasser Ahmed/);
-  await pressButton(operatorPage, 'Approve');
+  await pressButton(operatorPage, 'Approve deletion');
   await expect(getText(operatorPage, 'Nothing is waiting')).toBeVisible();
 
   await account.call(transferEndpoints.create, {

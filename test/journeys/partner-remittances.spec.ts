@@ -57,7 +57,7 @@ test('an outbound remittance is cancelled, sent again and moved to paid by an op
 }) => {
   const page = await openApp({ account: customer });
   await sendToSaudiArabia(page, { partnerName: 'Al Bun Exchange', expectedTotal: '406.00 SAR' });
-  await pressButton(page, 'Cancel it');
+  await pressButton(page, 'Cancel remittance');
   await pressButton(getSheet(page), 'Cancel remittance');
   await expect(getText(page, 'Remittance to Yusuf cancelled')).toBeVisible();
   await pressButton(page, 'Do it again');
@@ -103,7 +103,7 @@ test('inbound remittances are recorded by form and by sheet, and collected', asy
   const receiver = await createAccount(server);
   const formPage = await openApp({ account: operator, path: QUEUE_PATH });
   await pressButton(formPage, /Inbound remittances/);
-  await pressButton(formPage, 'Record one');
+  await pressButton(formPage, 'Record a remittance');
   await selectOption(formPage, 'Partner', 'Al Bun Exchange');
   await getField(formPage, 'Partner’s reference').fill('bn-١٠٠١');
   await getField(formPage, 'Sender’s name').fill('Ali Ahmed Alamri');

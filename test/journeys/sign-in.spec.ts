@@ -84,7 +84,7 @@ test('a code keeps its order when the caret is reset after the first digit', asy
   );
   await page.keyboard.type(code);
 
-  await expect(getText(page, 'Choose a PIN')).toBeVisible();
+  await expect(getText(page, 'Choose a new PIN')).toBeVisible();
 });
 
 test('going back to check the number keeps the code that was sent', async ({ server, openApp }) => {
@@ -94,5 +94,5 @@ test('going back to check the number keeps the code that was sent', async ({ ser
   await pressButton(page, 'Send code');
   await getField(page, 'Verification code').fill(code);
 
-  await expect(getText(page, 'Choose a PIN')).toBeVisible();
+  await expect(getText(page, 'Choose a new PIN')).toBeVisible();
 });

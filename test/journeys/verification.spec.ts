@@ -98,7 +98,7 @@ test('going back opens the previous step, whose saved photo can be kept', async 
 
   await pressButton(page, 'Back');
   await expect(getText(page, 'The front of your ID')).toBeVisible();
-  await pressButton(page, 'Next');
+  await pressButton(page, 'Skip');
   await expect(getText(page, 'The back of your ID')).toBeVisible();
 });
 

@@ -36,7 +36,7 @@ test('a sign-in code can be entered although the reply to its request was lost',
   await Promise.all([page.waitForEvent('requestfailed'), pressButton(page, 'Send code')]);
 
   await enterPhoneAndCode(page, server, PHONE);
-  await expect(getText(page, 'Choose a PIN')).toBeVisible();
+  await expect(getText(page, 'Choose a new PIN')).toBeVisible();
 });
 
 test('a registration whose reply is lost still ends on Home', async ({ server, openApp }) => {

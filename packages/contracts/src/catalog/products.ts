@@ -22,6 +22,8 @@ export const productSummarySchema = z.object({
   shopId: idSchema,
   title: z.string(),
   price: z.int(),
+  /** Some option costs more than `price`. */
+  hasPriceRange: z.boolean(),
   previousPrice: z.int().nullable(),
   stock: z.int(),
   photos: z.array(idSchema),

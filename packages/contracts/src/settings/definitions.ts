@@ -24,7 +24,7 @@ export interface SettingDefinition {
 export const SETTING_DEFINITIONS = {
   minimumFeeUsd: {
     group: 'remittances',
-    label: { en: 'Minimum fee in dollars', ar: 'أقل رسوم بالدولار' },
+    label: { en: 'Minimum fee in dollars', ar: 'الحد الأدنى للرسوم بالدولار' },
     unit: 'USD',
     defaultValue: 25,
     min: 0,
@@ -32,7 +32,7 @@ export const SETTING_DEFINITIONS = {
   },
   minimumFeeSar: {
     group: 'remittances',
-    label: { en: 'Minimum fee in Saudi riyals', ar: 'أقل رسوم بالريال السعودي' },
+    label: { en: 'Minimum fee in Saudi riyals', ar: 'الحد الأدنى للرسوم بالريال السعودي' },
     unit: 'SAR',
     defaultValue: 100,
     min: 0,

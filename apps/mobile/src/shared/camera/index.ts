@@ -2,6 +2,5 @@ export { useCameraMessages } from './messages';
 export { PhotoSourceButtons } from './PhotoSourceButtons';
 export { QrScannerSheet } from './QrScannerSheet';
 export { ScanButton } from './ScanButton';
-export { useCameraAccess } from './useCameraAccess';
 export { usePhotoCamera } from './usePhotoCamera';
 export { CameraUnavailable, Viewfinder } from './Viewfinder';

@@ -14,6 +14,7 @@ const VARIANTS = {
   neutral: { background: 'bg-ink-50', tone: 'ink' },
   danger: { background: 'bg-ruby-50', tone: 'ruby' },
   text: { background: '', tone: 'brand' },
+  dangerText: { background: '', tone: 'ruby' },
 } as const;
 
 interface ButtonProps {

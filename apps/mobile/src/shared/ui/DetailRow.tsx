@@ -13,7 +13,7 @@ interface DetailRowProps {
 }
 
 export function DetailRow({ label, children, emphasized }: DetailRowProps): ReactNode {
-  const isValueShort = typeof children === 'string' && children.length <= MAX_SHORT_VALUE_LENGTH;
+  const isValueShort = typeof children !== 'string' || children.length <= MAX_SHORT_VALUE_LENGTH;
   return (
     <View className="flex-row items-center justify-between gap-4">
       <Text

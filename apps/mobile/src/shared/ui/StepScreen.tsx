@@ -42,7 +42,7 @@ export function StepScreen({
   const offsetX = useIsRtl() ? -16 : 16;
   const { title, step, stepCount, onBack, onNext } = position;
   const nextButton = onNext && (
-    <Button label={t('nextStep')} variant="text" compact onPress={onNext} />
+    <Button label={t('skipStep')} variant="text" compact onPress={onNext} />
   );
 
   return (

@@ -38,7 +38,7 @@ export const useControlMessages = defineMessages({
   loading: { en: 'Loading', ar: 'جارٍ التحميل' },
   open: { en: 'Open', ar: 'فتح' },
   step: { en: 'Step {{step}} of {{total}}', ar: 'الخطوة {{step}} من {{total}}' },
-  nextStep: { en: 'Next', ar: 'التالي' },
+  skipStep: { en: 'Skip', ar: 'تخطّي' },
   deleteDigit: { en: 'Delete last digit', ar: 'حذف آخر رقم' },
   digitsEntered: { en: 'Digits entered: {{length}}', ar: 'عدد الأرقام المدخلة: {{length}}' },
   rating: { en: '{{rating}} out of 5', ar: '{{rating}} من 5' },

@@ -54,6 +54,7 @@ export const productSummaryColumns = {
   shopId: products.shopId,
   title: products.title,
   price: products.price,
+  hasPriceRange: sql<boolean>`${products.options} @@ '$[*].price > $[*].price'`,
   previousPrice: products.previousPrice,
   stock: products.stock,
   photos: products.photos,

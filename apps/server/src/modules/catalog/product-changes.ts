@@ -12,7 +12,7 @@ import { foldText } from '@qamariya/contracts/text';
 import { createId } from '#platform';
 
 /** The columns of a product that its trader's edits determine. */
-export type ProductState = Omit<OwnProduct, 'rating' | 'ratingCount'>;
+export type ProductState = Omit<OwnProduct, 'hasPriceRange' | 'rating' | 'ratingCount'>;
 
 type StoredOptions = ProductState['options'];
 

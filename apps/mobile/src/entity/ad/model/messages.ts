@@ -4,7 +4,7 @@ import { defineMessages } from '~/shared/i18n';
 
 export const useAdMessages = defineMessages({
   ad: { en: 'Ad', ar: 'إعلان' },
-  target: { en: 'Opens', ar: 'وجهة الإعلان' },
+  target: { en: 'Links to', ar: 'وجهة الإعلان' },
   shop: { en: 'A shop', ar: 'أحد المتاجر' },
   product: { en: 'A product', ar: 'أحد المنتجات' },
   start: { en: 'First day', ar: 'أول يوم' },

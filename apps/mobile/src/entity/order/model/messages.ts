@@ -46,4 +46,8 @@ export const useOrderMessages = defineMessages({
   },
   operatorCancelled: { en: 'Order {{number}} is cancelled', ar: 'تم إلغاء الطلب {{number}}' },
   refundedShare: { en: 'Refunded since', ar: 'أُعيد للمشتري لاحقاً' },
+  awaitingCash: {
+    en: 'The cash was short. The shop is paid once the rest is settled.',
+    ar: 'التحصيل ناقص. يُدفع للمتجر بعد تسوية الباقي.',
+  },
 });

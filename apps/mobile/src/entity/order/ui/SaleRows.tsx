@@ -3,14 +3,14 @@ import { formatBasisPoints } from '@qamariya/contracts/money';
 import { COMMISSION_BASIS_POINTS, type Order, sumLines } from '@qamariya/contracts/orders';
 import type { ReactNode } from 'react';
 
-import { Amount, DetailRow } from '~/shared/ui';
+import { Amount, Banner, DetailRow } from '~/shared/ui';
 
 import { useOrderMessages } from '../model/messages';
 
 const COMMISSION_RATE = isolateLtr(formatBasisPoints(COMMISSION_BASIS_POINTS));
 
 /** Shows how the goods of an order become the trader's proceeds. */
-export function SaleRows({ order: { items, sale } }: { order: Order }): ReactNode {
+export function SaleRows({ order: { items, sale, status } }: { order: Order }): ReactNode {
   const t = useOrderMessages();
   if (!sale) return null;
 
@@ -29,6 +29,9 @@ export function SaleRows({ order: { items, sale } }: { order: Order }): ReactNod
       <DetailRow label={sale.paidAt ? t('proceedsPaid') : t('proceedsDue')} emphasized>
         <Amount amount={sale.proceeds} tone={sale.paidAt ? 'brand' : 'ink'} />
       </DetailRow>
+      {status === 'delivered' && !sale.paidAt && (
+        <Banner tone="amber" message={t('awaitingCash')} />
+      )}
       {sale.refundedShare > 0 && (
         <DetailRow label={t('refundedShare')}>
           <Amount amount={-sale.refundedShare} variant="small" weight="semibold" />

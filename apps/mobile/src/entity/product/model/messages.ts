@@ -25,4 +25,5 @@ export const useProductMessages = defineMessages({
     en: 'We could not update your favourites. Check your connection',
     ar: 'تعذّر تحديث المفضلة. تحقّق من اتصالك',
   },
+  priceFrom: { en: 'From', ar: 'من' },
 });

@@ -39,6 +39,7 @@ function PhotoTag({
 }
 
 export function ProductCard({ product }: { product: ProductSummary }): ReactNode {
+  const t = useProductMessages();
   const language = useLanguage();
   return (
     <View className="pb-4">
@@ -48,7 +49,14 @@ export function ProductCard({ product }: { product: ProductSummary }): ReactNode
           {isolateText(product.title, language)}
         </Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Amount amount={product.price} weight="bold" />
+          <View className="flex-row flex-wrap items-baseline gap-x-1">
+            {product.hasPriceRange && (
+              <Text variant="caption" tone="muted">
+                {t('priceFrom')}
+              </Text>
+            )}
+            <Amount amount={product.price} weight="bold" />
+          </View>
           {product.rating !== null && <StarRating rating={product.rating} />}
         </View>
         <PhotoTag product={product} />

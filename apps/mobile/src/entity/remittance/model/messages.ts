@@ -11,7 +11,7 @@ export const useRemittanceLabels = defineMessages({
   country: { en: 'Country', ar: 'الدولة' },
   network: { en: 'Network', ar: 'الشبكة' },
   ownNetwork: { en: 'Qamariya network', ar: 'شبكة قمرية' },
-  partnerReference: { en: 'Partner’s reference', ar: 'الرقم لدى الشركة' },
+  partnerReference: { en: 'Partner’s reference', ar: 'الرقم لدى الشريك' },
   purpose: { en: 'Purpose', ar: 'الغرض' },
 });
 

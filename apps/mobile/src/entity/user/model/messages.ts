@@ -12,7 +12,7 @@ export const useMessages = defineMessages({
   code: { en: 'Verification code', ar: 'رمز التحقق' },
   resend: { en: 'Send a new code', ar: 'أرسل رمزاً جديداً' },
   resendIn: { en: 'New code in {{seconds}} s', ar: 'رمز جديد بعد {{seconds}} ث' },
-  newPinQuestion: { en: 'Choose a PIN', ar: 'اختر رمزاً سرياً' },
+  newPinQuestion: { en: 'Choose a new PIN', ar: 'اختر رمزاً سرياً جديداً' },
   newPinHint: {
     en: '4 to 6 digits. You will enter it for every payment.',
     ar: 'من 4 إلى 6 أرقام، تُدخله عند كل عملية دفع.',

@@ -1,7 +1,8 @@
 import { defineMessages } from '~/shared/i18n';
 
 export const useMessages = defineMessages({
-  addMoney: { en: 'Add money', ar: 'تغذية المحفظة' },
+  title: { en: 'Deposit or withdraw', ar: 'الإيداع والسحب' },
+  or: { en: 'or', ar: 'أو' },
   depositTitle: { en: 'Deposit cash at any branch', ar: 'أودع نقداً في أي فرع' },
   depositHint: {
     en: 'Give the teller your number and the cash. It is free, and we notify you when it is in your wallet.',
@@ -17,7 +18,7 @@ export const useMessages = defineMessages({
     ar: 'أرسل حوالة إلى رقمك عبر {{names}}، ثم استلمها هنا',
   },
   yourNumber: { en: 'Your number', ar: 'رقمك' },
-  showQr: { en: 'Show my QR', ar: 'اعرض باركود محفظتي' },
+  showQr: { en: 'Show my QR', ar: 'اعرض رمز QR لمحفظتي' },
   branches: { en: 'Our branches', ar: 'فروعنا' },
   withdraw: { en: 'Withdraw cash', ar: 'سحب نقدي' },
   withdrawHint: {

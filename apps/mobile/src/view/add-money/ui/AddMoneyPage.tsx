@@ -21,7 +21,7 @@ export function AddMoneyPage(): ReactNode {
   const hasNoBranch = branches.data?.items.length === 0;
 
   return (
-    <Screen title={t('addMoney')}>
+    <Screen title={t('title')}>
       {branches.data && <OfflineBanner />}
       {user && user.country !== 'YE' && <FromAbroadRow country={user.country} />}
       <Card tone="brand">

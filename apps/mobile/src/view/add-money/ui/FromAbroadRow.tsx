@@ -4,14 +4,12 @@ import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
 
 import { useEndpointQuery } from '~/shared/api';
-import { useFormatters } from '~/shared/i18n';
 import { ListRow } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
 
 export function FromAbroadRow({ country }: { country: string }): ReactNode {
   const t = useMessages();
-  const { formatList } = useFormatters();
   const partners = useEndpointQuery(partnerEndpoints.list, {}).data?.items ?? [];
   const names = partners
     .filter(({ countries }) => countries.includes(country))
@@ -23,7 +21,9 @@ export function FromAbroadRow({ country }: { country: string }): ReactNode {
       tone="sky"
       title={t('fromAbroad')}
       subtitle={
-        names.length > 0 ? t('throughPartners', { names: formatList(names) }) : t('fromAbroadHint')
+        names.length > 0
+          ? t('throughPartners', { names: names.join(` ${t('or')} `) })
+          : t('fromAbroadHint')
       }
       onPress={() => router.push('/receive')}
     />

@@ -6,7 +6,7 @@ export const useMessages = defineMessages({
 
   bundlesTitle: { en: 'Bundles', ar: 'الباقات' },
   addBundle: { en: 'Add a bundle', ar: 'إضافة باقة' },
-  bundleActive: { en: 'On sale', ar: 'معروضة للبيع' },
+  bundleActive: { en: 'Available to buy', ar: 'معروضة للبيع' },
   description: { en: 'Contents', ar: 'محتوى الباقة' },
   price: { en: 'Price', ar: 'السعر' },
   validityDays: { en: 'Days of validity', ar: 'أيام الصلاحية' },

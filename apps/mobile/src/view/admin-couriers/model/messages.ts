@@ -17,4 +17,5 @@ export const useMessages = defineMessages({
     ar: 'سيصل السبب إلى المندوب، وتُنقل مهامه التي لم يستلمها إلى غيره.',
   },
   reinstate: { en: 'Reinstate', ar: 'إعادة التفعيل' },
+  courierList: { en: 'Courier list', ar: 'قائمة المندوبين' },
 });

@@ -54,11 +54,13 @@ function CourierDetails({ courier }: { courier: Courier }): ReactNode {
 }
 
 export function AdminCouriersPage(): ReactNode {
+  const t = useMessages();
   const deliveryText = useDeliveryMessages();
   return (
     <ReviewQueue
       queue={courierQueue}
       icon={VEHICLE_ICONS.motorbike}
+      decidedLabel={t('courierList')}
       searchLabel={deliveryText('searchCouriers')}
       renderDetails={({ details }) => <CourierDetails courier={details} />}
     />

@@ -65,7 +65,6 @@ export function AdminCustomersPage(): ReactNode {
           <SearchField label={t('search')} value={searchText} onChange={setSearchText} />
           <ChipGroup
             label={t('roles')}
-            layout="scroll"
             options={[
               { value: undefined, label: common('all') },
               ...GRANTABLE_ROLES.map((value) => ({ value, label: ROLE_NAMES[value][language] })),

@@ -22,6 +22,7 @@ const useMessages = defineMessages({
     en: 'After approval, the account closes by itself once all of this is settled.',
     ar: 'بعد الموافقة يُغلق الحساب تلقائياً فور تسوية كل ما سبق.',
   },
+  approve: { en: 'Approve deletion', ar: 'الموافقة على حذف الحساب' },
 });
 
 function DeletionCase({ details }: { details: DeletionDetails }): ReactNode {
@@ -63,6 +64,7 @@ export function AdminDeletionsPage(): ReactNode {
       icon={Trash}
       searchLabel={t('search')}
       getActionLabels={({ details }) => ({
+        approve: t('approve'),
         isApprovalDestructive: true,
         approvalWarning: details.blockers.length === 0 ? t('closesNow') : undefined,
       })}

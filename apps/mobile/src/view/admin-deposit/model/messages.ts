@@ -5,7 +5,7 @@ export const useMessages = defineMessages({
   depositorQuestion: { en: 'Whose wallet?', ar: 'في محفظة من؟' },
   depositorHint: {
     en: 'Type the customer’s number or scan their QR.',
-    ar: 'اكتب رقم العميل أو امسح رمزه.',
+    ar: 'اكتب رقم العميل أو امسح رمز QR لمحفظته.',
   },
   amountQuestion: { en: 'How much cash?', ar: 'كم المبلغ المستلم؟' },
   depositQuestion: { en: 'Deposit {{amount}}?', ar: 'إيداع {{amount}}؟' },

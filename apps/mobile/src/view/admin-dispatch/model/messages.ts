@@ -36,4 +36,5 @@ export const useMessages = defineMessages({
     en: 'Choose someone other than the current courier',
     ar: 'اختر مندوباً غير المندوب الحالي',
   },
+  current: { en: 'Current', ar: 'الحالي' },
 });

@@ -21,7 +21,7 @@ interface JobSheetProps {
 function AssignmentSheet({ job, onClose }: JobSheetProps): ReactNode {
   const t = useMessages();
   const common = useCommonMessages();
-  const [courierId, setCourierId] = useState(job.courierId);
+  const [courierId, setCourierId] = useState<string | null>(null);
   const assignment = useEndpointMutation(dispatchEndpoints.assign, {
     onSuccess: () => showToast(t('assigned', { number: job.number })),
     onDone: onClose,
@@ -37,14 +37,18 @@ function AssignmentSheet({ job, onClose }: JobSheetProps): ReactNode {
         <SubmitFooter
           label={common('confirm')}
           action={assignment}
-          disabled={courierId === job.courierId}
+          disabled={courierId === null || courierId === job.courierId}
           onPress={() =>
             courierId && assignment.mutate({ params: { id: job.id }, body: { courierId } })
           }
         />
       }>
       <View className="h-[420px] shrink">
-        <CourierList selectedId={courierId} onSelect={({ id }) => setCourierId(id)} />
+        <CourierList
+          selectedId={courierId}
+          currentId={job.courierId}
+          onSelect={({ id }) => setCourierId(id)}
+        />
       </View>
     </Sheet>
   );

@@ -13,17 +13,24 @@ import { useEndpointList } from '~/shared/api';
 import { useFormatters } from '~/shared/i18n';
 import { useDebouncedValue } from '~/shared/lib';
 import { PagedList } from '~/shared/query';
-import { EmptyState, ListRow, SearchField, useCommonMessages } from '~/shared/ui';
+import { Badge, EmptyState, ListRow, SearchField, useCommonMessages } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
 
 interface CourierListProps {
   selectedId?: string | null;
+  /** The courier who has the job that is being assigned. */
+  currentId?: string | null;
   pollIntervalMs?: number;
   onSelect: (courier: Courier) => void;
 }
 
-export function CourierList({ selectedId, pollIntervalMs, onSelect }: CourierListProps): ReactNode {
+export function CourierList({
+  selectedId,
+  currentId,
+  pollIntervalMs,
+  onSelect,
+}: CourierListProps): ReactNode {
   const t = useMessages();
   const common = useCommonMessages();
   const deliveryText = useDeliveryMessages();
@@ -62,7 +69,13 @@ export function CourierList({ selectedId, pollIntervalMs, onSelect }: CourierLis
             tone="sky"
             title={courier.fullName}
             subtitle={describeCourier(courier)}
-            trailing={<DutyBadge courier={courier} />}
+            trailing={
+              courier.id === currentId ? (
+                <Badge label={t('current')} tone="sky" />
+              ) : (
+                <DutyBadge courier={courier} />
+              )
+            }
             selected={courier.id === selectedId}
             onPress={() => onSelect(courier)}
           />

@@ -41,23 +41,21 @@ export function InboundListPage(): ReactNode {
           />
         )
       }>
-      <Screen title={t('inbound')} scroll={false} onBack={() => goBack(QUEUE_PATH)}>
-        <View className="gap-3 px-5 pb-2">
-          <View className="flex-row gap-2">
-            <Button
-              label={t('record')}
-              compact
-              className="grow"
-              onPress={() => router.push(`${QUEUE_PATH}/new`)}
-            />
+      <Screen
+        title={t('inbound')}
+        scroll={false}
+        onBack={() => goBack(QUEUE_PATH)}
+        footer={
+          <>
+            <Button label={t('record')} onPress={() => router.push(`${QUEUE_PATH}/new`)} />
             <Button
               label={t('importSheet')}
               variant="secondary"
-              compact
-              className="grow"
               onPress={() => router.push(`${QUEUE_PATH}/import`)}
             />
-          </View>
+          </>
+        }>
+        <View className="px-5 pb-2">
           <SearchField label={t('search')} value={searchText} onChange={setSearchText} />
         </View>
         <PagedList

@@ -25,19 +25,21 @@ export function AdminOrdersPage(): ReactNode {
 
   return (
     <AdminScreen title={t('title')} scroll={false}>
-      <View className="px-5 pb-1">
-        <SearchField label={t('search')} value={searchText} onChange={setSearchText} />
+      <View className="w-full max-w-2xl flex-1">
+        <View className="px-5 pb-1">
+          <SearchField label={t('search')} value={searchText} onChange={setSearchText} />
+        </View>
+        <OrderList
+          query={orders}
+          empty={
+            searchText ? (
+              <EmptyState title={common('noMatches')} />
+            ) : (
+              <EmptyState title={t('emptyTitle')} message={t('emptyMessage')} />
+            )
+          }
+        />
       </View>
-      <OrderList
-        query={orders}
-        empty={
-          searchText ? (
-            <EmptyState title={common('noMatches')} />
-          ) : (
-            <EmptyState title={t('emptyTitle')} message={t('emptyMessage')} />
-          )
-        }
-      />
     </AdminScreen>
   );
 }

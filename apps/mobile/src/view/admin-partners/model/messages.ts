@@ -32,7 +32,7 @@ export const useMessages = defineMessages({
     en: 'Its system exchanges remittances with ours.',
     ar: 'يتبادل نظامها الحوالات مع نظامنا دون تدخل موظف.',
   },
-  apiUrl: { en: 'The partner’s address', ar: 'عنوان نظام الشركة' },
+  apiUrl: { en: 'The partner’s API URL', ar: 'رابط نظام الشريك' },
   secret: { en: 'Signing secret', ar: 'مفتاح التوقيع' },
   newSecretHint: {
     en: 'Give it to the partner now. It is never shown again.',

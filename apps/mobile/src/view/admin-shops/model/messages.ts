@@ -15,4 +15,5 @@ export const useMessages = defineMessages({
     ar: 'هذا المتجر موقوف ولا يراه المشترون',
   },
   reinstate: { en: 'End suspension', ar: 'رفع الإيقاف' },
+  shopList: { en: 'Shop list', ar: 'قائمة المتاجر' },
 });

@@ -68,6 +68,7 @@ export function AdminShopsPage(): ReactNode {
     <ReviewQueue
       queue={shopQueue}
       icon={Store}
+      decidedLabel={t('shopList')}
       searchLabel={t('search')}
       renderDetails={({ details }) => <ShopDetails shop={details} />}
     />

@@ -28,7 +28,7 @@ export const useMessages = defineMessages({
   blockers: { en: 'Settle before the account can close', ar: 'ما يلزم تسويته قبل الإغلاق' },
   blockersHint: {
     en: 'You can ask now and settle these afterwards.',
-    ar: 'يمكنك تقديم الطلب الآن وتسويتها لاحقاً.',
+    ar: 'يمكنك تقديم الطلب الآن وتسوية ما يلي لاحقاً.',
   },
   noBlockers: { en: 'Nothing is left to settle', ar: 'لا يوجد في حسابك ما يحتاج إلى تسوية' },
   request: { en: 'Request deletion', ar: 'اطلب حذف حسابي' },

@@ -11,7 +11,7 @@ import { useSessionUser } from '~/shared/session';
 import { Button, Mark, Screen, Text } from '~/shared/ui';
 
 const useMessages = defineMessages({
-  title: { en: 'My QR', ar: 'باركود محفظتي' },
+  title: { en: 'My QR', ar: 'رمز QR لمحفظتي' },
   hint: {
     en: 'Any subscriber can scan this to transfer money to you.',
     ar: 'اعرضه على أي مشترك ليمسحه بالكاميرا ويحوّل إليك.',

@@ -32,7 +32,7 @@ export const useKindDescriptions = defineMessages<NoticeKind>({
   order: { en: 'From acceptance to delivery', ar: 'من قبول الطلب حتى تسليمه' },
   job: { en: 'New jobs and cash to hand in', ar: 'المهام الجديدة وتوريد العهدة' },
   shop: { en: 'Approval, reviews and reports', ar: 'الموافقة والتقييمات والبلاغات' },
-  ad: { en: 'Decisions about your ads and their end', ar: 'نتيجة مراجعة إعلانك وانتهاؤه' },
+  ad: { en: 'When an ad is approved, rejected or ends', ar: 'نتيجة مراجعة إعلانك وانتهاؤه' },
   account: { en: 'Verification and deletion requests', ar: 'توثيق الهوية وطلبات الحذف' },
   security: { en: 'Always on, to protect your money', ar: 'مفعّلة دائماً لحماية أموالك' },
 });

@@ -20,12 +20,13 @@ export const useShopHeadlines = defineMessages<OrderStatus>({
   cancelled: { en: 'Order cancelled', ar: 'تم إلغاء الطلب' },
 });
 
-export const useStepLabels = defineMessages<OrderStatus>({
+export const useStepLabels = defineMessages<OrderStatus | 'returned'>({
   placed: { en: 'Ordered', ar: 'تم الطلب' },
   accepted: { en: 'Accepted by the shop', ar: 'قبله المتجر' },
   ready: { en: 'Ready for delivery', ar: 'جاهز للتوصيل' },
   picked_up: { en: 'With the courier', ar: 'مع المندوب' },
   delivered: { en: 'Delivered', ar: 'تم التسليم' },
+  returned: { en: 'Back at the shop', ar: 'العودة إلى المتجر' },
   cancelled: { en: 'Cancelled', ar: 'تم الإلغاء' },
 });
 

@@ -41,9 +41,10 @@ export function OrderPage(): ReactNode {
       </Screen>
     );
 
+  const isReturning = order.status === 'picked_up' && tracking?.stage === 'returning';
   const progress = (
     <>
-      <OrderTimeline order={order} />
+      <OrderTimeline order={order} isReturning={isReturning} />
       {tracking && <OrderDelivery order={order} tracking={tracking} />}
     </>
   );
@@ -55,7 +56,7 @@ export function OrderPage(): ReactNode {
       <OfflineBanner updatedAt={orderQuery.dataUpdatedAt} />
       <OrderHeadline
         order={order}
-        isReturning={order.status === 'picked_up' && tracking?.stage === 'returning'}
+        isReturning={isReturning}
         isAwaitingConfirmation={
           order.status === 'picked_up' && tracking?.stage === 'awaiting_confirmation'
         }

@@ -22,7 +22,13 @@ const TIME_FIELDS = {
   cancelled: 'cancelledAt',
 } as const satisfies Record<OrderStatus, keyof Order>;
 
-export function OrderTimeline({ order }: { order: Order }): ReactNode {
+export function OrderTimeline({
+  order,
+  isReturning,
+}: {
+  order: Order;
+  isReturning: boolean;
+}): ReactNode {
   const t = useStepLabels();
   const language = useLanguage();
   const { formatRecent } = useFormatters();
@@ -32,7 +38,7 @@ export function OrderTimeline({ order }: { order: Order }): ReactNode {
     const timestamp = order[TIME_FIELDS[status]];
     if (timestamp === null)
       return isOrderOpen(order) && status !== 'cancelled'
-        ? { label: t(status), state: 'upcoming' }
+        ? { label: t(isReturning ? 'returned' : status), state: 'upcoming' }
         : null;
 
     const step = { label: t(status), time: formatRecent(timestamp) };

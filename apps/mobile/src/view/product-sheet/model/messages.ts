@@ -3,7 +3,7 @@ import { defineMessages } from '~/shared/i18n';
 export const useMessages = defineMessages({
   sheetTitle: { en: 'Import and export', ar: 'الاستيراد والتصدير' },
   exportHint: {
-    en: 'To change many prices or quantities, export your products, edit the file and import it. Sales made in between are kept.',
+    en: 'To change many prices or quantities, export your products, edit the file and import it. Anything sold in the meantime is deducted from the stock.',
     ar: 'لتعديل أسعار أو كميات كثيرة، صدّر منتجاتك وعدّل الملف ثم استورده. ما يُباع خلال ذلك يُخصم من الكمية تلقائياً.',
   },
   export: { en: 'Export my products', ar: 'تصدير منتجاتي' },

@@ -2,7 +2,7 @@ import { defineMessages } from '~/shared/i18n';
 
 export const useMessages = defineMessages({
   title: { en: 'Profile', ar: 'حسابي' },
-  myQr: { en: 'My QR', ar: 'باركود محفظتي' },
+  myQr: { en: 'My QR', ar: 'رمز QR لمحفظتي' },
   account: { en: 'Account', ar: 'الحساب' },
   identity: { en: 'Identity', ar: 'توثيق الهوية' },
   changePin: { en: 'Change PIN', ar: 'تغيير الرمز السري' },

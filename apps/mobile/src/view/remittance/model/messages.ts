@@ -27,7 +27,7 @@ export const useMessages = defineMessages({
     ar: 'إن لم تُستلم حتى {{date}} تعود إلى المرسل مع رسومها.',
   },
   collect: { en: 'Collect it now', ar: 'استلمها الآن' },
-  cancel: { en: 'Cancel it', ar: 'إلغاء الحوالة' },
+  cancel: { en: 'Cancel remittance', ar: 'إلغاء الحوالة' },
   confirmCancel: { en: 'Cancel remittance', ar: 'نعم، ألغِ الحوالة' },
   cancelQuestion: { en: 'Cancel this remittance?', ar: 'هل تريد إلغاء الحوالة؟' },
   cancelEffect: {

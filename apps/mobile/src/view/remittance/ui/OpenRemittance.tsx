@@ -1,7 +1,6 @@
 import type { Remittance } from '@qamariya/contracts/remittances';
 import { router } from 'expo-router';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
-import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -87,8 +86,7 @@ export function OpenRemittance({
         remittance.actions.length > 0 && (
           <Button
             label={t('cancel')}
-            icon={Undo}
-            variant="text"
+            variant="dangerText"
             compact
             disabled={!isOnline}
             loading={cancellation.isPending}

@@ -1,7 +1,7 @@
 import { defineMessages } from '~/shared/i18n';
 
 export const useMessages = defineMessages({
-  title: { en: 'Review your order', ar: 'قيّم طلبك' },
+  title: { en: 'Rate your order', ar: 'قيّم طلبك' },
   hint: {
     en: 'Your review is public, with your first name only.',
     ar: 'يظهر تقييمك للجميع مع اسمك الأول فقط.',

@@ -20,7 +20,7 @@ export function useQuote(
   { amountText, currency, receiverName }: SendDraft,
   network: Network
 ): Quote {
-  const firstName = isolateText(getFirstName(receiverName), useLanguage());
+  const firstName = isolateText(getFirstName(receiverName).replace(' ', '\u00a0'), useLanguage());
   const amount = parseAmount(amountText, currency).value ?? 0;
   const fee = calculateNetworkFee(network, { amount, currency });
   return {

@@ -52,4 +52,8 @@ export const useMessages = defineMessages({
   reviews: { en: 'Reviews and replies', ar: 'التقييمات والردود' },
   settings: { en: 'Shop settings', ar: 'إعدادات المتجر' },
   addProduct: { en: 'Add a product', ar: 'إضافة منتج' },
+  noProductsHint: {
+    en: 'Add your first product to start getting orders.',
+    ar: 'أضف منتجك الأول لتبدأ باستقبال الطلبات.',
+  },
 });

@@ -14,18 +14,21 @@ import { QueryView } from '~/shared/query';
 import { Banner, Button, SkeletonRows, useCommonMessages } from '~/shared/ui';
 import { StatusChips } from '~/widget/shop-orders';
 
-import { useMessages } from '../model/messages';
-
 const OPEN_STATUSES = ORDER_STATUSES.filter((status) => isOrderOpen({ status }));
 
 interface OpenOrdersProps {
   query: EndpointQuery<typeof orderEndpoints.listForShop>;
+  emptyHint: string;
   status: OrderStatus;
   onStatusChange: (status: OrderStatus) => void;
 }
 
-export function OpenOrders({ query, status, onStatusChange }: OpenOrdersProps): ReactNode {
-  const t = useMessages();
+export function OpenOrders({
+  query,
+  emptyHint,
+  status,
+  onStatusChange,
+}: OpenOrdersProps): ReactNode {
   const orderText = useOrderMessages();
   const common = useCommonMessages();
   return (
@@ -34,9 +37,7 @@ export function OpenOrders({ query, status, onStatusChange }: OpenOrdersProps): 
       <QueryView query={query} skeleton={<SkeletonRows count={2} />}>
         {({ items, nextCursor }) => (
           <>
-            {items.length === 0 && (
-              <Banner title={orderText('noOrders')} message={t('noOrdersHint')} />
-            )}
+            {items.length === 0 && <Banner title={orderText('noOrders')} message={emptyHint} />}
             {items.map((order) => (
               <OrderCard key={order.id} order={order} updatedAt={query.dataUpdatedAt} />
             ))}

@@ -49,6 +49,7 @@ export function ShopDashboardPage(): ReactNode {
   const { shop } = shopQuery.data;
   if (shop?.status !== 'approved' && shop?.status !== 'suspended')
     return <Redirect href="/shop/apply" />;
+  const hasNoProducts = dashboard.data?.productCount === 0;
 
   return (
     <Screen
@@ -59,7 +60,7 @@ export function ShopDashboardPage(): ReactNode {
         <Button
           label={t('addProduct')}
           icon={Plus}
-          variant="secondary"
+          variant={hasNoProducts ? 'primary' : 'secondary'}
           onPress={() => router.push('/shop/products/new')}
         />
       }>
@@ -74,7 +75,12 @@ export function ShopDashboardPage(): ReactNode {
       <QueryView query={dashboard}>
         {(figures) => <ShopFigures shop={shop} dashboard={figures} />}
       </QueryView>
-      <OpenOrders query={orders} status={status} onStatusChange={setStatus} />
+      <OpenOrders
+        query={orders}
+        emptyHint={t(hasNoProducts ? 'noProductsHint' : 'noOrdersHint')}
+        status={status}
+        onStatusChange={setStatus}
+      />
       <RefundRequests refunds={refunds.data?.items ?? []} />
       {dashboard.data && <ProductSections dashboard={dashboard.data} />}
       <ManagementLinks />

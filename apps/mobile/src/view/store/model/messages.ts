@@ -2,7 +2,7 @@ import { defineMessages } from '~/shared/i18n';
 
 export const useMessages = defineMessages({
   title: { en: 'Store', ar: 'المتجر' },
-  search: { en: 'Search products or shops', ar: 'ابحث عن منتج أو متجر' },
+  search: { en: 'Search the store', ar: 'ابحث عن منتج أو متجر' },
   orders: { en: 'My orders', ar: 'طلباتي' },
   correction: {
     en: 'Showing results for “{{correction}}”',

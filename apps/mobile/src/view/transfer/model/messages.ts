@@ -7,7 +7,7 @@ export const useMessages = defineMessages({
     en: 'Free and instant, to any Qamariya subscriber.',
     ar: 'فوري ومجاني لأي مشترك في قمرية.',
   },
-  myQr: { en: 'My QR', ar: 'باركودي' },
+  myQr: { en: 'My QR', ar: 'عرض QR' },
   recent: { en: 'Recent recipients', ar: 'حوّلت إليهم مؤخراً' },
   amountQuestion: { en: 'How much?', ar: 'كم تريد أن تحوّل؟' },
   note: { en: 'Note (optional)', ar: 'ملاحظة (اختياري)' },

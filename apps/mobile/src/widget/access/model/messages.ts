@@ -4,7 +4,7 @@ export const useMessages = defineMessages({
   verifyTitle: { en: 'Verify your identity first', ar: 'وثّق هويتك أولاً' },
   inReviewTitle: { en: 'We are reviewing your documents', ar: 'وثائقك قيد المراجعة' },
   verifyMessage: {
-    en: 'This service is for verified accounts. Until then you can receive, pay bills and buy bundles.',
+    en: 'This service is for verified accounts. Until you are verified, you can receive remittances, pay bills and buy bundles.',
     ar: 'هذه الخدمة للحسابات الموثّقة. وإلى أن يكتمل التوثيق يمكنك استلام الحوالات وسداد الفواتير وشراء الباقات.',
   },
   verifyAction: { en: 'Complete verification', ar: 'أكمل التوثيق' },

@@ -21,7 +21,7 @@ export const useMessages = defineMessages({
   savedNumbers: { en: 'Your numbers', ar: 'أرقامك' },
   myNumber: { en: 'My number', ar: 'رقمي' },
   saveNumber: { en: 'Save this number', ar: 'حفظ الرقم' },
-  editNumber: { en: 'Edit {{label}}', ar: 'تعديل رقم «{{label}}»' },
+  editNumber: { en: 'Edit {{label}}', ar: 'تعديل اسم «{{label}}»' },
   numberName: { en: 'Name', ar: 'الاسم' },
   numberNameHint: { en: 'Such as Mother or Home internet', ar: 'مثل: الوالدة أو نت البيت' },
 

@@ -31,7 +31,7 @@ export const useMessages = defineMessages({
   videoQuestion: { en: 'Say these digits on video', ar: 'انطق هذه الأرقام في فيديو' },
   videoHint: {
     en: 'Look at the camera. {{min}} to {{max}} seconds.',
-    ar: 'انظر إلى الكاميرا واقرأها من اليسار إلى اليمين. المدة من {{min}} إلى {{max}} ثوانٍ.',
+    ar: 'انظر إلى الكاميرا واقرأ الأرقام من اليسار إلى اليمين. المدة من {{min}} إلى {{max}} ثوانٍ.',
   },
   videoPurpose: {
     en: 'It shows that it is really you, today.',

@@ -100,7 +100,7 @@ export function ReceiptScreen({
             loading={sharing.isPending}
             onPress={() => setIsShareSheetOpen(true)}
           />
-          <View className="-mb-2 flex-row">
+          <View className="-mb-2 flex-row items-center">
             {footerAction ? <View className="flex-1">{footerAction}</View> : null}
             <View className="flex-1">
               <Button label={common('done')} variant="text" compact onPress={goBack} />

@@ -3,6 +3,7 @@ import { defineMessages } from '~/shared/i18n';
 export const useMessages = defineMessages({
   title: { en: 'Refund of {{amount}}', ar: 'طلب استرداد {{amount}}' },
   requested: { en: 'Waiting for the shop', ar: 'بانتظار المتجر' },
+  awaitingYou: { en: 'Waiting for your answer', ar: 'بانتظار ردّك' },
   disputed: { en: 'With our staff', ar: 'يراجعه موظفونا' },
   refunded: { en: 'Refunded', ar: 'تم الاسترداد' },
   rejected: { en: 'Rejected', ar: 'مرفوض' },
@@ -16,7 +17,7 @@ export const useMessages = defineMessages({
     ar: 'آخر موعد لرد المتجر: {{time}}. بعده يفصل موظفونا في الطلب.',
   },
   paidToBuyer: { en: 'The money is in your wallet.', ar: 'أُضيف المبلغ إلى محفظتك.' },
-  traderShare: { en: 'The shop’s share, after commission', ar: 'ما يتحمله المتجر بعد ردّ العمولة' },
+  traderShare: { en: 'The shop pays, less commission', ar: 'ما يتحمله المتجر بعد ردّ العمولة' },
   debt: {
     en: 'The shop’s share was recorded as its debt.',
     ar: 'سُجّل ما يتحمله المتجر ديناً عليه.',

@@ -53,7 +53,10 @@ export function RefundCard({
         <Text role="heading" variant="label">
           {t('title', { amount: formatMoney(refund.amount) })}
         </Text>
-        <Badge label={t(status)} tone={STATUS_TONES[status]} />
+        <Badge
+          label={t(refund.actions.includes('dispute') ? 'awaitingYou' : status)}
+          tone={STATUS_TONES[status]}
+        />
       </View>
       <View>
         {refund.items.map((line) => (

@@ -73,7 +73,8 @@ export function CaseScreen<Details extends z.ZodType>({
     }
   }
 
-  const footer = reviewCase?.status === 'pending' && (
+  const hasActions = reviewCase?.status === 'pending' && (approve !== null || reject !== null);
+  const footer = hasActions && (
     <>
       <ErrorBanner error={approval.error} />
       <View className={clsx('gap-2', isWide && 'flex-row-reverse')}>

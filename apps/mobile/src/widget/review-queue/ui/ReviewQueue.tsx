@@ -27,6 +27,8 @@ interface ReviewQueueProps<Details extends z.ZodType> extends CasePresentation<D
   icon: IconComponent;
   /** Says what can be searched, such as "Name or phone". */
   searchLabel: string;
+  /** Names the decided cases. Defaults to "History". */
+  decidedLabel?: string;
   /** Controls in the list's header. */
   actions?: ReactNode;
   /** Shown above the search field, for example a link to a related page. */
@@ -37,6 +39,7 @@ interface ReviewQueueProps<Details extends z.ZodType> extends CasePresentation<D
 export function ReviewQueue<Details extends z.ZodType>({
   icon,
   searchLabel,
+  decidedLabel,
   actions,
   header,
   ...presentation
@@ -104,7 +107,7 @@ export function ReviewQueue<Details extends z.ZodType>({
                 value: 'open',
                 label: summary ? t('openCount', { total: summary.openCount }) : t('open'),
               },
-              { value: 'decided', label: t('decided') },
+              { value: 'decided', label: decidedLabel ?? t('decided') },
             ]}
             value={state}
             onChange={setState}

@@ -2,7 +2,6 @@ import type { SheetReport } from '@qamariya/contracts/sheets';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useFormatters } from '~/shared/i18n';
 import { Badge, Card, ListRow, Section, StatTile, Text } from '~/shared/ui';
 
 import { useMessages } from '../model/messages';
@@ -51,14 +50,13 @@ function ErrorList({ errors, counts }: SheetReport): ReactNode {
 
 function EntryList({ entries, counts }: SheetReport): ReactNode {
   const t = useMessages();
-  const { formatList } = useFormatters();
   return (
     <Section title={t('entriesTitle')}>
       {entries.map(({ line, outcome, title, subtitle }) => (
         <ListRow
           key={line}
           title={title}
-          subtitle={formatList([t('line', { line }), subtitle])}
+          subtitle={`${t('line', { line })} · ${subtitle}`}
           trailing={<Badge label={t(outcome)} tone={OUTCOME_TONES[outcome]} />}
         />
       ))}

@@ -37,8 +37,14 @@ describe('importing', () => {
   it('groups the rows of one title into options', async () => {
     await importSheet(ARABIC_SHEET);
     expect(await listProducts()).toMatchObject([
-      { title: 'شال', price: 2500, stock: 0, options: [] },
-      { title: 'ثوب', price: 9000, stock: 7, options: [{ name: 'صغير' }, { name: 'كبير' }] },
+      { title: 'شال', price: 2500, hasPriceRange: false, stock: 0, options: [] },
+      {
+        title: 'ثوب',
+        price: 9000,
+        hasPriceRange: true,
+        stock: 7,
+        options: [{ name: 'صغير' }, { name: 'كبير' }],
+      },
     ]);
   });
 
