@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { shopEndpoints, shopQueue } from '@qamariya/contracts/catalog';
+import { categoryEndpoints, shopEndpoints, shopQueue } from '@qamariya/contracts/catalog';
 import { mediaEndpoints } from '@qamariya/contracts/media';
 import sharp from 'sharp';
 
@@ -193,43 +193,53 @@ test('a review is written, answered, reported and removed', async ({ server, ope
   await expect(getText(traderPage, 'No reviews yet')).toBeVisible();
 });
 
-test('a trader archives and pauses, and an operator suspends the shop', async ({
-  server,
-  openApp,
-}) => {
-  const trader = await createTrader(server);
-  const product = await createProduct(trader, { title: 'Kettle' });
-  const adminPage = await openApp({
+test('an operator adds a category', async ({ server, openApp }) => {
+  const page = await openApp({
     account: await getOperator(server),
     path: '/admin/settings/categories',
   });
-  await pressButton(adminPage, 'Add a category');
-  await getField(adminPage, 'Name in Arabic').fill('مطبخ');
-  await getField(adminPage, 'Name in English').fill('Kitchen');
-  await pressButton(adminPage, 'Save');
-  await getButton(adminPage, /Kitchen/).waitFor();
+  await pressButton(page, 'Add a category');
+  await getField(page, 'Name in Arabic').fill('مطبخ');
+  await getField(page, 'Name in English').fill('Kitchen');
+  await pressButton(page, 'Save');
+  await getButton(page, /Kitchen/).waitFor();
 
+  const { items } = await server.call(categoryEndpoints.list);
+  expect(items.map(({ name }) => name.en)).toContain('Kitchen');
+});
+
+test('a trader restores an archived product to another category', async ({ server, openApp }) => {
+  const trader = await createTrader(server);
+  const product = await createProduct(trader, { title: 'Kettle' });
   const page = await openApp({ account: trader, path: `/shop/products/${product.id}` });
   await pressButton(page, 'Delete product');
   await pressButton(getSheet(page), 'Delete product');
   await page.getByRole('radio', { name: 'Archive' }).click();
   await pressButton(page, /Kettle/);
   await pressButton(page, 'Category: Other');
-  await pressButton(page, 'Kitchen');
+  await pressButton(page, 'Electronics');
   await pressButton(page, 'Save and list again');
   await expect(getText(page, 'The archive is empty')).toBeVisible();
+});
 
-  await page.goto('./shop/settings');
+test('a trader pauses the shop', async ({ server, openApp }) => {
+  const page = await openApp({ account: await createTrader(server), path: '/shop/settings' });
   await page.getByRole('switch').click();
   await expect(page.getByRole('switch')).toBeChecked();
   await pressButton(page, 'View as a buyer');
   await expect(getText(page, 'not taking orders')).toBeVisible();
+});
 
-  await adminPage.goto(`./admin/shops?case=${product.shopId}`);
-  await pressButton(adminPage, 'Suspend shop');
-  await getField(adminPage, 'Reason').fill('Complaints');
-  await pressButton(getSheet(adminPage), 'Suspend shop');
-  await expect(getButton(adminPage, 'End suspension')).toBeVisible();
+test('an operator suspends a shop', async ({ server, openApp }) => {
+  const { shopId } = await createProduct(await createTrader(server));
+  const page = await openApp({
+    account: await getOperator(server),
+    path: `/admin/shops?case=${shopId}`,
+  });
+  await pressButton(page, 'Suspend shop');
+  await getField(page, 'Reason').fill('Complaints');
+  await pressButton(getSheet(page), 'Suspend shop');
+  await expect(getButton(page, 'End suspension')).toBeVisible();
 });
 
 test('the first store screen costs under 150 kB with its pictures', async ({ server, openApp }) => {

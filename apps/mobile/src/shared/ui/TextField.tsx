@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
-import { Pressable, TextInput, type TextInputProps, View, Platform } from 'react-native';
+import { Platform, Pressable, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useIsRtl } from '~/shared/i18n';
 import { FOREGROUND_COLORS } from '~/shared/theme';
