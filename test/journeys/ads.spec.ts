@@ -51,7 +51,7 @@ test('Acceptance check 11: an ad shows on Home only after an operator approves i
 
   await pressButton(page, 'New ad');
   await getField(page, 'Title').fill('The new harvest is here');
-  await pressButton(page, /^Opens/);
+  await pressButton(page, /^Links to/);
   await getSheet(page).getByRole('searchbox').fill('honey');
   await pressButton(getSheet(page), /^Sidr honey/);
   await chooseFile(page, 'Add photo', await drawPicture('honey-pot', { background: '#FFE7A8' }));

@@ -12,7 +12,7 @@ async function fillContent({ page, selectText }) {
   await getField(page, selectText('Title', 'عنوان الإعلان')).fill(
     selectText('Adeni incense for Eid', 'بخور عدني أصلي للعيد')
   );
-  await pressButton(page, selectText(/^Opens/, /^وجهة الإعلان/));
+  await pressButton(page, selectText(/^Links to/, /^وجهة الإعلان/));
   await pressButton(getSheet(page), selectText('Store', 'المتجر'));
   await chooseFile(
     page,

@@ -10,7 +10,7 @@ defineScreen('admin-setting-sheet', {
   as: 'operator',
   path: '/admin/settings',
   prepare: ({ page, selectText }) =>
-    pressButton(page, selectText(/^Minimum fee in dollars/, /^أقل رسوم بالدولار/)),
+    pressButton(page, selectText(/^Minimum fee in dollars/, /^الحد الأدنى للرسوم بالدولار/)),
 });
 defineScreen('admin-customer', { as: 'operator', path: getCustomerPath, wide: true });
 defineScreen('admin-customer-activity', {
