@@ -43,7 +43,7 @@ defineScreen('bills-saved-number', {
   as: 'regular',
   path: '/bills',
   prepare: ({ page, selectText }) =>
-    pressButton(page, selectText('Edit الوالدة', 'تعديل رقم «الوالدة»')),
+    pressButton(page, selectText('Edit الوالدة', 'تعديل اسم «الوالدة»')),
 });
 for (const status of ['completed', 'pending', 'failed']) {
   defineScreen(`bill-receipt-${status}`, {
